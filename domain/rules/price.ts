@@ -1,0 +1,111 @@
+import type {PriceBand, TurfSchedule} from './schedule';
+import type {GridSegment} from './slots';
+import {
+  DAY_MINUTES,
+  MINUTE_MS,
+  getWeekday,
+  parseClockMinutes,
+  parseClockRange,
+  shiftWeekday,
+} from './time';
+
+type PriceSettings = Pick<TurfSchedule, 'pricePerHourBySport' | 'priceBands'>;
+
+export const PAISE_PER_RUPEE = 100;
+
+export interface PitchQuote {
+  pitchId: string;
+  amount: number;
+}
+
+/** `minute` counts from the midnight of the grid's `weekday`, so night slots are 1440 or more. */
+export function isBandActive(
+  band: PriceBand,
+  weekday: number,
+  minute: number,
+): boolean {
+  const range = parseClockRange(band.from, band.to);
+  const isInRange = (value: number): boolean =>
+    value >= range.start && value < range.end;
+  if (
+    band.weekdays.includes(weekday) &&
+    (isInRange(minute) || isInRange(minute - DAY_MINUTES))
+  ) {
+    return true;
+  }
+  // A band that wraps past midnight continues into the next day's grid.
+  return (
+    band.weekdays.includes(shiftWeekday(weekday, -1)) &&
+    isInRange(minute + DAY_MINUTES)
+  );
+}
+
+/** The first minute after `minute` at which one of `bands` starts or ends. */
+function findNextBandBoundary(bands: PriceBand[], minute: number): number {
+  const getDistance = (clock: string): number =>
+    (parseClockMinutes(clock) - minute + 2 * DAY_MINUTES) % DAY_MINUTES ||
+    DAY_MINUTES;
+  let distance = Infinity;
+  for (const band of bands) {
+    distance = Math.min(distance, getDistance(band.from), getDistance(band.to));
+  }
+  return minute + distance;
+}
+
+/** Sums the hourly price over every minute of `segment`. A pitch's own band takes precedence. */
+function sumPriceMinutes(
+  basePrice: number,
+  bands: PriceBand[],
+  segment: GridSegment,
+): number {
+  const weekday = getWeekday(segment.dayStart);
+  const endMinute = (segment.end - segment.dayStart) / MINUTE_MS;
+  let minute = (segment.start - segment.dayStart) / MINUTE_MS;
+  let total = 0;
+  while (minute < endMinute) {
+    const activeBands = bands.filter(band =>
+      isBandActive(band, weekday, minute),
+    );
+    const appliedBand =
+      activeBands.find(band => band.pitchId) ?? activeBands[0];
+    const nextMinute = Math.min(endMinute, findNextBandBoundary(bands, minute));
+    total += (appliedBand?.pricePerHour ?? basePrice) * (nextMinute - minute);
+    minute = nextMinute;
+  }
+  return total;
+}
+
+/** The price in paise, summed over the minutes and rounded once to whole rupees. */
+export function calculatePrice(
+  turf: PriceSettings,
+  sport: string,
+  pitchId: string,
+  segments: GridSegment[],
+): number {
+  const basePrice = turf.pricePerHourBySport[sport] ?? 0;
+  const bands = turf.priceBands.filter(
+    band => band.sport === sport && (!band.pitchId || band.pitchId === pitchId),
+  );
+  let priceMinutes = 0;
+  for (const segment of segments) {
+    priceMinutes += sumPriceMinutes(basePrice, bands, segment);
+  }
+  return Math.round(priceMinutes / (60 * PAISE_PER_RUPEE)) * PAISE_PER_RUPEE;
+}
+
+/** The lowest-priced of `pitchIds`, the first on a tie, or null when the list is empty. */
+export function quoteCheapestPitch(
+  turf: PriceSettings,
+  sport: string,
+  pitchIds: string[],
+  segments: GridSegment[],
+): PitchQuote | null {
+  let cheapest: PitchQuote | null = null;
+  for (const pitchId of pitchIds) {
+    const amount = calculatePrice(turf, sport, pitchId, segments);
+    if (!cheapest || amount < cheapest.amount) {
+      cheapest = {pitchId, amount};
+    }
+  }
+  return cheapest;
+}

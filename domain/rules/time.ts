@@ -1,0 +1,82 @@
+// IST arithmetic. An instant is epoch milliseconds, a date is `YYYY-MM-DD`, a clock time is
+// `HH:mm`, and a `dayStart` is the instant of an IST midnight. IST has no daylight saving time.
+
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+export const DAY_MINUTES = 1440;
+export const IST_OFFSET_MINUTES = 330;
+
+const IST_OFFSET_MS = IST_OFFSET_MINUTES * MINUTE_MS;
+const EPOCH_WEEKDAY = 4;
+
+/** 0 is Sunday. */
+export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6] as const;
+export type Weekday = (typeof WEEKDAYS)[number];
+
+/** Half-open: `start` is included and `end` is not. */
+export interface Interval {
+  start: number;
+  end: number;
+}
+
+export function isOverlapping(first: Interval, second: Interval): boolean {
+  return first.start < second.end && second.start < first.end;
+}
+
+export function toIso(instant: number): string {
+  return new Date(instant).toISOString();
+}
+
+export function parseInterval(range: {start: string; end: string}): Interval {
+  return {start: Date.parse(range.start), end: Date.parse(range.end)};
+}
+
+export function toIstDate(instant: number): string {
+  return toIso(instant + IST_OFFSET_MS).slice(0, 10);
+}
+
+export function toIstClock(instant: number): string {
+  return toIso(instant + IST_OFFSET_MS).slice(11, 16);
+}
+
+export function getDayStart(instant: number): number {
+  return (
+    Math.floor((instant + IST_OFFSET_MS) / DAY_MS) * DAY_MS - IST_OFFSET_MS
+  );
+}
+
+export function parseDayStart(date: string): number {
+  return Date.parse(date) - IST_OFFSET_MS;
+}
+
+export function parseClockMinutes(clock: string): number {
+  return Number(clock.slice(0, 2)) * 60 + Number(clock.slice(3));
+}
+
+export function parseIstDateTime(date: string, clock: string): number {
+  return parseDayStart(date) + parseClockMinutes(clock) * MINUTE_MS;
+}
+
+/** Minutes after midnight. A `to` at or before `from` is on the next day. */
+export function parseClockRange(from: string, to: string): Interval {
+  const start = parseClockMinutes(from);
+  const end = parseClockMinutes(to);
+  return {start, end: end > start ? end : end + DAY_MINUTES};
+}
+
+export function shiftWeekday(weekday: number, dayCount: number): Weekday {
+  return ((((weekday + dayCount) % 7) + 7) % 7) as Weekday;
+}
+
+export function getWeekday(instant: number): Weekday {
+  return shiftWeekday(
+    EPOCH_WEEKDAY,
+    Math.floor((instant + IST_OFFSET_MS) / DAY_MS),
+  );
+}
+
+export function addDays(date: string, dayCount: number): string {
+  return toIstDate(parseDayStart(date) + dayCount * DAY_MS);
+}

@@ -1,0 +1,22 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {create} from 'zustand';
+import {createJSONStorage, persist} from 'zustand/middleware';
+
+export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
+export type ThemePreference = (typeof THEME_PREFERENCES)[number];
+
+interface ThemeState {
+  preference: ThemePreference;
+  setPreference(preference: ThemePreference): void;
+}
+
+/** A device setting, so it survives sign-out. */
+export const useThemeStore = create<ThemeState>()(
+  persist(
+    set => ({
+      preference: 'system',
+      setPreference: preference => set({preference}),
+    }),
+    {name: 'pitchlight.theme', storage: createJSONStorage(() => AsyncStorage)},
+  ),
+);

@@ -1,5 +1,8 @@
 import {create} from 'zustand';
 import type {Role} from '../../domain/api/account';
+import {userStorage} from './storage';
+
+const ROLE_KEY = 'role';
 
 export interface SessionState {
   /** `needsName`: the code was accepted, but the account has no name yet. */
@@ -14,3 +17,12 @@ export const useSessionStore = create<SessionState>(() => ({
   userId: null,
   role: 'player',
 }));
+
+export function selectRole(role: Role): void {
+  useSessionStore.setState({role});
+  void userStorage.setItem(ROLE_KEY, role);
+}
+
+export async function readStoredRole(): Promise<Role> {
+  return (await userStorage.getItem(ROLE_KEY)) === 'owner' ? 'owner' : 'player';
+}

@@ -1,0 +1,4 @@
+import {accountRoutes} from '../../domain/api/account';
+import {createService} from './api/createService';
+
+export const accountService = createService(accountRoutes);

@@ -1,0 +1,4 @@
+import {bookingRoutes} from '../../domain/api/bookings';
+import {createService} from './api/createService';
+
+export const bookingService = createService(bookingRoutes);

@@ -1,0 +1,55 @@
+export type BookingScope = 'upcoming' | 'past';
+
+/** Every query key. A key also matches the longer keys that start with it. */
+export const queryKeys = {
+  me: ['me'],
+  sports: ['sports'],
+  places: (text: string) => ['places', text],
+  nearestPlace: (coordinates: object) => ['nearestPlace', coordinates],
+
+  searches: ['searches'],
+  turfSearch: (query: object) => ['searches', 'turfs', query],
+  turfPins: (query: object) => ['searches', 'pins', query],
+  alternativeTimes: (query: object) => ['searches', 'alternatives', query],
+
+  turf: (turfId: string) => ['turf', turfId],
+  reviews: (turfId: string) => ['turf', turfId, 'reviews'],
+  favourites: ['favourites'],
+
+  availability: (turfId: string) => ['availability', turfId],
+  slots: (turfId: string, query: object) => [
+    'availability',
+    turfId,
+    'slots',
+    query,
+  ],
+  freeTimes: (turfId: string, query: object) => [
+    'availability',
+    turfId,
+    'freeTimes',
+    query,
+  ],
+  calendar: (turfId: string, date: string) => [
+    'availability',
+    turfId,
+    'calendar',
+    date,
+  ],
+
+  bookings: ['bookings'],
+  bookingLists: ['bookings', 'list'],
+  bookingList: (scope: BookingScope) => ['bookings', 'list', scope],
+  booking: (bookingId: string) => ['bookings', 'detail', bookingId],
+  split: (bookingId: string) => ['bookings', 'split', bookingId],
+  slotAlerts: ['slotAlerts'],
+  notifications: ['notifications'],
+
+  ownerTurfs: ['ownerTurfs'],
+  ownerTurf: (turfId: string) => ['ownerTurfs', turfId],
+
+  ownerActivity: ['ownerActivity'],
+  dashboard: ['ownerActivity', 'dashboard'],
+  payouts: (range: object) => ['ownerActivity', 'payouts', range],
+  ownerBooking: (bookingId: string) => ['ownerActivity', 'booking', bookingId],
+  ownerBookingSearch: (code: string) => ['ownerActivity', 'search', code],
+} as const;

@@ -1,0 +1,4 @@
+import {favouriteRoutes} from '../../domain/api/favourites';
+import {createService} from './api/createService';
+
+export const favouriteService = createService(favouriteRoutes);

@@ -1,0 +1,4 @@
+import {ownerCalendarRoutes} from '../../domain/api/ownerCalendar';
+import {createService} from './api/createService';
+
+export const ownerCalendarService = createService(ownerCalendarRoutes);

@@ -1,0 +1,7 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+
+/** Settings of the device, which outlive a sign-out. */
+export const deviceStorage = createAsyncStorage('device');
+
+/** Data of the signed-in user. Sign-out clears all of it. */
+export const userStorage = createAsyncStorage('user');

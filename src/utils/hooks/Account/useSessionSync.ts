@@ -1,0 +1,13 @@
+import {useEffect} from 'react';
+import {syncSession} from '../../../services/session/sessionLifecycle';
+import {useMe} from './useMe';
+
+/** Keeps the session's status and role in step with the account. */
+export function useSessionSync(): void {
+  const {data: user} = useMe();
+  useEffect(() => {
+    if (user) {
+      syncSession(user);
+    }
+  }, [user]);
+}

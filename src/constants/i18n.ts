@@ -8,6 +8,7 @@ import discovery from '../../translations/en/discovery.json';
 import editor from '../../translations/en/editor.json';
 import errors from '../../translations/en/errors.json';
 import organiser from '../../translations/en/organiser.json';
+import platform from '../../translations/en/platform.json';
 
 const translation = {
   account,
@@ -18,6 +19,7 @@ const translation = {
   editor,
   errors,
   organiser,
+  platform,
 };
 
 declare module 'i18next' {

@@ -80,3 +80,7 @@ export function getWeekday(instant: number): Weekday {
 export function addDays(date: string, dayCount: number): string {
   return toIstDate(parseDayStart(date) + dayCount * DAY_MS);
 }
+
+export function toIsoOrNull(instant: number | null): string | null {
+  return instant === null ? null : toIso(instant);
+}

@@ -15,3 +15,31 @@ CREATE TABLE users (
   created_at INTEGER NOT NULL
 ) STRICT, WITHOUT ROWID;
 CREATE INDEX users_by_deletion_request ON users (deletion_requested_at) WHERE deletion_requested_at IS NOT NULL;
+
+CREATE TABLE sessions (
+  id TEXT PRIMARY KEY,
+  user_id TEXT NOT NULL REFERENCES users ON DELETE CASCADE,
+  -- The generation of the newest refresh token that has been presented. Older ones are revoked.
+  used_generation INTEGER NOT NULL DEFAULT 0,
+  push_token TEXT UNIQUE,
+  expires_at INTEGER NOT NULL
+) STRICT, WITHOUT ROWID;
+CREATE INDEX sessions_by_user ON sessions (user_id);
+CREATE INDEX sessions_by_expiry ON sessions (expires_at);
+
+-- phone_hash and code_hash are keyed hashes, so these two tables hold no personal data.
+CREATE TABLE otp_challenges (
+  phone_hash TEXT PRIMARY KEY,
+  code_hash TEXT NOT NULL,
+  expires_at INTEGER NOT NULL,
+  failure_count INTEGER NOT NULL DEFAULT 0,
+  failures_expire_at INTEGER NOT NULL DEFAULT 0
+) STRICT, WITHOUT ROWID;
+
+CREATE TABLE otp_sends (
+  phone_hash TEXT NOT NULL,
+  sent_at INTEGER NOT NULL,
+  is_international INTEGER NOT NULL CHECK (is_international IN (0, 1)),
+  PRIMARY KEY (phone_hash, sent_at)
+) STRICT, WITHOUT ROWID;
+CREATE INDEX otp_sends_by_time ON otp_sends (is_international, sent_at);

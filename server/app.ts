@@ -1,0 +1,31 @@
+import express, {type Express} from 'express';
+import type {ServerContext} from './context';
+import {handlers} from './handlers';
+import {ApiError} from './http/apiError';
+import {createApiRouter} from './http/apiRouter';
+import {createErrorHandler} from './http/errorHandler';
+import {parseQueryString} from './http/queryString';
+import {createRequestLog} from './http/requestLog';
+import {setSecurityHeaders} from './http/securityHeaders';
+import {createWebAppRouter} from './http/webApp';
+
+export function createApp(context: ServerContext): Express {
+  const app = express();
+  app.set('etag', false);
+  app.set('x-powered-by', false);
+  app.set('trust proxy', context.trustProxy);
+  app.set('query parser', parseQueryString);
+
+  app.use(createRequestLog(context), setSecurityHeaders);
+  app.use(createApiRouter(context, handlers));
+  app.use('/app', createWebAppRouter(context.webDirectory));
+  app.get('/', (_request, response) => response.redirect('/app/'));
+  app.use(request => {
+    throw new ApiError(
+      'not_found',
+      `No ${request.method} route matches this path`,
+    );
+  });
+  app.use(createErrorHandler(context.logger));
+  return app;
+}

@@ -1,0 +1,67 @@
+import {createSigner, createVerifier} from 'fast-jwt';
+import type {Tokens} from '../../domain/api/auth';
+import {MINUTE_MS, SECOND_MS} from '../../domain/rules/time';
+import {calculateHmac, isEqualInConstantTime} from './hmac';
+
+const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
+const VERIFIED_TOKEN_CACHE_SIZE = 10_000;
+
+interface RefreshClaims {
+  sessionId: string;
+  generation: number;
+}
+
+/** Every use of `TOKEN_SECRET`. */
+export interface TokenCodec {
+  issueTokens(claims: RefreshClaims, now: number): Tokens;
+  /** Returns the session id, or null when the token is invalid or expired. */
+  verifyAccessToken(token: string, now: number): string | null;
+  verifyRefreshToken(token: string): RefreshClaims | null;
+  hashOtpValue(value: string): string;
+}
+
+export function createTokenCodec(secret: string): TokenCodec {
+  const signJwt = createSigner({key: secret, algorithm: 'HS256'});
+  // The library would compare `exp` with the system time instead of the server's clock.
+  const verifyJwt = createVerifier({
+    key: secret,
+    algorithms: ['HS256'],
+    ignoreExpiration: true,
+    cache: VERIFIED_TOKEN_CACHE_SIZE,
+  });
+
+  // Deterministic, so that a retry after a lost reply and a second browser tab get the same successor.
+  function buildRefreshToken({sessionId, generation}: RefreshClaims): string {
+    return `${sessionId}.${generation}.${calculateHmac(secret, `refresh:${sessionId}:${generation}`)}`;
+  }
+
+  return {
+    issueTokens: (claims, now) => ({
+      accessToken: signJwt({
+        sid: claims.sessionId,
+        iat: Math.floor(now / SECOND_MS),
+        exp: Math.floor((now + ACCESS_TOKEN_LIFETIME_MS) / SECOND_MS),
+      }),
+      refreshToken: buildRefreshToken(claims),
+    }),
+
+    verifyAccessToken(token, now) {
+      try {
+        const claims: {sid: string; exp: number} = verifyJwt(token);
+        return claims.exp * SECOND_MS > now ? claims.sid : null;
+      } catch {
+        return null;
+      }
+    },
+
+    verifyRefreshToken(token) {
+      const [sessionId = '', generation] = token.split('.');
+      const claims = {sessionId, generation: Number(generation)};
+      return isEqualInConstantTime(token, buildRefreshToken(claims))
+        ? claims
+        : null;
+    },
+
+    hashOtpValue: value => calculateHmac(secret, `otp:${value}`),
+  };
+}

@@ -1,0 +1,57 @@
+import Sqlite from 'better-sqlite3';
+import {migrateDatabase} from './migrate';
+import {createWriteQueue, type WriteQueue} from './writeQueue';
+
+const BUSY_TIMEOUT_MS = 30_000;
+
+/** `parameters` are positional values, or one object of named values. */
+export interface Database {
+  connection: Sqlite.Database;
+  get<Row>(sql: string, ...parameters: unknown[]): Row | undefined;
+  all<Row>(sql: string, ...parameters: unknown[]): Row[];
+  /** Returns the first column of a query that always yields one number, such as a count. */
+  getNumber(sql: string, ...parameters: unknown[]): number;
+  /** Returns the number of changed rows. Call it inside `write`. */
+  run(sql: string, ...parameters: unknown[]): number;
+  write: WriteQueue['write'];
+  onCommit: WriteQueue['onCommit'];
+}
+
+export function openDatabase(filename: string): Database {
+  const connection = new Sqlite(filename, {timeout: BUSY_TIMEOUT_MS});
+  try {
+    migrateDatabase(connection);
+  } catch (error) {
+    connection.close();
+    throw error;
+  }
+  connection.pragma('journal_mode = WAL');
+  connection.pragma('synchronous = FULL');
+  connection.pragma('foreign_keys = ON');
+  // Erased personal data must not remain in free pages.
+  connection.pragma('secure_delete = ON');
+
+  const statements = new Map<string, Sqlite.Statement>();
+  function getStatement(sql: string): Sqlite.Statement {
+    let statement = statements.get(sql);
+    if (!statement) {
+      statement = connection.prepare(sql);
+      statements.set(sql, statement);
+    }
+    return statement;
+  }
+
+  return {
+    connection,
+    get: <Row>(sql: string, ...parameters: unknown[]) =>
+      getStatement(sql).get(...parameters) as Row | undefined,
+    all: <Row>(sql: string, ...parameters: unknown[]) =>
+      getStatement(sql).all(...parameters) as Row[],
+    getNumber: (sql, ...parameters) =>
+      getStatement(sql)
+        .pluck()
+        .get(...parameters) as number,
+    run: (sql, ...parameters) => getStatement(sql).run(...parameters).changes,
+    ...createWriteQueue(connection),
+  };
+}

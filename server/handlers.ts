@@ -1,0 +1,15 @@
+import type {Routes} from '../domain/api/routes';
+import {accountHandlers} from './account/routes';
+import {authHandlers} from './auth/routes';
+import type {Handlers} from './http/handler';
+import {notificationHandlers} from './notifications/routes';
+
+export const handlers: Partial<Handlers<Routes>> = {
+  getHealth: ({db}) => {
+    db.get('SELECT 1 FROM sports');
+    return {status: 'ok'};
+  },
+  ...accountHandlers,
+  ...authHandlers,
+  ...notificationHandlers,
+};

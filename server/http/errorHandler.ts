@@ -1,0 +1,58 @@
+import type {ErrorRequestHandler} from 'express';
+import type {Logger} from 'pino';
+import type {ErrorBody} from '../../domain/api/errors';
+import {ApiError} from './apiError';
+
+type ThrownError = Error & {code?: string; status?: number};
+
+function toApiError(error: ThrownError): ApiError {
+  if (error instanceof ApiError) {
+    return error;
+  }
+  if (
+    error.code === 'SQLITE_CONSTRAINT_TRIGGER' &&
+    error.message === 'slot_taken'
+  ) {
+    return new ApiError(
+      'slot_taken',
+      'The interval overlaps a hold, booking or block on the same pitch',
+    );
+  }
+  // Express and its body parsers set `status` on errors that the request caused.
+  if (error.status === 413) {
+    return new ApiError('too_large', 'The request body exceeds 1 MB');
+  }
+  if (error.status === 404) {
+    return new ApiError('not_found', 'The file was not found');
+  }
+  if (error.status !== undefined && error.status < 500) {
+    return new ApiError(
+      'invalid_request',
+      'The request URL, headers or body could not be parsed',
+    );
+  }
+  return new ApiError(
+    'internal_error',
+    'Unexpected error; the log has details under X-Request-Id',
+  );
+}
+
+export function createErrorHandler(logger: Logger): ErrorRequestHandler {
+  return (error: ThrownError, _request, response, next) => {
+    if (response.headersSent) {
+      return next(error);
+    }
+    const {status, code, message, details} = toApiError(error);
+    if (code === 'internal_error') {
+      logger.error({
+        requestId: response.getHeader('X-Request-Id'),
+        stack: error.stack,
+      });
+    }
+    if (details.retryAfterSeconds) {
+      response.setHeader('Retry-After', details.retryAfterSeconds);
+    }
+    const body: ErrorBody = {error: {code, message, ...details}};
+    response.status(status).json(body);
+  };
+}

@@ -1,0 +1,27 @@
+import type {Request} from 'express';
+import type {
+  Route,
+  RouteRequest,
+  RouteResponse,
+  RouteTable,
+} from '../../domain/api/route';
+import type {ServerContext} from '../context';
+
+export interface Caller {
+  id: string;
+  sessionId: string;
+  isOwner: boolean;
+}
+
+type HandlerRequest<R extends Route> = RouteRequest<R> & {
+  /** For routes with a `bodyFormat`, which read the body themselves. */
+  httpRequest: Request;
+} & (R['access'] extends 'public' ? unknown : {caller: Caller});
+
+/** One handler for each route of `Table`. */
+export type Handlers<Table extends RouteTable> = {
+  [Name in keyof Table]: (
+    context: ServerContext,
+    request: HandlerRequest<Table[Name]>,
+  ) => RouteResponse<Table[Name]> | Promise<RouteResponse<Table[Name]>>;
+};

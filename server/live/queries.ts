@@ -1,0 +1,34 @@
+import type {Interval} from '../../domain/rules/time';
+import type {Database} from '../db/database';
+
+/** Far more than can be written between two polls of another process. */
+const RETAINED_EVENT_COUNT = 20_000;
+
+export interface LiveEvent extends Interval {
+  sequence: number;
+  turfId: string | null;
+  userId: string | null;
+}
+
+export function getLastSequence(db: Database): number {
+  return db.getNumber('SELECT coalesce(max(sequence), 0) FROM live_events');
+}
+
+export function listLiveEvents(
+  db: Database,
+  afterSequence: number,
+): LiveEvent[] {
+  return db.all(
+    `SELECT sequence, turf_id AS turfId, start_at AS start, end_at AS end, user_id AS userId
+     FROM live_events WHERE sequence > ? ORDER BY sequence LIMIT 1000`,
+    afterSequence,
+  );
+}
+
+export function deleteOldLiveEvents(db: Database, limit: number): number {
+  return db.run(
+    'DELETE FROM live_events WHERE sequence <= ? LIMIT ?',
+    getLastSequence(db) - RETAINED_EVENT_COUNT,
+    limit,
+  );
+}

@@ -1,0 +1,61 @@
+import type http from 'node:http';
+import {Server} from 'socket.io';
+import {idSchema} from '../../domain/api/fields';
+import type {ClientEvents, ServerEvents} from '../../domain/api/live';
+import {authenticateCaller} from '../auth/sessions';
+import type {ServerContext} from '../context';
+
+const MAX_ROOMS_PER_SOCKET = 50;
+const MAX_MESSAGE_BYTES = 4096;
+
+export type SocketServer = Server<
+  ClientEvents,
+  ServerEvents,
+  object,
+  {userId: string}
+>;
+
+export const getTurfRoom = (turfId: string): string => `turf:${turfId}`;
+export const getUserRoom = (userId: string): string => `user:${userId}`;
+
+export function createSocketServer(
+  context: ServerContext,
+  httpServer: http.Server,
+): SocketServer {
+  const socketServer: SocketServer = new Server(httpServer, {
+    transports: ['websocket'],
+    serveClient: false,
+    maxHttpBufferSize: MAX_MESSAGE_BYTES,
+  });
+
+  socketServer.use((socket, next) => {
+    try {
+      socket.data.userId = authenticateCaller(
+        context,
+        socket.handshake.auth.token,
+      ).id;
+    } catch {
+      return next(new Error('unauthenticated'));
+    }
+    next();
+  });
+
+  socketServer.on('connection', socket => {
+    socket.join(getUserRoom(socket.data.userId));
+    socket.on('watchTurf', turfId => {
+      if (
+        idSchema.safeParse(turfId).success &&
+        socket.rooms.size < MAX_ROOMS_PER_SOCKET
+      ) {
+        socket.join(getTurfRoom(turfId));
+      }
+    });
+    socket.on('unwatchTurf', turfId => {
+      if (idSchema.safeParse(turfId).success) {
+        socket.leave(getTurfRoom(turfId));
+      }
+    });
+  });
+
+  return socketServer;
+}

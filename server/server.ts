@@ -1,0 +1,40 @@
+import http from 'node:http';
+import {createApp} from './app';
+import type {ServerContext} from './context';
+import {JOBS} from './jobs/jobs';
+import {createJobRunner, type JobRunner} from './jobs/runner';
+import {createBroadcastJob} from './live/broadcast';
+import {createSocketServer} from './live/socketServer';
+
+export interface PitchlightServer {
+  httpServer: http.Server;
+  jobRunner: JobRunner;
+  /** Finishes the requests and job steps in progress, then closes the database. */
+  close(): Promise<void>;
+}
+
+/** The caller makes `httpServer` listen and starts `jobRunner`. */
+export function createServer(
+  context: ServerContext,
+  app = createApp(context),
+): PitchlightServer {
+  const httpServer = http.createServer(app);
+  const socketServer = createSocketServer(context, httpServer);
+  const jobRunner = createJobRunner(context, [
+    ...JOBS,
+    createBroadcastJob(context.db, socketServer),
+  ]);
+
+  async function close(): Promise<void> {
+    // A keep-alive connection that is busy now would otherwise stay open after its response.
+    const idleTimer = setInterval(() => httpServer.closeIdleConnections(), 20);
+    httpServer.prependListener('request', (_request, response) =>
+      response.setHeader('Connection', 'close'),
+    );
+    await Promise.all([socketServer.close(), jobRunner.stop()]);
+    clearInterval(idleTimer);
+    context.db.connection.close();
+  }
+
+  return {httpServer, jobRunner, close};
+}

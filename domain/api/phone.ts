@@ -1,5 +1,6 @@
 import {parsePhoneNumberFromString} from 'libphonenumber-js/min';
 import * as z from 'zod';
+import {toAsciiDigits} from '../rules/digits';
 
 const PHONE_MESSAGE = 'Enter a valid phone number';
 
@@ -8,7 +9,7 @@ export const phoneSchema = z
   .string()
   .max(40, PHONE_MESSAGE)
   .transform((text, context): string => {
-    const phone = parsePhoneNumberFromString(text, 'IN');
+    const phone = parsePhoneNumberFromString(toAsciiDigits(text), 'IN');
     if (!phone?.isValid()) {
       context.addIssue(PHONE_MESSAGE);
       return z.NEVER;

@@ -1,5 +1,5 @@
 import {randomInt} from 'node:crypto';
-import {parseDigits} from 'libphonenumber-js/min';
+import {toAsciiDigits} from '../../domain/rules/digits';
 import {LIMITS} from '../../domain/rules/limits';
 import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../../domain/rules/time';
 import type {ServerContext} from '../context';
@@ -131,9 +131,10 @@ export function consumeOtp(
   if (!challenge || challenge.expiresAt <= now) {
     return false;
   }
+  const digits = toAsciiDigits(code).replace(/[\s-]/g, '');
   if (
     !isEqualInConstantTime(
-      tokenCodec.hashOtpValue(`${phone}:${parseDigits(code)}`),
+      tokenCodec.hashOtpValue(`${phone}:${digits}`),
       challenge.codeHash,
     )
   ) {

@@ -1,0 +1,60 @@
+import {t} from 'i18next';
+import type {FieldValues, Path, UseFormReturn} from 'react-hook-form';
+import {LIMITS} from '../../../domain/rules/limits';
+import {ApiError} from '../../models/ApiError';
+import {showToast} from './toast';
+
+const MESSAGE_VALUES = {
+  ...LIMITS,
+  maxPhotoMegabytes: LIMITS.maxPhotoBytes / 1024 ** 2,
+};
+
+/** Rounds up, so that a retry after the stated wait is accepted. */
+export function formatWait(seconds: number): string {
+  if (seconds < 60) {
+    return t('errors.wait.seconds', {count: seconds});
+  }
+  const minutes = Math.ceil(seconds / 60);
+  return minutes < 60
+    ? t('errors.wait.minutes', {count: minutes})
+    : t('errors.wait.hours', {count: Math.ceil(minutes / 60)});
+}
+
+/** The sentence that tells the user what went wrong. */
+export function getErrorMessage(error: unknown): string {
+  if (!(error instanceof ApiError)) {
+    return t('errors.codes.internal_error');
+  }
+  const [fieldMessage] = Object.values(error.fields);
+  if (error.code === 'invalid_fields' && fieldMessage) {
+    return fieldMessage;
+  }
+  const cause = t(`errors.codes.${error.code}`, MESSAGE_VALUES);
+  return error.retryAfterSeconds === null
+    ? cause
+    : t('errors.retryAfter', {
+        cause,
+        wait: formatWait(error.retryAfterSeconds),
+      });
+}
+
+export function showErrorToast(error: unknown): void {
+  showToast('error', getErrorMessage(error));
+}
+
+/** Shows the server's field errors beside their inputs. Any other error becomes a toast. */
+export function showFormError<Values extends FieldValues>(
+  form: Pick<UseFormReturn<Values>, 'getValues' | 'setError'>,
+  error: unknown,
+): void {
+  const values = form.getValues();
+  const fieldErrors = Object.entries(
+    error instanceof ApiError ? error.fields : {},
+  ).filter(([path]) => path.replace(/\..*/, '') in values);
+  fieldErrors.forEach(([path, message], index) =>
+    form.setError(path as Path<Values>, {message}, {shouldFocus: index === 0}),
+  );
+  if (fieldErrors.length === 0) {
+    showErrorToast(error);
+  }
+}

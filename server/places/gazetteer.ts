@@ -1,7 +1,11 @@
 import type {Place} from '../../domain/api/catalog';
 import {getDistanceKm, type Coordinates} from '../../domain/rules/geo';
 import {isOverlapping} from '../../domain/rules/time';
-import {listNeighbourhoods, MAJOR_CITIES, type ListedPlace} from './majorCities';
+import {
+  listNeighbourhoods,
+  MAJOR_CITIES,
+  type ListedPlace,
+} from './majorCities';
 import {createNameMatcher, type Match} from './nameIndex';
 import {listPhrases} from './phrases';
 import {listTowns} from './towns';
@@ -34,13 +38,20 @@ function getContextScore(match: Match, contextMatch?: Match): number {
 }
 
 /** An address ends with its city, so this is the last city that the query names in full. */
-function findAddressCity(matches: Map<ListedPlace, Match>): ListedPlace | undefined {
+function findAddressCity(
+  matches: Map<ListedPlace, Match>,
+): ListedPlace | undefined {
   return [...matches]
     .filter(
       ([{name, city, population}, {isExact, phrase}]) =>
-        isExact && !phrase.isStreetName && name === city && population >= MIN_CITY_POPULATION,
+        isExact &&
+        !phrase.isStreetName &&
+        name === city &&
+        population >= MIN_CITY_POPULATION,
     )
-    .sort(([, first], [, second]) => second.phrase.end - first.phrase.end)[0]?.[0];
+    .sort(
+      ([, first], [, second]) => second.phrase.end - first.phrase.end,
+    )[0]?.[0];
 }
 
 /** Positive for a place in the region of the address's city, and negative for one outside it. */
@@ -82,9 +93,13 @@ function createGazetteer(): Gazetteer {
       .map(([place, match]) => {
         const city = mainTownByName.get(place.city);
         const state = stateByName.get(place.state);
-        const cityScore = getContextScore(match, city && placeMatches.get(city));
+        const cityScore = getContextScore(
+          match,
+          city && placeMatches.get(city),
+        );
         const regionScore = addressCity
-          ? getRegionSign(place, addressCity) * getContextScore(match, placeMatches.get(addressCity))
+          ? getRegionSign(place, addressCity) *
+            getContextScore(match, placeMatches.get(addressCity))
           : 0;
         const score =
           match.score +
@@ -95,7 +110,9 @@ function createGazetteer(): Gazetteer {
       })
       .sort((first, second) => second.score - first.score);
     const minScore = MIN_RELATIVE_SCORE * (results[0]?.score ?? 0);
-    return results.filter(({score}) => score >= minScore).map(({place}) => place);
+    return results
+      .filter(({score}) => score >= minScore)
+      .map(({place}) => place);
   }
 
   return {

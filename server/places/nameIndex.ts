@@ -66,7 +66,9 @@ export function createNameMatcher<Item extends Named>(
       }
     }
     if (phrase.isWholeQuery) {
-      for (const {key} of names.filter(({letters}) => isPartOfName(phrase, letters))) {
+      for (const {key} of names.filter(({letters}) =>
+        isPartOfName(phrase, letters),
+      )) {
         yield [key, PARTIAL_QUALITY];
       }
     }

@@ -6,8 +6,12 @@ const STREET_WORDS = new Set(
 );
 const ADDRESS_WORDS = new Set([
   ...STREET_WORDS,
-  ...'no plot flat floor block sector phase stage main cross layout colony nagar'.split(' '),
-  ...'near opp opposite behind next to the of in east west north south india'.split(' '),
+  ...'no plot flat floor block sector phase stage main cross layout colony nagar'.split(
+    ' ',
+  ),
+  ...'near opp opposite behind next to the of in east west north south india'.split(
+    ' ',
+  ),
 ]);
 
 /** Consecutive words of a query that may name a place. `start` and `end` are word indexes. */

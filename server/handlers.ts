@@ -3,6 +3,8 @@ import {accountHandlers} from './account/routes';
 import {authHandlers} from './auth/routes';
 import type {Handlers} from './http/handler';
 import {notificationHandlers} from './notifications/routes';
+import {ownerTurfHandlers} from './turfs/ownerRoutes';
+import {turfHandlers} from './turfs/routes';
 
 export const handlers: Partial<Handlers<Routes>> = {
   getHealth: ({db}) => {
@@ -12,4 +14,6 @@ export const handlers: Partial<Handlers<Routes>> = {
   ...accountHandlers,
   ...authHandlers,
   ...notificationHandlers,
+  ...ownerTurfHandlers,
+  ...turfHandlers,
 };

@@ -30,6 +30,7 @@ export const ERROR_STATUSES = {
   not_completed: 422,
   too_many_alerts: 422,
   slot_free: 422,
+  too_many_turfs: 422,
   too_many_photos: 422,
   unsupported_photo: 422,
   rate_limited: 429,

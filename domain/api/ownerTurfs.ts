@@ -43,13 +43,17 @@ export const turfFieldsSchema = z.object({
   openingHours: openingHoursSchema,
   slotMinutes: turfSchema.shape.slotMinutes,
   cancelWindowHours: z.int().min(0).max(LIMITS.maxCancelWindowHours),
-  /** A client may choose the `id` of a new pitch, so that a price band in the same request can name it. */
+  /**
+   * A client may choose the `id` of a new pitch, so that a price band in the same request can name it.
+   * A new pitch that replaces one with upcoming bookings takes that pitch's id instead.
+   */
   pitches: z.array(pitchSchema.partial({id: true})).max(LIMITS.maxPitches),
   priceBands: z.array(priceBandSchema).max(LIMITS.maxPriceBands),
   /** The turf's current photo URLs in a new order. Omitted photos are deleted. */
   photoUrls: z.array(z.string().max(500)).max(LIMITS.maxPhotos),
   status: turfSchema.shape.status,
 });
+export type TurfFields = z.output<typeof turfFieldsSchema>;
 
 export const ownerTurfRoutes = {
   listOwnerTurfs: {

@@ -16,6 +16,7 @@ export const LIMITS = {
   maxReasonLength: 200,
   maxSearchTextLength: 100,
   maxRadiusKm: 100,
+  maxTurfsPerOwner: 50,
   maxSports: 20,
   maxPitches: 12,
   maxPriceBands: 60,

@@ -50,3 +50,17 @@ export function listPitchesForSport(
     pitch => !pitch.sports || pitch.sports.includes(sport),
   );
 }
+
+/** The turf's pitches and price bands without any reference to a sport outside `sports`. */
+export function restrictToSports(
+  turf: Pick<TurfSchedule, 'pitches' | 'priceBands'>,
+  sports: string[],
+): Pick<TurfSchedule, 'pitches' | 'priceBands'> {
+  return {
+    pitches: turf.pitches.map(pitch => ({
+      ...pitch,
+      sports: pitch.sports?.filter(sport => sports.includes(sport)) ?? null,
+    })),
+    priceBands: turf.priceBands.filter(band => sports.includes(band.sport)),
+  };
+}

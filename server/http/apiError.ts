@@ -2,6 +2,7 @@ import {
   ERROR_STATUSES,
   type ErrorCode,
   type ErrorDetails,
+  type FieldErrors,
 } from '../../domain/api/errors';
 import {SECOND_MS} from '../../domain/rules/time';
 
@@ -21,6 +22,15 @@ export class ApiError extends Error {
 /** Also the answer for a resource that belongs to another user. */
 export function createNotFoundError(resource: string, id: string): ApiError {
   return new ApiError('not_found', `${resource} ${id} was not found`);
+}
+
+/** A well-formed request whose `fields` break a rule. */
+export function createFieldsError(fields: FieldErrors): ApiError {
+  return new ApiError(
+    'invalid_fields',
+    `Invalid fields: ${Object.keys(fields).join(', ')}`,
+    {fields},
+  );
 }
 
 export function createRetryLaterError(

@@ -1,11 +1,16 @@
-export type PhotoSize = 'card' | 'full';
+export const PHOTO_SIZES = ['card', 'full'] as const;
+export type PhotoSize = (typeof PHOTO_SIZES)[number];
+
+export function getPhotoFilename(photoId: string, size: PhotoSize): string {
+  return `${photoId}-${size}.jpg`;
+}
 
 export function getPhotoUrl(
   publicUrl: string,
   photoId: string,
   size: PhotoSize,
 ): string {
-  return `${publicUrl}/photos/${photoId}-${size}.jpg`;
+  return `${publicUrl}/photos/${getPhotoFilename(photoId, size)}`;
 }
 
 export function getCoverPhotoUrl(

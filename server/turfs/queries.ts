@@ -1,4 +1,5 @@
 import type {OwnerTurf} from '../../domain/api/ownerTurfs';
+import {DAY_MS} from '../../domain/rules/time';
 import type {Database} from '../db/database';
 
 /** A stored turf with its current pitches. */
@@ -26,4 +27,89 @@ const SELECT_TURFS = `
 export function findTurf(db: Database, turfId: string): TurfRecord | undefined {
   const row = db.get<{json: string}>(`${SELECT_TURFS} WHERE id = ?`, turfId);
   return row && JSON.parse(row.json);
+}
+
+/** Oldest first. */
+export function listOwnedTurfs(db: Database, ownerId: string): TurfRecord[] {
+  return db
+    .all<{json: string}>(
+      `${SELECT_TURFS} WHERE owner_id = ? ORDER BY created_at, rowid`,
+      ownerId,
+    )
+    .map(row => JSON.parse(row.json));
+}
+
+/** Inserts or updates every field that an owner edits. Pitches that `turf` omits are marked removed. */
+export function saveTurf(db: Database, turf: TurfRecord): void {
+  db.run(
+    `INSERT INTO turfs (id, owner_id, name, address, city, lat, lng, contact_phone, sports, facilities, photo_ids,
+       price_per_hour_by_sport, price_bands, opening_hours, slot_minutes, cancel_window_hours, status, created_at)
+     VALUES (:id, :ownerId, :name, :address, :city, :lat, :lng, :contactPhone, :sports, :facilities, :photoIds,
+       :pricePerHourBySport, :priceBands, :openingHours, :slotMinutes, :cancelWindowHours, :status, :createdAt)
+     ON CONFLICT (id) DO UPDATE SET name = :name, address = :address, city = :city, lat = :lat, lng = :lng,
+       contact_phone = :contactPhone, sports = :sports, facilities = :facilities, photo_ids = :photoIds,
+       price_per_hour_by_sport = :pricePerHourBySport, price_bands = :priceBands, opening_hours = :openingHours,
+       slot_minutes = :slotMinutes, cancel_window_hours = :cancelWindowHours, status = :status`,
+    {
+      ...turf,
+      sports: JSON.stringify(turf.sports),
+      facilities: JSON.stringify(turf.facilities),
+      photoIds: JSON.stringify(turf.photoIds),
+      pricePerHourBySport: JSON.stringify(turf.pricePerHourBySport),
+      priceBands: JSON.stringify(turf.priceBands),
+      openingHours: JSON.stringify(turf.openingHours),
+    },
+  );
+  db.run('UPDATE pitches SET is_removed = 1 WHERE turf_id = ?', turf.id);
+  turf.pitches.forEach((pitch, sortIndex) => {
+    db.run(
+      `INSERT INTO pitches (turf_id, id, name, size, sports, sort_index)
+       VALUES (:turfId, :id, :name, :size, :sports, :sortIndex)
+       ON CONFLICT (turf_id, id) DO UPDATE
+       SET name = :name, size = :size, sports = :sports, sort_index = :sortIndex, is_removed = 0`,
+      {
+        ...pitch,
+        turfId: turf.id,
+        size: pitch.size ?? null,
+        sports: pitch.sports ? JSON.stringify(pitch.sports) : null,
+        sortIndex,
+      },
+    );
+  });
+}
+
+export interface StoredPitch {
+  id: string;
+  name: string;
+  /** 1 while a hold, booking or block on the pitch has not ended. */
+  isReserved: number;
+}
+
+/** Current pitches first, then removed ones. */
+export function listStoredPitches(
+  db: Database,
+  turfId: string,
+  now: number,
+): StoredPitch[] {
+  return db.all(
+    `SELECT id, name, id IN (SELECT pitch_id FROM reservations
+                             WHERE turf_id = :turfId AND start_at > :now - ${DAY_MS} AND end_at > :now) AS isReserved
+     FROM pitches WHERE turf_id = :turfId ORDER BY is_removed, sort_index`,
+    {turfId, now},
+  );
+}
+
+/** Counts counter bookings too, because they are the owner's accounts. */
+export function hasBookingHistory(db: Database, turfId: string): boolean {
+  return (
+    db.getNumber(
+      `SELECT EXISTS (SELECT 1 FROM bookings WHERE turf_id = :turfId)
+           OR EXISTS (SELECT 1 FROM blocks WHERE turf_id = :turfId AND customer_name IS NOT NULL)`,
+      {turfId},
+    ) === 1
+  );
+}
+
+export function deleteTurfRow(db: Database, turfId: string): void {
+  db.run('DELETE FROM turfs WHERE id = ?', turfId);
 }

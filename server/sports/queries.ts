@@ -1,0 +1,15 @@
+import type {Sport} from '../../domain/api/catalog';
+import type {Database} from '../db/database';
+
+/** Every sport, retired ones included, in the order in which they were added. */
+export function listAllSports(db: Database): Sport[] {
+  return db
+    .all<{code: string; label: string; active: number}>(
+      'SELECT code, label, active FROM sports ORDER BY rowid',
+    )
+    .map(row => ({...row, active: row.active === 1}));
+}
+
+export function listActiveSports(db: Database): Sport[] {
+  return listAllSports(db).filter(sport => sport.active);
+}

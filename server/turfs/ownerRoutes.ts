@@ -1,0 +1,51 @@
+import type {ownerTurfRoutes} from '../../domain/api/ownerTurfs';
+import type {Handlers} from '../http/handler';
+import {mapPage, slicePage} from '../http/paging';
+import {deletePhotoFiles} from '../photos/files';
+import {addTurfPhoto} from '../photos/upload';
+import {getOwnedTurf} from './access';
+import {createTurf, deleteTurf, updateTurf} from './ownerTurfs';
+import {listOwnedTurfs} from './queries';
+import {toTurfView} from './views';
+
+export const ownerTurfHandlers: Handlers<typeof ownerTurfRoutes> = {
+  listOwnerTurfs: ({db, publicUrl}, {caller, query}) =>
+    mapPage(slicePage(listOwnedTurfs(db, caller.id), query), turf =>
+      toTurfView(publicUrl, turf),
+    ),
+
+  getOwnerTurf: ({db, publicUrl}, {caller, params}) =>
+    toTurfView(publicUrl, getOwnedTurf(db, caller.id, params.id)),
+
+  async createTurf(context, {caller, body}) {
+    const turf = await context.db.write(() =>
+      createTurf(context, caller.id, body),
+    );
+    return toTurfView(context.publicUrl, turf);
+  },
+
+  async updateTurf(context, {caller, params, body}) {
+    const {previous, turf} = await context.db.write(() =>
+      updateTurf(context, caller.id, params.id, body),
+    );
+    await deletePhotoFiles(
+      context.photoDirectory,
+      previous.photoIds.filter(photoId => !turf.photoIds.includes(photoId)),
+    );
+    return {
+      ...toTurfView(context.publicUrl, turf),
+      strandedBookings: [],
+      strandedCounterBookings: [],
+    };
+  },
+
+  async deleteTurf({db, photoDirectory}, {caller, params}) {
+    const turf = await db.write(() => deleteTurf(db, caller.id, params.id));
+    await deletePhotoFiles(photoDirectory, turf.photoIds);
+  },
+
+  async uploadTurfPhoto(context, {caller, params, httpRequest}) {
+    const turf = await addTurfPhoto(context, caller.id, params.id, httpRequest);
+    return toTurfView(context.publicUrl, turf);
+  },
+};

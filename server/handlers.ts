@@ -1,8 +1,10 @@
 import type {Routes} from '../domain/api/routes';
 import {accountHandlers} from './account/routes';
 import {authHandlers} from './auth/routes';
+import {bookingHandlers} from './bookings/routes';
 import type {Handlers} from './http/handler';
 import {notificationHandlers} from './notifications/routes';
+import {paymentHandlers} from './payments/routes';
 import {ownerTurfHandlers} from './turfs/ownerRoutes';
 import {turfHandlers} from './turfs/routes';
 
@@ -13,7 +15,9 @@ export const handlers: Partial<Handlers<Routes>> = {
   },
   ...accountHandlers,
   ...authHandlers,
+  ...bookingHandlers,
   ...notificationHandlers,
+  ...paymentHandlers,
   ...ownerTurfHandlers,
   ...turfHandlers,
 };

@@ -1,3 +1,4 @@
+import {LIMITS} from './limits';
 import {HOUR_MS, MINUTE_MS} from './time';
 
 export const BOOKING_STATUSES = [
@@ -45,4 +46,8 @@ export function getReminderTime(
   }
   const reminderTime = booking.start - booking.reminderMinutes * MINUTE_MS;
   return reminderTime > now ? reminderTime : null;
+}
+
+export function getHoldExpiry(now: number): number {
+  return now + LIMITS.holdMinutes * MINUTE_MS;
 }

@@ -1,3 +1,4 @@
+import type {Logger} from 'pino';
 import {MINUTE_MS} from '../../domain/rules/time';
 import type {ServerContext} from '../context';
 import type {Database} from '../db/database';
@@ -41,4 +42,27 @@ export function getRetryDelayMs(
   requestCount: number,
 ): number {
   return Math.min(firstDelayMs * 2 ** requestCount, MAX_RETRY_DELAY_MS);
+}
+
+/**
+ * Sends one request per row concurrently and returns the row count. The caller has already stored
+ * each row's retry time, so a failure or a crash here loses nothing.
+ */
+export async function sendVendorRequests<Row extends {id: string | number}>(
+  logger: Logger,
+  requestName: string,
+  rows: Row[],
+  sendRequest: (row: Row) => Promise<void>,
+): Promise<number> {
+  await Promise.all(
+    rows.map(row =>
+      sendRequest(row).catch(error =>
+        logger.warn(
+          {rowId: row.id, cause: String(error)},
+          `${requestName} request failed and will be retried`,
+        ),
+      ),
+    ),
+  );
+  return rows.length;
 }

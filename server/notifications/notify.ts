@@ -1,3 +1,4 @@
+import {findUser} from '../account/queries';
 import type {DataContext} from '../context';
 import {enqueueSms} from '../sms/outbox';
 import {insertNotification, type NewNotification} from './queries';
@@ -7,15 +8,20 @@ export interface Message
     Pick<NewNotification, 'type' | 'title' | 'body'>,
     Partial<Pick<NewNotification, 'audience' | 'bookingId' | 'slot'>> {
   sendsSms?: boolean;
+  /** Skipped when the user has turned updates off. */
+  isOptional?: boolean;
 }
 
 /** Stores `message` in the current transaction. `userId` is null when the account has been erased. */
 export function notifyUser(
   context: DataContext,
   userId: string | null,
-  {sendsSms, ...message}: Message,
+  {sendsSms, isOptional, ...message}: Message,
 ): void {
-  if (userId === null) {
+  if (
+    userId === null ||
+    (isOptional && !findUser(context.db, userId)?.notifyUpdates)
+  ) {
     return;
   }
   insertNotification(

@@ -1,6 +1,6 @@
 import {DAY_MS, SECOND_MS} from '../../domain/rules/time';
 import type {DataContext, ServerContext} from '../context';
-import {getRetryDelayMs, processDueRows} from '../jobs/job';
+import {getRetryDelayMs, processDueRows, sendVendorRequests} from '../jobs/job';
 import {VENDOR_TIMEOUT_MS} from '../vendors/vendorRequest';
 import {
   countUserSms,
@@ -33,7 +33,6 @@ export async function sendDueSms({
   logger,
 }: ServerContext): Promise<number> {
   const now = clock.now();
-  // The retry is stored before the request, so that a crash cannot lose the message.
   const messages = await processDueRows(
     db,
     () => listDueSms(db, now),
@@ -44,18 +43,8 @@ export async function sendDueSms({
         now + getRetryDelayMs(FIRST_RETRY_DELAY_MS, message.requestCount),
       ),
   );
-  await Promise.all(
-    messages.map(async message => {
-      try {
-        await sms.sendSms(message);
-        await db.write(() => markSmsSent(db, message.id));
-      } catch (error) {
-        logger.warn(
-          {smsId: message.id, cause: String(error)},
-          'SMS request failed and will be retried',
-        );
-      }
-    }),
-  );
-  return messages.length;
+  return sendVendorRequests(logger, 'SMS', messages, async message => {
+    await sms.sendSms(message);
+    await db.write(() => markSmsSent(db, message.id));
+  });
 }

@@ -13,9 +13,7 @@ function isSecureUrl(text: string): boolean {
   );
 }
 
-export const secureUrlSchema = z
-  .string('is required')
-  .refine(isSecureUrl, {
-    message: 'must be an https URL, or an http URL on loopback',
-    abort: true,
-  });
+export const secureUrlSchema = z.string('is required').refine(isSecureUrl, {
+  message: 'must be an https URL, or an http URL on loopback',
+  abort: true,
+});

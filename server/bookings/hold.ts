@@ -1,0 +1,91 @@
+import {randomInt, randomUUID} from 'node:crypto';
+import type {RunRequest} from '../../domain/rules/availability';
+import {getHoldExpiry} from '../../domain/rules/booking';
+import {LIMITS} from '../../domain/rules/limits';
+import type {DataContext} from '../context';
+import type {Database} from '../db/database';
+import {ApiError} from '../http/apiError';
+import {listReservations} from '../reservations/queries';
+import {getPublishedTurf} from '../turfs/access';
+import {assertNoDeletionRequest, assertWithinHoldLimits} from './holdLimits';
+import {findBooking, isCodeTaken, type BookingRecord} from './queries';
+import {quoteSchedule} from './quote';
+import {insertHold} from './writeQueries';
+
+// Omits 0, O, 1, I and L, which are confused when a code is read out.
+const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
+const CODE_LENGTH = 8;
+
+interface HoldRequest extends RunRequest {
+  id?: string;
+  turfId: string;
+}
+
+function generateBookingCode(db: Database): string {
+  let code = '';
+  while (code.length < CODE_LENGTH) {
+    code += CODE_ALPHABET[randomInt(CODE_ALPHABET.length)];
+  }
+  return isCodeTaken(db, code) ? generateBookingCode(db) : code;
+}
+
+function assertIsRetry(
+  booking: BookingRecord,
+  playerId: string,
+  request: HoldRequest,
+): void {
+  const isSameRequest = (['turfId', 'sport', 'start', 'end'] as const).every(
+    field => booking[field] === request[field],
+  );
+  if (booking.playerId !== playerId || !isSameRequest) {
+    throw new ApiError(
+      'id_conflict',
+      `id ${booking.id} belongs to a different booking`,
+    );
+  }
+}
+
+/** Returns the booking's id. */
+export function createHold(
+  {db, clock}: DataContext,
+  playerId: string,
+  request: HoldRequest,
+): string {
+  const now = clock.now();
+  const existingBooking = request.id && findBooking(db, request.id, now);
+  if (existingBooking) {
+    assertIsRetry(existingBooking, playerId, request);
+    return existingBooking.id;
+  }
+
+  const turf = getPublishedTurf(db, request.turfId);
+  if (turf.ownerId === playerId) {
+    throw new ApiError(
+      'own_turf',
+      `The caller owns turf ${turf.id} and cannot book it`,
+    );
+  }
+  assertNoDeletionRequest(db, playerId);
+  const schedule = quoteSchedule(
+    turf,
+    request,
+    listReservations(db, turf.id, request, now),
+    now,
+  );
+  assertWithinHoldLimits(db, playerId, now);
+
+  const id = request.id ?? randomUUID();
+  insertHold(db, {
+    id,
+    code: generateBookingCode(db),
+    turfId: turf.id,
+    playerId,
+    sport: request.sport,
+    holdExpiresAt: getHoldExpiry(now),
+    cancelWindowHours: turf.cancelWindowHours,
+    reminderMinutes: LIMITS.defaultReminderMinutes,
+    createdAt: now,
+    ...schedule,
+  });
+  return id;
+}

@@ -1,0 +1,86 @@
+import type {Booking, bookingRoutes} from '../../domain/api/bookings';
+import type {ServerContext} from '../context';
+import type {Handlers} from '../http/handler';
+import {buildPage, mapPage, parseCursor} from '../http/paging';
+import {moveBooking} from '../moves/move';
+import {voidPendingMove} from '../moves/queries';
+import {getPlayerBooking} from './access';
+import {cancelBookingAsCaller} from './cancel';
+import {createHold} from './hold';
+import {
+  listLatestBookings,
+  listUpcomingBookings,
+  type BookingRecord,
+} from './queries';
+import {setReminder} from './reminders';
+import {getBookingResponse, toBookingResponse} from './response';
+
+async function changePlayerBooking(
+  context: ServerContext,
+  playerId: string,
+  bookingId: string,
+  applyChange: (booking: BookingRecord) => void,
+): Promise<Booking> {
+  await context.db.write(() =>
+    applyChange(getPlayerBooking(context, playerId, bookingId)),
+  );
+  return getBookingResponse(context, bookingId);
+}
+
+export const bookingHandlers: Handlers<typeof bookingRoutes> = {
+  async createHold(context, {caller, body}) {
+    const bookingId = await context.db.write(() =>
+      createHold(context, caller.id, body),
+    );
+    return getBookingResponse(context, bookingId);
+  },
+
+  listBookings(context, {caller, query: {scope, cursor, limit}}) {
+    const {db, clock} = context;
+    const [cursorStart, cursorRowNumber] = parseCursor<[number, number]>(
+      cursor,
+      [scope === 'upcoming' ? 0 : Number.MAX_SAFE_INTEGER, 0],
+    );
+    const filter = {
+      playerId: caller.id,
+      now: clock.now(),
+      cursorStart,
+      cursorRowNumber,
+      limit,
+    };
+    const bookings =
+      scope === 'upcoming'
+        ? listUpcomingBookings(db, filter)
+        : listLatestBookings(db, filter, scope === 'past');
+    const page = buildPage(bookings, limit, booking => [
+      booking.start,
+      booking.rowNumber,
+    ]);
+    return mapPage(page, booking => toBookingResponse(context, booking));
+  },
+
+  getBooking: (context, {caller, params}) =>
+    toBookingResponse(context, getPlayerBooking(context, caller.id, params.id)),
+
+  updateBooking: (context, {caller, params, body}) =>
+    changePlayerBooking(context, caller.id, params.id, booking =>
+      setReminder(context, booking, body.reminderMinutes),
+    ),
+
+  async cancelBooking(context, {caller, params, body}) {
+    await context.db.write(() =>
+      cancelBookingAsCaller(context, caller.id, params.id, body),
+    );
+    return getBookingResponse(context, params.id);
+  },
+
+  async moveBooking(context, {caller, params, body}) {
+    const order = await moveBooking(context, caller.id, params.id, body);
+    return {...getBookingResponse(context, params.id), ...order};
+  },
+
+  discardMove: (context, {caller, params}) =>
+    changePlayerBooking(context, caller.id, params.id, booking =>
+      voidPendingMove(context.db, booking.id),
+    ),
+};

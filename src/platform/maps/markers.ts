@@ -20,7 +20,9 @@ export function toCoordinates([lng = 0, lat = 0]: Position): Coordinates {
   return {lat, lng};
 }
 
-export function toFeatureCollection(pins: MapPin[]): FeatureCollection<Point> {
+export function toFeatureCollection(
+  pins: MapPin[],
+): FeatureCollection<Point, {pinId: string}> {
   return {
     type: 'FeatureCollection',
     features: pins.map(pin => ({

@@ -2,7 +2,7 @@ import Bugsnag from '@bugsnag/react-native';
 import {disabledCrashReporter} from '../disabledCrashReporter';
 import type {CrashReporter} from '../types';
 
-/** The key and the privacy options are native settings: see CrashReporting.kt and AppDelegate.swift. */
+/** The key and the privacy options are native settings: see CrashReporting.kt and CrashReporting.swift. */
 export function createCrashReporter(apiKey: string | undefined): CrashReporter {
   if (!apiKey) {
     return disabledCrashReporter;

@@ -9,3 +9,10 @@ declare module 'iconsax-react-nativejs/dist/esm/*' {
   const glyph: Icon;
   export default glyph;
 }
+
+declare module '*.png' {
+  import type {ImageSourcePropType} from 'react-native';
+
+  const source: ImageSourcePropType;
+  export default source;
+}

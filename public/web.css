@@ -45,9 +45,9 @@ body {
   outline-offset: -2px;
 }
 
-/* A text field shows focus with its own border, and a dialog with its scrim. */
+/* A text field shows focus with its own border. */
 input:focus-visible,
 textarea:focus-visible,
-[role='dialog']:focus-visible {
+[tabindex='-1']:focus-visible {
   outline: none;
 }

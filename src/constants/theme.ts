@@ -72,6 +72,7 @@ export const FONT_FAMILIES = {
 
 export const LAYOUT = {
   gutter: 20,
+  bottomPadding: 16,
   cardRadius: 24,
   columnWidth: 450,
   tabBarHeight: 64,

@@ -1,6 +1,6 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import {create} from 'zustand';
 import {createJSONStorage, persist} from 'zustand/middleware';
+import {deviceStorage} from './storage';
 
 export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
 export type ThemePreference = (typeof THEME_PREFERENCES)[number];
@@ -17,6 +17,6 @@ export const useThemeStore = create<ThemeState>()(
       preference: 'system',
       setPreference: preference => set({preference}),
     }),
-    {name: 'pitchlight.theme', storage: createJSONStorage(() => AsyncStorage)},
+    {name: 'theme', storage: createJSONStorage(() => deviceStorage)},
   ),
 );

@@ -1,0 +1,51 @@
+import type {ReactElement} from 'react';
+import {Pressable, View} from 'react-native';
+import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
+import {RowContent, type RowContentProps} from '../List/RowContent';
+
+const THUMB_TRAVEL = 20;
+const ANIMATION_MS = 160;
+
+interface SwitchRowProps extends Omit<RowContentProps, 'tone'> {
+  isOn: boolean;
+  onChange(isOn: boolean): void;
+  isDisabled?: boolean;
+}
+
+/** A labelled switch. The whole row is the touch target. */
+export function SwitchRow({
+  isOn,
+  onChange,
+  isDisabled = false,
+  ...content
+}: SwitchRowProps): ReactElement {
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [
+      {
+        translateX: withTiming(isOn ? THUMB_TRAVEL : 0, {
+          duration: ANIMATION_MS,
+        }),
+      },
+    ],
+  }));
+  return (
+    <Pressable
+      role="switch"
+      aria-checked={isOn}
+      aria-label={content.title}
+      accessibilityHint={content.description}
+      disabled={isDisabled}
+      onPress={() => onChange(!isOn)}
+      className={`min-h-12 flex-row items-center gap-3 py-2 ${isDisabled ? 'opacity-40' : 'active:opacity-70'}`}>
+      <RowContent {...content} />
+      <View
+        className={`h-8 w-[52px] items-start rounded-full p-1 ${isOn ? 'bg-lime' : 'bg-outline'}`}>
+        <Animated.View style={thumbStyle}>
+          <View
+            className={`h-6 w-6 rounded-full ${isOn ? 'bg-on-lime' : 'bg-white'}`}
+          />
+        </Animated.View>
+      </View>
+    </Pressable>
+  );
+}

@@ -1,0 +1,54 @@
+import type {ReactElement, ReactNode} from 'react';
+import {View} from 'react-native';
+import {AppText} from '../Text/AppText';
+
+export interface FieldProps {
+  label: string;
+  hint?: string;
+  /** Replaces `hint`. */
+  error?: string;
+}
+
+/** Classes for the 48-point box of a text or picker field. */
+export function getFieldBoxClasses(
+  error: string | undefined,
+  isFocused: boolean,
+): string {
+  const borderClass = isFocused ? 'border-violet' : 'border-outline';
+  return `min-h-12 flex-row items-center gap-2 rounded-2xl border bg-surface px-3.5 ${error ? 'border-danger' : borderClass}`;
+}
+
+export function FieldError({
+  message,
+}: {
+  message: string | undefined;
+}): ReactNode {
+  return (
+    !!message && (
+      <AppText role="alert" aria-live="polite" variant="small" tone="danger">
+        {message}
+      </AppText>
+    )
+  );
+}
+
+/** Puts a label above any control, and its hint or error below. */
+export function Field({
+  label,
+  hint,
+  error,
+  children,
+}: FieldProps & {children: ReactNode}): ReactElement {
+  return (
+    <View className="gap-1.5">
+      <AppText variant="label">{label}</AppText>
+      {children}
+      <FieldError message={error} />
+      {!error && !!hint && (
+        <AppText variant="small" tone="soft">
+          {hint}
+        </AppText>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,48 @@
+import {useState, type ReactElement, type ReactNode} from 'react';
+import {View} from 'react-native';
+import {AppText} from '../Text/AppText';
+import {Field, getFieldBoxClasses, type FieldProps} from './Field';
+import {ThemedTextInput, type ThemedTextInputProps} from './ThemedTextInput';
+
+export interface TextFieldProps extends FieldProps, ThemedTextInputProps {
+  /** Fixed text before the value, such as `+91`. */
+  prefix?: string;
+  trailing?: ReactNode;
+}
+
+export function TextField({
+  label,
+  hint,
+  error,
+  prefix,
+  trailing,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <Field label={label} hint={hint} error={error}>
+      <View className={getFieldBoxClasses(error, isFocused)}>
+        {!!prefix && (
+          <AppText variant="cardTitle" tone="soft">
+            {prefix}
+          </AppText>
+        )}
+        <ThemedTextInput
+          aria-label={label}
+          {...inputProps}
+          onFocus={event => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+        />
+        {trailing}
+      </View>
+    </Field>
+  );
+}

@@ -1,0 +1,26 @@
+import type {ReactElement, Ref} from 'react';
+import {TextInput, type TextInputProps} from 'react-native';
+import {useTheme} from '../../utils/hooks/Theme/useTheme';
+import {MAX_FONT_SCALE} from '../Text/AppText';
+
+export interface ThemedTextInputProps extends Omit<
+  TextInputProps,
+  'className' | 'style'
+> {
+  ref?: Ref<TextInput>;
+}
+
+/** The borderless input inside `TextField` and `SearchField`. */
+export function ThemedTextInput(props: ThemedTextInputProps): ReactElement {
+  const {colors} = useTheme();
+  return (
+    <TextInput
+      placeholderTextColor={colors.soft}
+      cursorColor={colors.violet}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      textAlignVertical={props.multiline ? 'top' : 'center'}
+      className={`min-w-0 flex-1 self-stretch px-0 font-regular text-[16px] text-ink ${props.multiline ? 'min-h-28 py-3' : 'min-h-11 py-0'}`}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import {FlashList, type FlashListProps} from '@shopify/flash-list';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {LAYOUT} from '../../constants/theme';
+import {useBottomClearance} from '../Screen/useBottomClearance';
+import {useRefreshControl} from '../Screen/useRefreshControl';
+
+export interface ItemListProps<Item> {
+  items: readonly Item[];
+  renderItem: FlashListProps<Item>['renderItem'];
+  header?: ReactElement;
+  footer?: ReactElement;
+  empty: ReactElement;
+  onRefresh(): Promise<unknown>;
+  onEndReached?(): void;
+}
+
+// By default FlashList keeps the first visible item in place, which hides items inserted above it.
+const SCROLL_ANCHORING = {disabled: true};
+
+const getItemId = (item: {id: string}): string => item.id;
+
+function ItemSeparator(): ReactElement {
+  return <View className="h-3" />;
+}
+
+/** A recycling list that fills a `Screen` with `isScrollable={false}`. */
+export function ItemList<Item extends {id: string}>({
+  items,
+  renderItem,
+  header,
+  footer,
+  empty,
+  onRefresh,
+  onEndReached,
+}: ItemListProps<Item>): ReactElement {
+  const paddingBottom = useBottomClearance();
+  const refreshControl = useRefreshControl(onRefresh);
+  return (
+    <FlashList
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={getItemId}
+      ItemSeparatorComponent={ItemSeparator}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      ListEmptyComponent={empty}
+      refreshControl={refreshControl}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={2}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{paddingHorizontal: LAYOUT.gutter, paddingBottom}}
+    />
+  );
+}

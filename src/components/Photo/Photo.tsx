@@ -1,0 +1,56 @@
+import {useCallback, useState, type ReactElement} from 'react';
+import {Image, StyleSheet, View} from 'react-native';
+import Svg, {Path} from 'react-native-svg';
+import {useTheme} from '../../utils/hooks/Theme/useTheme';
+
+const PITCH_MARKINGS =
+  'M30 20h100v60H30zM80 20v60M80 39a11 11 0 1 0 0 22 11 11 0 0 0 0-22zM30 35h15v30H30M130 35h-15v30h15';
+
+interface PhotoProps {
+  /** A drawn pitch is shown when this is null or fails to load. */
+  uri: string | null;
+  /** Omit it for a photo that is decorative. */
+  accessibilityLabel?: string;
+  /** Size and radius, such as `h-40 rounded-2xl`. */
+  className: string;
+}
+
+export function Photo({
+  uri,
+  accessibilityLabel,
+  className,
+}: PhotoProps): ReactElement {
+  const {colors} = useTheme();
+  const [failedUri, setFailedUri] = useState<string | null>(null);
+  // A new `onError` identity makes react-native-web load the image again.
+  const handleError = useCallback(() => setFailedUri(uri), [uri]);
+  return (
+    <View className={`overflow-hidden bg-muted ${className}`}>
+      {uri && uri !== failedUri ? (
+        <Image
+          source={{uri}}
+          accessible={!!accessibilityLabel}
+          aria-label={accessibilityLabel}
+          resizeMode="cover"
+          onError={handleError}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        <Svg
+          aria-hidden
+          width="100%"
+          height="100%"
+          viewBox="0 0 160 100"
+          style={StyleSheet.absoluteFill}>
+          <Path
+            d={PITCH_MARKINGS}
+            fill="none"
+            stroke={colors.outline}
+            strokeWidth={1.5}
+            strokeLinejoin="round"
+          />
+        </Svg>
+      )}
+    </View>
+  );
+}

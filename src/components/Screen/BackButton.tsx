@@ -1,0 +1,18 @@
+import {useNavigation} from '@react-navigation/native';
+import ArrowLeft2 from 'iconsax-react-nativejs/dist/esm/ArrowLeft2';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {IconButton} from '../Button/IconButton';
+
+/** To ask before leaving, use `usePreventRemove`: it also covers gestures and Android's back button. */
+export function BackButton(): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon={ArrowLeft2}
+      label={t('common.back')}
+      onPress={navigation.goBack}
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import type {ReactElement, ReactNode} from 'react';
+import {View} from 'react-native';
+import {Button, type ButtonProps} from '../Button/Button';
+import type {Glyph} from '../Icon/Icon';
+import {AppText} from '../Text/AppText';
+import {Drawing} from './Drawing';
+
+interface EmptyStateProps {
+  /** The subject of the drawing. */
+  icon: Glyph;
+  title: string;
+  message?: string;
+  action?: ButtonProps;
+  isError?: boolean;
+  children?: ReactNode;
+}
+
+export function EmptyState({
+  icon,
+  title,
+  message,
+  action,
+  isError = false,
+  children,
+}: EmptyStateProps): ReactElement {
+  return (
+    <View className="items-center gap-4 py-8">
+      <Drawing subject={icon} isLit={!isError} />
+      <View
+        role={isError ? 'alert' : undefined}
+        className="w-full max-w-[300px] gap-1">
+        <AppText role="heading" variant="heading" className="text-center">
+          {title}
+        </AppText>
+        {!!message && (
+          <AppText tone="soft" className="text-center">
+            {message}
+          </AppText>
+        )}
+      </View>
+      {children}
+      {action && <Button className="min-w-40 max-w-full" {...action} />}
+    </View>
+  );
+}

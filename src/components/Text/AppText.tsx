@@ -1,0 +1,54 @@
+import type {ReactElement} from 'react';
+import {Text, type TextProps} from 'react-native';
+
+const VARIANT_CLASSES = {
+  display: 'font-bold text-[32px] leading-[44px]',
+  title: 'font-bold text-[24px] leading-[34px]',
+  heading: 'font-bold text-[20px] leading-[28px]',
+  subheading: 'font-bold text-[16px] leading-[24px]',
+  cardTitle: 'font-semibold text-[16px] leading-[24px]',
+  label: 'font-semibold text-[14px] leading-[20px]',
+  bodyLarge: 'font-regular text-[16px] leading-[24px]',
+  body: 'font-regular text-[14px] leading-[22px]',
+  small: 'font-medium text-[12px] leading-[18px]',
+};
+
+const TONE_CLASSES = {
+  ink: 'text-ink',
+  soft: 'text-soft',
+  violet: 'text-violet',
+  success: 'text-success',
+  warning: 'text-warning',
+  danger: 'text-danger',
+  lime: 'text-lime',
+  onInk: 'text-on-ink',
+  onLime: 'text-on-lime',
+  white: 'text-white',
+};
+
+export const MAX_FONT_SCALE = 2;
+/** The limit for text inside a control of fixed size. */
+export const COMPACT_FONT_SCALE = 1.2;
+
+export type TextTone = keyof typeof TONE_CLASSES;
+
+interface AppTextProps extends TextProps {
+  variant?: keyof typeof VARIANT_CLASSES;
+  /** Set the colour here: a colour in `className` does not reliably override it. */
+  tone?: TextTone;
+}
+
+export function AppText({
+  variant = 'body',
+  tone = 'ink',
+  className = '',
+  ...textProps
+}: AppTextProps): ReactElement {
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      className={`${VARIANT_CLASSES[variant]} ${TONE_CLASSES[tone]} ${className}`}
+      {...textProps}
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import type {ReactElement} from 'react';
+import type {StackParams} from '../models/navigation';
+import {DeleteAccountScreen} from '../screens/profile/DeleteAccountScreen';
+import {NotificationsScreen} from '../screens/notifications/NotificationsScreen';
+import {SignInScreen} from '../screens/auth/SignInScreen';
+import {CheckoutScreen} from '../screens/booking/CheckoutScreen';
+import {ConfirmationScreen} from '../screens/booking/ConfirmationScreen';
+import {MoveBookingScreen} from '../screens/booking/MoveBookingScreen';
+import {TurfDetailScreen} from '../screens/booking/TurfDetailScreen';
+import {TurfReviewsScreen} from '../screens/booking/TurfReviewsScreen';
+import {CompareScreen} from '../screens/discovery/CompareScreen';
+import {SearchScreen} from '../screens/discovery/SearchScreen';
+import {BookingDetailScreen} from '../screens/organiser/BookingDetailScreen';
+import {SlotAlertsScreen} from '../screens/organiser/SlotAlertsScreen';
+import {SplitCostScreen} from '../screens/organiser/SplitCostScreen';
+import {WriteReviewScreen} from '../screens/organiser/WriteReviewScreen';
+import {
+  ClosureScreen,
+  OwnerBookingScreen,
+  renderWithSuspense,
+  TurfEditorScreen,
+  TurfMapScreen,
+} from './lazyScreens';
+import {RoleTabs} from './RoleTabs';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+/** The role selects only the tabs, so a link or a notification opens its screen in either role. */
+export function AppStack({isSignedIn}: {isSignedIn: boolean}): ReactElement {
+  return (
+    <Stack.Navigator
+      // After sign-in, opens the link that led to the sign-in screen.
+      UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+      screenLayout={renderWithSuspense}
+      screenOptions={{headerShown: false}}>
+      {isSignedIn ? (
+        <>
+          <Stack.Screen name="Tabs" component={RoleTabs} />
+          <Stack.Screen name="Notifications" component={NotificationsScreen} />
+          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+          <Stack.Screen name="Search" component={SearchScreen} />
+          <Stack.Screen name="TurfMap" component={TurfMapScreen} />
+          <Stack.Screen name="Compare" component={CompareScreen} />
+          <Stack.Screen name="TurfDetail" component={TurfDetailScreen} />
+          <Stack.Screen name="TurfReviews" component={TurfReviewsScreen} />
+          <Stack.Screen name="Checkout" component={CheckoutScreen} />
+          <Stack.Screen name="Confirmation" component={ConfirmationScreen} />
+          <Stack.Screen name="MoveBooking" component={MoveBookingScreen} />
+          <Stack.Screen name="BookingDetail" component={BookingDetailScreen} />
+          <Stack.Screen name="SplitCost" component={SplitCostScreen} />
+          <Stack.Screen name="WriteReview" component={WriteReviewScreen} />
+          <Stack.Screen name="SlotAlerts" component={SlotAlertsScreen} />
+          <Stack.Screen name="TurfEditor" component={TurfEditorScreen} />
+          <Stack.Screen name="OwnerBooking" component={OwnerBookingScreen} />
+          <Stack.Screen name="Closure" component={ClosureScreen} />
+        </>
+      ) : (
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+      )}
+    </Stack.Navigator>
+  );
+}

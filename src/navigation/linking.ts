@@ -1,0 +1,59 @@
+import {getStateFromPath, type LinkingOptions} from '@react-navigation/native';
+import type {StackParams} from '../models/navigation';
+
+/** The server serves the web app under this path. Links on phones omit it. */
+const BASE_PATH = '/app';
+
+function addBasePath(path: string): string {
+  return path.startsWith(BASE_PATH)
+    ? path
+    : `${BASE_PATH}/${path.replace(/^\//, '')}`;
+}
+
+export const linking: LinkingOptions<StackParams> = {
+  prefixes: ['pitchlight://'],
+  getStateFromPath: (path, config) =>
+    getStateFromPath(addBasePath(path), config),
+
+  config: {
+    path: BASE_PATH,
+    // Puts the tabs under a deep-linked screen, so that its back button leads there.
+    initialRouteName: 'Tabs',
+    screens: {
+      SignIn: 'sign-in',
+      Tabs: {
+        screens: {
+          Home: '',
+          Bookings: 'bookings',
+          Favourites: 'favourites',
+          Profile: 'profile',
+          OwnerDashboard: 'owner',
+          OwnerCalendar: 'owner/calendar',
+          OwnerPayouts: 'owner/payouts',
+          OwnerProfile: 'owner/profile',
+        },
+      },
+      Notifications: 'notifications',
+      DeleteAccount: 'profile/deletion',
+      Search: 'search',
+      TurfMap: 'map',
+      Compare: {
+        path: 'compare',
+        parse: {turfIds: (text: string) => text.split(',')},
+        stringify: {turfIds: (turfIds: string[]) => turfIds.join(',')},
+      },
+      TurfDetail: 'turfs/:turfId',
+      TurfReviews: 'turfs/:turfId/reviews',
+      Checkout: 'checkout/:bookingId',
+      Confirmation: 'confirmation/:bookingId',
+      MoveBooking: 'bookings/:bookingId/move',
+      BookingDetail: 'bookings/:bookingId',
+      SplitCost: 'bookings/:bookingId/split',
+      WriteReview: 'bookings/:bookingId/review',
+      SlotAlerts: 'alerts',
+      TurfEditor: 'owner/turf',
+      OwnerBooking: 'owner/bookings/:bookingId',
+      Closure: 'owner/turfs/:turfId/closure',
+    },
+  },
+};

@@ -1,0 +1,2 @@
+import {Screen} from '../../../components/Screen/Screen';
+export const SignInScreen = (): React.ReactElement => <Screen title="SignIn">{null}</Screen>;

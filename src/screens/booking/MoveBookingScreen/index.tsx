@@ -1,0 +1,2 @@
+import {Screen} from '../../../components/Screen/Screen';
+export const MoveBookingScreen = (): React.ReactElement => <Screen title="MoveBooking">{null}</Screen>;

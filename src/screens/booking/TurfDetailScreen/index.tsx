@@ -1,0 +1,2 @@
+import {Screen} from '../../../components/Screen/Screen';
+export const TurfDetailScreen = (): React.ReactElement => <Screen title="TurfDetail">{null}</Screen>;

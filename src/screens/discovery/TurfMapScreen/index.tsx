@@ -1,0 +1,2 @@
+import {Screen} from '../../../components/Screen/Screen';
+export const TurfMapScreen = (): React.ReactElement => <Screen title="TurfMap">{null}</Screen>;

@@ -1,0 +1,2 @@
+import {Screen} from '../../../components/Screen/Screen';
+export const WriteReviewScreen = (): React.ReactElement => <Screen title="WriteReview">{null}</Screen>;

@@ -1,0 +1,2 @@
+import {Screen} from '../../../components/Screen/Screen';
+export const OwnerBookingScreen = (): React.ReactElement => <Screen title="OwnerBooking">{null}</Screen>;

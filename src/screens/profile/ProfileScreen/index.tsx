@@ -1,0 +1,2 @@
+import {Screen} from '../../../components/Screen/Screen';
+export const ProfileScreen = (): React.ReactElement => <Screen title="Profile">{null}</Screen>;

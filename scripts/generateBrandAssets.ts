@@ -20,6 +20,8 @@ interface MarkLayout {
   hasTile: boolean;
 }
 
+const FULL_MARK = {size: SPLASH_MARK_SIZE, padding: 0, hasTile: true};
+
 const ANDROID_IMAGES = [
   {type: 'mipmap', name: 'ic_launcher', size: 44, padding: 2, hasTile: true},
   // A launcher shows the inner 72 dp of an adaptive icon's 108 dp.
@@ -97,14 +99,15 @@ async function writeIosAssets(): Promise<void> {
   );
   for (const scale of IOS_SCALES) {
     await writePng(
-      renderMark({size: SPLASH_MARK_SIZE, padding: 0, hasTile: true}, scale),
+      renderMark(FULL_MARK, scale),
       `${IOS_DIRECTORY}/SplashMark.imageset/mark@${scale}x.png`,
     );
   }
 }
 
-void Promise.all([
-  writeAndroidAssets(),
-  writeIosAssets(),
-  copyFile(MARK_PATH, 'public/favicon.svg'),
-]);
+async function writeSharedAssets(): Promise<void> {
+  await copyFile(MARK_PATH, 'public/favicon.svg');
+  await writePng(renderMark(FULL_MARK, 3), 'src/assets/brand/mark.png');
+}
+
+void Promise.all([writeAndroidAssets(), writeIosAssets(), writeSharedAssets()]);

@@ -4,6 +4,7 @@ import {authHandlers} from './auth/routes';
 import {bookingHandlers} from './bookings/routes';
 import type {Handlers} from './http/handler';
 import {notificationHandlers} from './notifications/routes';
+import {placeHandlers} from './places/routes';
 import {paymentHandlers} from './payments/routes';
 import {ownerTurfHandlers} from './turfs/ownerRoutes';
 import {turfHandlers} from './turfs/routes';
@@ -17,6 +18,7 @@ export const handlers: Partial<Handlers<Routes>> = {
   ...authHandlers,
   ...bookingHandlers,
   ...notificationHandlers,
+  ...placeHandlers,
   ...paymentHandlers,
   ...ownerTurfHandlers,
   ...turfHandlers,

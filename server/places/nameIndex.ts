@@ -72,8 +72,12 @@ export function createNameMatcher<Item extends Named>(
         yield [key, PARTIAL_QUALITY];
       }
     }
-    const maxEditDistance = getMaxEditDistance(phrase);
-    if (maxEditDistance > 0 && !entriesByKey.has(phrase.key)) {
+    // A known name can still be a slip for a larger place, as Kanur is for Kanpur.
+    const maxEditDistance = Math.min(
+      getMaxEditDistance(phrase),
+      entriesByKey.has(phrase.key) ? Number(phrase.isWholeQuery) : Infinity,
+    );
+    if (maxEditDistance > 0) {
       const results = entriesByKey.fuzzyGet(phrase.key, maxEditDistance);
       for (const [key, [, editDistance]] of results) {
         yield [key, QUALITY_PER_EDIT ** editDistance];

@@ -46,7 +46,7 @@ interface BookingPageFilter {
   limit: number;
 }
 
-const SELECT_BOOKINGS = `
+export const SELECT_BOOKINGS = `
   SELECT b.rowid AS rowNumber, b.id, b.code, b.turf_id AS turfId, b.pitch_id AS pitchId, b.player_id AS playerId,
          b.sport, b.start_at AS start, b.end_at AS end, b.grid_day AS gridDay, b.amount, b.status,
          b.hold_expires_at AS holdExpiresAt, b.cancel_window_hours AS cancelWindowHours,
@@ -65,7 +65,7 @@ const HAS_TAKEN_MONEY =
 const SELECT_BY_ID = `${SELECT_BOOKINGS} WHERE b.id = :bookingId`;
 
 /** Every record carries its status at `now`, whether or not the jobs have stored it. */
-function selectBookings<Filter extends {now: number}>(
+export function selectBookings<Filter extends {now: number}>(
   db: Database,
   sql: string,
   filter: Filter,

@@ -1,0 +1,62 @@
+// Counter bookings, which an owner may place at any time: in the past or outside the opening hours.
+import {calculatePrice} from './price';
+import type {TurfSchedule} from './schedule';
+import {getGridDayStart, getGridInterval, type GridSegment} from './slots';
+import {DAY_MS, type Interval} from './time';
+
+const WEEK_MS = 7 * DAY_MS;
+
+export interface CounterPayment {
+  amount: number;
+  paidAmount: number;
+  paidMethod: 'cash' | 'upi' | null;
+}
+
+/** Maps each invalid field to the sentence shown beside it. */
+export function findCounterPaymentErrors({
+  amount,
+  paidAmount,
+  paidMethod,
+}: CounterPayment): Record<string, string> {
+  const errors: Record<string, string> = {};
+  if (paidAmount > amount) {
+    errors.paidAmount = 'The amount paid cannot be more than the price';
+  }
+  if (paidAmount > 0 && paidMethod === null) {
+    errors.paidMethod = 'Choose cash or UPI';
+  }
+  return errors;
+}
+
+export function listWeeklyIntervals(
+  {start, end}: Interval,
+  weekCount: number,
+): Interval[] {
+  return Array.from({length: weekCount}, (_, weekIndex) => ({
+    start: start + weekIndex * WEEK_MS,
+    end: end + weekIndex * WEEK_MS,
+  }));
+}
+
+function splitByGridDay(turf: TurfSchedule, interval: Interval): GridSegment[] {
+  const segments: GridSegment[] = [];
+  let start = interval.start;
+  while (start < interval.end) {
+    const dayStart = getGridDayStart(turf, start);
+    const gridEnd = getGridInterval(turf, dayStart)?.end ?? dayStart;
+    const end = Math.min(interval.end, Math.max(dayStart + DAY_MS, gridEnd));
+    segments.push({start, end, dayStart});
+    start = end;
+  }
+  return segments;
+}
+
+/** The turf's price for `interval`, whether or not it consists of whole slots. */
+export function calculateListedPrice(
+  turf: TurfSchedule,
+  sport: string,
+  pitchId: string,
+  interval: Interval,
+): number {
+  return calculatePrice(turf, sport, pitchId, splitByGridDay(turf, interval));
+}

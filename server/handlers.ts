@@ -8,6 +8,10 @@ import {placeHandlers} from './places/routes';
 import {paymentHandlers} from './payments/routes';
 import {ownerTurfHandlers} from './turfs/ownerRoutes';
 import {turfHandlers} from './turfs/routes';
+import {favouriteHandlers} from './favourites/routes';
+import {reviewHandlers} from './reviews/routes';
+import {searchHandlers} from './search/routes';
+import {slotAlertHandlers} from './slotAlerts/routes';
 
 export const handlers: Partial<Handlers<Routes>> = {
   getHealth: ({db}) => {
@@ -22,4 +26,8 @@ export const handlers: Partial<Handlers<Routes>> = {
   ...paymentHandlers,
   ...ownerTurfHandlers,
   ...turfHandlers,
+  ...favouriteHandlers,
+  ...reviewHandlers,
+  ...searchHandlers,
+  ...slotAlertHandlers,
 };

@@ -5,6 +5,7 @@ import {JOBS} from './jobs/jobs';
 import {createJobRunner, type JobRunner} from './jobs/runner';
 import {createBroadcastJob} from './live/broadcast';
 import {createSocketServer} from './live/socketServer';
+import {getTurfIndex} from './turfs/turfIndex';
 
 export interface PitchlightServer {
   httpServer: http.Server;
@@ -18,6 +19,8 @@ export function createServer(
   context: ServerContext,
   app = createApp(context),
 ): PitchlightServer {
+  // Built before the first request, which would otherwise wait for it.
+  getTurfIndex(context.db);
   const httpServer = http.createServer(app);
   const socketServer = createSocketServer(context, httpServer);
   const jobRunner = createJobRunner(context, [

@@ -31,6 +31,7 @@ export const reviewContentSchema = z.object({
   stars: z.int(STARS_MESSAGE).min(1, STARS_MESSAGE).max(5, STARS_MESSAGE),
   text: createTextSchema(LIMITS.maxReviewLength).nullish(),
 });
+export type ReviewContent = z.output<typeof reviewContentSchema>;
 
 export const reviewRoutes = {
   listReviews: {

@@ -31,6 +31,7 @@ const filtersSchema = z.object({
   start: clockSchema.optional(),
   duration: durationQuerySchema,
 });
+export type SearchFilters = z.output<typeof filtersSchema>;
 
 const areaFiltersSchema = filtersSchema.extend({
   lat: latitudeQuerySchema,
@@ -39,6 +40,15 @@ const areaFiltersSchema = filtersSchema.extend({
     z.number().positive().max(LIMITS.maxRadiusKm),
   ).default(15),
 });
+export type AreaFilters = z.output<typeof areaFiltersSchema>;
+
+const searchQuerySchema = areaFiltersSchema.extend({
+  ...pageQuerySchema.shape,
+  sort: z.enum(['distance', 'rating', 'price']).default('distance'),
+  /** How many upcoming free times each card carries. */
+  freeTimeCount: createQueryNumberSchema(z.int().min(0).max(4)).default(0),
+});
+export type SearchQuery = z.output<typeof searchQuerySchema>;
 
 const turfPinSchema = z.object({
   id: idSchema,
@@ -57,12 +67,7 @@ export const searchRoutes = {
     access: 'user',
     summary:
       'Searches published turfs. With `start`, a turf matches only if that exact run can be held on `date` (default: today); with `date` alone, if any run that day can.',
-    query: areaFiltersSchema.extend({
-      ...pageQuerySchema.shape,
-      sort: z.enum(['distance', 'rating', 'price']).default('distance'),
-      /** How many upcoming free times each card carries. */
-      freeTimeCount: createQueryNumberSchema(z.int().min(0).max(4)).default(0),
-    }),
+    query: searchQuerySchema,
     response: createPageSchema(turfCardSchema),
   },
   listTurfPins: {

@@ -26,3 +26,34 @@ export function getDistanceKm(from: Coordinates, to: Coordinates): number {
     Math.asin(Math.sqrt(latTerm * latTerm + lngScale * lngTerm * lngTerm))
   );
 }
+
+/** Bounds that contain every point within `radiusKm` of `centre`. */
+export function getCircleBounds(centre: Coordinates, radiusKm: number): Bounds {
+  const radiusRadians = radiusKm / EARTH_RADIUS_KM;
+  const latSpan = radiusRadians / RADIANS_PER_DEGREE;
+  const lngSpan =
+    Math.asin(
+      Math.sin(radiusRadians) / Math.cos(centre.lat * RADIANS_PER_DEGREE),
+    ) / RADIANS_PER_DEGREE;
+  // False when the circle crosses the antimeridian, or contains a pole and `lngSpan` is NaN.
+  const hasLngRange = Math.abs(centre.lng) + lngSpan <= 180;
+  return {
+    north: centre.lat + latSpan,
+    south: centre.lat - latSpan,
+    east: hasLngRange ? centre.lng + lngSpan : 180,
+    west: hasLngRange ? centre.lng - lngSpan : -180,
+  };
+}
+
+/** Bounds whose `west` is greater than their `east` cross the antimeridian. */
+export function isInBounds(
+  lat: number,
+  lng: number,
+  {north, south, east, west}: Bounds,
+): boolean {
+  return (
+    lat >= south &&
+    lat <= north &&
+    (west <= east ? lng >= west && lng <= east : lng >= west || lng <= east)
+  );
+}

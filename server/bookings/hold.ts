@@ -6,10 +6,10 @@ import type {DataContext} from '../context';
 import type {Database} from '../db/database';
 import {ApiError} from '../http/apiError';
 import {listReservations} from '../reservations/queries';
-import {getPublishedTurf} from '../turfs/access';
+import {getBookableTurf} from '../turfs/access';
 import {assertNoDeletionRequest, assertWithinHoldLimits} from './holdLimits';
 import {findBooking, isCodeTaken, type BookingRecord} from './queries';
-import {quoteSchedule} from './quote';
+import {isSameRun, quoteSchedule} from './quote';
 import {insertHold} from './writeQueries';
 
 // Omits 0, O, 1, I and L, which are confused when a code is read out.
@@ -34,10 +34,7 @@ function assertIsRetry(
   playerId: string,
   request: HoldRequest,
 ): void {
-  const isSameRequest = (['turfId', 'sport', 'start', 'end'] as const).every(
-    field => booking[field] === request[field],
-  );
-  if (booking.playerId !== playerId || !isSameRequest) {
+  if (booking.playerId !== playerId || !isSameRun(booking, request)) {
     throw new ApiError(
       'id_conflict',
       `id ${booking.id} belongs to a different booking`,
@@ -58,13 +55,7 @@ export function createHold(
     return existingBooking.id;
   }
 
-  const turf = getPublishedTurf(db, request.turfId);
-  if (turf.ownerId === playerId) {
-    throw new ApiError(
-      'own_turf',
-      `The caller owns turf ${turf.id} and cannot book it`,
-    );
-  }
+  const turf = getBookableTurf(db, playerId, request.turfId);
   assertNoDeletionRequest(db, playerId);
   const schedule = quoteSchedule(
     turf,

@@ -20,6 +20,15 @@ const REJECTION_MESSAGES: Record<RunRejection, string> = {
   slot_taken: 'Slot just taken: no pitch is free from start to end',
 };
 
+export function isSameRun(
+  first: RunRequest & {turfId: string},
+  second: RunRequest & {turfId: string},
+): boolean {
+  return (['turfId', 'sport', 'start', 'end'] as const).every(
+    field => first[field] === second[field],
+  );
+}
+
 export function createRejectionError(rejection: RunRejection): ApiError {
   return new ApiError(rejection, REJECTION_MESSAGES[rejection]);
 }

@@ -15,7 +15,7 @@ function getTurfSummary(
   {db, publicUrl}: ServerContext,
   turfId: string,
 ): Booking['turf'] {
-  // A foreign key guarantees the turf, and a turf keeps its coordinates once it has them.
+  // A foreign key guarantees the turf, and a turf keeps its coordinates once it has bookings.
   const {id, name, address, city, lat, lng, contactPhone, status, photoIds} =
     findTurf(db, turfId) as TurfRecord & {lat: number; lng: number};
   return {

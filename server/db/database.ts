@@ -13,6 +13,8 @@ export interface Database {
   getNumber(sql: string, ...parameters: unknown[]): number;
   /** Returns the number of changed rows. Call it inside `write`. */
   run(sql: string, ...parameters: unknown[]): number;
+  /** Runs the synchronous `operation` on one snapshot, which is also faster than one per query. */
+  read<Result>(operation: () => Result): Result;
   write: WriteQueue['write'];
   onCommit: WriteQueue['onCommit'];
 }
@@ -41,6 +43,10 @@ export function openDatabase(filename: string): Database {
     return statement;
   }
 
+  const runInTransaction = connection.transaction((operation: () => unknown) =>
+    operation(),
+  );
+
   return {
     connection,
     get: <Row>(sql: string, ...parameters: unknown[]) =>
@@ -52,6 +58,8 @@ export function openDatabase(filename: string): Database {
         .pluck()
         .get(...parameters) as number,
     run: (sql, ...parameters) => getStatement(sql).run(...parameters).changes,
+    read: <Result>(operation: () => Result) =>
+      runInTransaction(operation) as Result,
     ...createWriteQueue(connection),
   };
 }

@@ -4,6 +4,7 @@ import {storeDueTransitions} from '../bookings/transitions';
 import {voidLapsedMoves} from '../moves/expiry';
 import {lookUpDueOrders} from '../payments/orderLookup';
 import {sendDueRefunds} from '../refunds/settle';
+import {checkDueAlerts} from '../slotAlerts/slotAlerts';
 import {sendDueSms} from '../sms/outbox';
 import type {Job} from './job';
 import {pruneExpiredRows} from './prune';
@@ -23,6 +24,7 @@ export const JOBS: Job[] = [
     intervalMs: EXPIRY_INTERVAL_MS,
     runStep: voidLapsedMoves,
   },
+  {name: 'slotAlerts', intervalMs: SECOND_MS, runStep: checkDueAlerts},
   {name: 'reminders', intervalMs: SECOND_MS, runStep: sendDueReminders},
   {name: 'prune', intervalMs: MINUTE_MS, runStep: pruneExpiredRows},
   {name: 'orderLookups', intervalMs: SECOND_MS, runStep: lookUpDueOrders},

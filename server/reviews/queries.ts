@@ -2,15 +2,42 @@ import type {Review} from '../../domain/api/reviews';
 import {toIso, toIsoOrNull} from '../../domain/rules/time';
 import type {Database} from '../db/database';
 
+const STAR_VALUES = [1, 2, 3, 4, 5];
+
 interface ReviewRow extends Omit<Review, 'createdAt' | 'editedAt'> {
+  sequence: number;
   createdAt: number;
   editedAt: number | null;
 }
 
+type ReviewChange = Pick<Review, 'id' | 'stars' | 'text'> & {now: number};
+
 const SELECT_REVIEWS = `
-  SELECT reviews.id, turf_id AS turfId, player_id AS playerId, users.name AS authorName, booking_id AS bookingId,
-         stars, text, reviews.created_at AS createdAt, edited_at AS editedAt
+  SELECT sequence, reviews.id, turf_id AS turfId, player_id AS playerId, users.name AS authorName,
+         booking_id AS bookingId, stars, text, reviews.created_at AS createdAt, edited_at AS editedAt
   FROM reviews LEFT JOIN users ON users.id = player_id`;
+
+export function toReview(row: ReviewRow): Review {
+  return {
+    id: row.id,
+    turfId: row.turfId,
+    playerId: row.playerId,
+    authorName: row.authorName,
+    bookingId: row.bookingId,
+    stars: row.stars,
+    text: row.text,
+    createdAt: toIso(row.createdAt),
+    editedAt: toIsoOrNull(row.editedAt),
+  };
+}
+
+export function findReview(db: Database, reviewId: string): Review | undefined {
+  const row = db.get<ReviewRow>(
+    `${SELECT_REVIEWS} WHERE reviews.id = ?`,
+    reviewId,
+  );
+  return row && toReview(row);
+}
 
 export function findBookingReview(
   db: Database,
@@ -20,11 +47,61 @@ export function findBookingReview(
     `${SELECT_REVIEWS} WHERE booking_id = ?`,
     bookingId,
   );
-  return row
-    ? {
-        ...row,
-        createdAt: toIso(row.createdAt),
-        editedAt: toIsoOrNull(row.editedAt),
-      }
-    : null;
+  return row ? toReview(row) : null;
+}
+
+export function listVisibleReviews(
+  db: Database,
+  filter: {turfId: string; beforeSequence: number; limit: number},
+): ReviewRow[] {
+  return db.all(
+    `${SELECT_REVIEWS} WHERE turf_id = :turfId AND is_hidden = 0 AND sequence < :beforeSequence
+     ORDER BY sequence DESC LIMIT :limit + 1`,
+    filter,
+  );
+}
+
+/** The number of visible reviews with one star, two stars and so on. */
+export function listStarCounts(db: Database, turfId: string): number[] {
+  const rows = db.all<{stars: number; reviewCount: number}>(
+    'SELECT stars, review_count AS reviewCount FROM star_counts WHERE turf_id = ?',
+    turfId,
+  );
+  return STAR_VALUES.map(
+    stars => rows.find(row => row.stars === stars)?.reviewCount ?? 0,
+  );
+}
+
+export function insertReview(
+  db: Database,
+  review: ReviewChange & Pick<Review, 'turfId' | 'playerId' | 'bookingId'>,
+): void {
+  db.run(
+    `INSERT INTO reviews (id, turf_id, player_id, booking_id, stars, text, created_at)
+     VALUES (:id, :turfId, :playerId, :bookingId, :stars, nullif(:text, ''), :now)`,
+    review,
+  );
+}
+
+export function saveReviewEdit(db: Database, change: ReviewChange): void {
+  db.run(
+    `UPDATE reviews SET stars = :stars, text = nullif(:text, ''), edited_at = :now WHERE id = :id`,
+    change,
+  );
+}
+
+export function deleteReviewRow(db: Database, reviewId: string): void {
+  db.run('DELETE FROM reviews WHERE id = ?', reviewId);
+}
+
+/** A user's second report of the same review replaces the reason. */
+export function upsertReviewReport(
+  db: Database,
+  report: {reviewId: string; reporterId: string; reason: string; now: number},
+): void {
+  db.run(
+    `INSERT INTO review_reports (review_id, reporter_id, reason, created_at)
+     VALUES (:reviewId, :reporterId, :reason, :now) ON CONFLICT DO UPDATE SET reason = :reason`,
+    report,
+  );
 }

@@ -1,14 +1,28 @@
 import type {Database} from '../db/database';
-import {createNotFoundError} from '../http/apiError';
-import {listActiveSports} from '../sports/queries';
-import {toPublishedTurf, type PublishedTurf} from './publishedTurf';
+import {ApiError, createNotFoundError} from '../http/apiError';
+import type {PublishedTurf} from './publishedTurf';
 import {findTurf, type TurfRecord} from './queries';
+import {findPublishedTurf} from './turfIndex';
 
 export function getPublishedTurf(db: Database, turfId: string): PublishedTurf {
-  const stored = findTurf(db, turfId);
-  const turf = stored && toPublishedTurf(stored, listActiveSports(db));
+  const turf = findPublishedTurf(db, turfId);
   if (!turf) {
     throw createNotFoundError('Turf', turfId);
+  }
+  return turf;
+}
+
+export function getBookableTurf(
+  db: Database,
+  playerId: string,
+  turfId: string,
+): PublishedTurf {
+  const turf = getPublishedTurf(db, turfId);
+  if (turf.ownerId === playerId) {
+    throw new ApiError(
+      'own_turf',
+      `The caller owns turf ${turf.id} and cannot book it`,
+    );
   }
   return turf;
 }

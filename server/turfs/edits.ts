@@ -12,7 +12,7 @@ import {ApiError, createFieldsError} from '../http/apiError';
 import {getGazetteer} from '../places/gazetteer';
 import {listAllSports} from '../sports/queries';
 import {assignPitchIds} from './pitches';
-import {listStoredPitches, type TurfRecord} from './queries';
+import {hasBookingHistory, listStoredPitches, type TurfRecord} from './queries';
 
 export type TurfEdit = Partial<TurfFields>;
 
@@ -75,6 +75,13 @@ function assertValidTurf(
   if (unknownCode) {
     errors[`pricePerHourBySport.${unknownCode}`] =
       'Choose a sport from the list';
+  }
+  // A booking always shows where its turf is.
+  if (
+    (turf.lat === null || turf.lng === null) &&
+    hasBookingHistory(db, turf.id)
+  ) {
+    errors.lat = 'Keep the pin on the map, because this turf has bookings';
   }
   if (Object.keys(errors).length > 0) {
     throw createFieldsError(errors);

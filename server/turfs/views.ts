@@ -1,6 +1,8 @@
 import type {OwnerTurf} from '../../domain/api/ownerTurfs';
+import type {TurfCard} from '../../domain/api/turfs';
 import {toIso} from '../../domain/rules/time';
 import {getCoverPhotoUrl, getPhotoUrl} from '../photos/urls';
+import type {PublishedTurf} from './publishedTurf';
 import type {TurfRecord} from './queries';
 
 export function toTurfView(
@@ -12,5 +14,29 @@ export function toTurfView(
     photoUrls: photoIds.map(id => getPhotoUrl(publicUrl, id, 'full')),
     coverPhotoUrl: getCoverPhotoUrl(publicUrl, photoIds[0]),
     createdAt: toIso(createdAt),
+  };
+}
+
+export function toTurfCard(
+  publicUrl: string,
+  turf: PublishedTurf,
+  searchFields: Pick<TurfCard, 'distanceKm' | 'match' | 'freeTimes'> = {},
+): TurfCard {
+  return {
+    id: turf.id,
+    name: turf.name,
+    address: turf.address,
+    city: turf.city,
+    lat: turf.lat,
+    lng: turf.lng,
+    sports: turf.sports,
+    facilities: turf.facilities,
+    coverPhotoUrl: getCoverPhotoUrl(publicUrl, turf.photoIds[0]),
+    pricePerHourBySport: turf.pricePerHourBySport,
+    ratingAvg: turf.ratingAvg,
+    ratingCount: turf.ratingCount,
+    distanceKm: searchFields.distanceKm,
+    match: searchFields.match,
+    freeTimes: searchFields.freeTimes,
   };
 }

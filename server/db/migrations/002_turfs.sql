@@ -50,4 +50,41 @@ CREATE TABLE favourites (
   created_at INTEGER NOT NULL,
   PRIMARY KEY (player_id, turf_id)
 ) STRICT;
+CREATE INDEX favourites_by_player ON favourites (player_id);
 CREATE INDEX favourites_by_turf ON favourites (turf_id);
+
+-- One row per turf, whose revision grows with every change that players can see. A server process
+-- compares revisions to learn which of its in-memory turfs are out of date.
+CREATE TABLE turf_revisions (
+  revision INTEGER PRIMARY KEY,
+  turf_id TEXT NOT NULL
+) STRICT;
+CREATE INDEX turf_revisions_by_turf ON turf_revisions (turf_id);
+
+CREATE TRIGGER turf_revisions_keep_latest AFTER INSERT ON turf_revisions BEGIN
+  DELETE FROM turf_revisions WHERE turf_id = NEW.turf_id AND revision < NEW.revision;
+END;
+
+CREATE TRIGGER turfs_revise_on_insert AFTER INSERT ON turfs BEGIN
+  INSERT INTO turf_revisions (turf_id) VALUES (NEW.id);
+END;
+
+CREATE TRIGGER turfs_revise_on_update AFTER UPDATE ON turfs BEGIN
+  INSERT INTO turf_revisions (turf_id) VALUES (NEW.id);
+END;
+
+CREATE TRIGGER turfs_revise_on_delete AFTER DELETE ON turfs BEGIN
+  INSERT INTO turf_revisions (turf_id) VALUES (OLD.id);
+END;
+
+CREATE TRIGGER pitches_revise_on_insert AFTER INSERT ON pitches BEGIN
+  INSERT INTO turf_revisions (turf_id) VALUES (NEW.turf_id);
+END;
+
+CREATE TRIGGER pitches_revise_on_update AFTER UPDATE ON pitches BEGIN
+  INSERT INTO turf_revisions (turf_id) VALUES (NEW.turf_id);
+END;
+
+CREATE TRIGGER sports_revise_on_update AFTER UPDATE OF active ON sports WHEN NEW.active <> OLD.active BEGIN
+  INSERT INTO turf_revisions (turf_id) SELECT id FROM turfs WHERE instr(sports, json_quote(NEW.code));
+END;

@@ -1,0 +1,121 @@
+import type {SearchFilters} from '../../domain/api/search';
+import {getGridInterval} from '../../domain/rules/slots';
+import {
+  DAY_MS,
+  MINUTE_MS,
+  getDayStart,
+  parseClockMinutes,
+  parseDayStart,
+} from '../../domain/rules/time';
+import type {DataContext} from '../context';
+import type {Database} from '../db/database';
+import type {PublishedTurf} from '../turfs/publishedTurf';
+import {createTextMatcher} from '../turfs/searchText';
+import type {IndexedTurf} from '../turfs/turfIndex';
+import {
+  findFirstRun,
+  findRunAt,
+  type FreeRun,
+  type RunSearch,
+} from './freeRuns';
+
+/** The filters of one request, parsed. */
+export interface TurfFilter extends Pick<
+  SearchFilters,
+  'sport' | 'facilities'
+> {
+  db: Database;
+  now: number;
+  callerId: string;
+  matchesText?: (searchText: string) => boolean;
+  durationMs: number;
+  /** Set when the request names a date or a start time. */
+  dayStart?: number;
+  start?: number;
+}
+
+export interface Offer {
+  /** The price of `run`, or the lowest hourly price when no time was requested. */
+  amount: number;
+  run?: FreeRun;
+}
+
+export function parseFilters(
+  {db, clock}: DataContext,
+  callerId: string,
+  {q, sport, facilities, date, start, duration}: SearchFilters,
+): TurfFilter {
+  const now = clock.now();
+  const dayStart = date ? parseDayStart(date) : getDayStart(now);
+  return {
+    db,
+    now,
+    callerId,
+    sport,
+    facilities,
+    matchesText: q ? createTextMatcher(q) : undefined,
+    durationMs: duration * MINUTE_MS,
+    dayStart: date || start ? dayStart : undefined,
+    start: start ? dayStart + parseClockMinutes(start) * MINUTE_MS : undefined,
+  };
+}
+
+/** Applies every filter that does not depend on availability. */
+export function isCandidate(
+  filter: TurfFilter,
+  {turf, searchText}: IndexedTurf,
+): boolean {
+  const {matchesText, sport, facilities} = filter;
+  return (
+    (!matchesText || matchesText(searchText)) &&
+    (sport ? turf.sports.includes(sport) : turf.sports.length > 0) &&
+    (!facilities ||
+      facilities.every(facility => turf.facilities.includes(facility))) &&
+    // Owners cannot book their own turfs.
+    (filter.dayStart === undefined || turf.ownerId !== filter.callerId)
+  );
+}
+
+export function createRunSearch(
+  {
+    db,
+    now,
+    durationMs,
+    sport,
+  }: Pick<TurfFilter, 'db' | 'now' | 'durationMs' | 'sport'>,
+  turf: PublishedTurf,
+): RunSearch {
+  return {db, now, turf, sports: sport ? [sport] : turf.sports, durationMs};
+}
+
+/** Prefers the day's own grid to the hours after midnight that belong to the previous day's. */
+function findRunOnDay(
+  search: RunSearch,
+  dayStart: number,
+): FreeRun | undefined {
+  const opensAt = getGridInterval(search.turf, dayStart)?.start ?? dayStart;
+  return (
+    findFirstRun(search, {start: opensAt, end: dayStart + DAY_MS}) ??
+    findFirstRun(search, {start: dayStart, end: opensAt})
+  );
+}
+
+/** Returns undefined when the requested time is not free. It may also skip offers above `maxAmount`. */
+export function findOffer(
+  filter: TurfFilter,
+  turf: PublishedTurf,
+  maxAmount?: number,
+): Offer | undefined {
+  const search = createRunSearch(filter, turf);
+  if (filter.dayStart === undefined) {
+    const prices = search.sports.map(
+      sport => turf.pricePerHourBySport[sport] ?? 0,
+    );
+    return {amount: Math.min(...prices)};
+  }
+  const run =
+    filter.start === undefined
+      ? findRunOnDay(search, filter.dayStart)
+      : findRunAt(search, filter.start, maxAmount);
+  return run && {amount: run.amount, run};
+}

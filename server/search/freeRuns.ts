@@ -1,0 +1,177 @@
+import type {FreeTime} from '../../domain/api/turfs';
+import {quoteRun, type Reservation} from '../../domain/rules/availability';
+import {getGridDayStart, listSlotIntervals} from '../../domain/rules/slots';
+import {
+  DAY_MS,
+  HOUR_MS,
+  getDayStart,
+  toIso,
+  toIstDate,
+  type Interval,
+} from '../../domain/rules/time';
+import type {Database} from '../db/database';
+import {listReservations} from '../reservations/queries';
+import type {PublishedTurf} from '../turfs/publishedTurf';
+
+/** Before work, after work and late evening. The last two are on the next day. */
+const POPULAR_START_HOURS = [6, 18, 20, 24 + 6, 24 + 18];
+const SUGGESTION_HORIZON_MS = 7 * DAY_MS;
+const FIRST_NEAREST_SPAN_MS = 3 * HOUR_MS;
+
+/** A search of one turf for runs of `durationMs` in any of `sports`. */
+export interface RunSearch {
+  db: Database;
+  now: number;
+  turf: PublishedTurf;
+  sports: string[];
+  durationMs: number;
+}
+
+export interface FreeRun extends Interval {
+  sport: string;
+  dayStart: number;
+  amount: number;
+}
+
+export function toFreeTime({
+  sport,
+  start,
+  end,
+  dayStart,
+  amount,
+}: FreeRun): FreeTime {
+  return {
+    sport,
+    start: toIso(start),
+    end: toIso(end),
+    gridDate: toIstDate(dayStart),
+    amount,
+  };
+}
+
+/** The run at `start` in the cheapest sport that can be held, given `reservations`. */
+function quoteCheapestRun(
+  {turf, sports, durationMs, now}: RunSearch,
+  start: number,
+  reservations: Reservation[],
+): FreeRun | undefined {
+  const end = start + durationMs;
+  let cheapest: FreeRun | undefined;
+  for (const sport of sports) {
+    const quote = quoteRun(turf, {sport, start, end}, reservations, now);
+    if (
+      typeof quote !== 'string' &&
+      (!cheapest || quote.amount < cheapest.amount)
+    ) {
+      cheapest = {
+        sport,
+        start,
+        end,
+        dayStart: quote.dayStart,
+        amount: quote.amount,
+      };
+    }
+  }
+  return cheapest;
+}
+
+/** Returns undefined when the run at `start` cannot be held, or cannot cost `maxAmount` or less. */
+export function findRunAt(
+  search: RunSearch,
+  start: number,
+  maxAmount = Infinity,
+): FreeRun | undefined {
+  // Reservations can only rule a run out or raise its price, so this quote often saves the query.
+  const bestCase = quoteCheapestRun(search, start, []);
+  if (!bestCase || bestCase.amount > maxAmount) {
+    return undefined;
+  }
+  const reservations = listReservations(
+    search.db,
+    search.turf.id,
+    bestCase,
+    search.now,
+  );
+  return reservations.length === 0
+    ? bestCase
+    : quoteCheapestRun(search, start, reservations);
+}
+
+/** The start of each slot in `window` that has not started, in order. */
+function* iterateSlotStarts(
+  {turf, now}: RunSearch,
+  window: Interval,
+): Generator<number> {
+  const from = Math.max(window.start, now + 1);
+  for (
+    let dayStart = getGridDayStart(turf, from);
+    dayStart < window.end;
+    dayStart += DAY_MS
+  ) {
+    for (const {start} of listSlotIntervals(turf, dayStart)) {
+      if (start >= from && start < window.end) {
+        yield start;
+      }
+    }
+  }
+}
+
+/** The earliest free run that starts in `window`. */
+export function findFirstRun(
+  search: RunSearch,
+  window: Interval,
+): FreeRun | undefined {
+  for (const start of iterateSlotStarts(search, window)) {
+    const run = findRunAt(search, start);
+    if (run) {
+      return run;
+    }
+  }
+  return undefined;
+}
+
+function getNextPopularStart(instant: number): number {
+  const dayStart = getDayStart(instant);
+  const starts = POPULAR_START_HOURS.map(hour => dayStart + hour * HOUR_MS);
+  return Math.min(...starts.filter(start => start > instant));
+}
+
+/** The first free run from `from`, then the first free run from each later popular hour. */
+export function listSuggestedRuns(
+  search: RunSearch,
+  from: number,
+  count: number,
+): FreeRun[] {
+  const runs: FreeRun[] = [];
+  let start = from;
+  while (runs.length < count) {
+    const run = findFirstRun(search, {
+      start,
+      end: from + SUGGESTION_HORIZON_MS,
+    });
+    if (!run) {
+      break;
+    }
+    runs.push(run);
+    start = getNextPopularStart(run.end);
+  }
+  return runs;
+}
+
+/** The slot starts less than `maxOffsetMs` from `near`, nearest first and the earlier one on a tie. */
+export function* iterateNearestStarts(
+  search: RunSearch,
+  near: number,
+  maxOffsetMs: number,
+): Generator<number> {
+  const getOffset = (start: number): number => Math.abs(start - near);
+  let innerMs = 0;
+  while (innerMs < maxOffsetMs) {
+    const outerMs = Math.min(maxOffsetMs, 4 * innerMs || FIRST_NEAREST_SPAN_MS);
+    const window = {start: near - outerMs + 1, end: near + outerMs};
+    yield* [...iterateSlotStarts(search, window)]
+      .filter(start => getOffset(start) >= innerMs)
+      .sort((first, second) => getOffset(first) - getOffset(second));
+    innerMs = outerMs;
+  }
+}

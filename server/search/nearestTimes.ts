@@ -1,0 +1,78 @@
+import {getLastBookableDayStart} from '../../domain/rules/availability';
+import {DAY_MS} from '../../domain/rules/time';
+import type {TurfIndex} from '../turfs/turfIndex';
+import {createRunSearch, type TurfFilter} from './filters';
+import {
+  findRunAt,
+  iterateNearestStarts,
+  type FreeRun,
+  type RunSearch,
+} from './freeRuns';
+import {scanByDistance, type Circle} from './scans';
+
+const NEAREST_RUN_COUNT = 6;
+const ALTERNATIVE_COUNT = 4;
+const MAX_ALTERNATIVE_OFFSET_MS = 2 * DAY_MS;
+
+/** Free runs at one turf, nearest first to `requestedStart`. */
+export function listNearestRuns(
+  search: RunSearch,
+  requestedStart: number,
+): FreeRun[] {
+  // The last day's grid can run into the day after it.
+  const latestStart = getLastBookableDayStart(search.now) + 2 * DAY_MS;
+  const near = Math.min(Math.max(requestedStart, search.now), latestStart);
+  const runs: FreeRun[] = [];
+  for (const start of iterateNearestStarts(
+    search,
+    near,
+    latestStart - search.now,
+  )) {
+    const run = findRunAt(search, start);
+    if (run && runs.push(run) === NEAREST_RUN_COUNT) {
+      break;
+    }
+  }
+  return runs;
+}
+
+/** Other start times at which some turf in `circle` is free, nearest first to `requestedStart`. */
+export function listAlternativeStarts(
+  index: TurfIndex,
+  filter: TurfFilter,
+  circle: Circle,
+  requestedStart: number,
+): number[] {
+  const starts: number[] = [];
+  const getOffset = (start: number): number => Math.abs(start - requestedStart);
+  let maxOffsetMs = MAX_ALTERNATIVE_OFFSET_MS;
+
+  scanByDistance(index, filter, circle, 0, ({entry}) => {
+    const search = createRunSearch(filter, entry.turf);
+    for (const start of iterateNearestStarts(
+      search,
+      requestedStart,
+      maxOffsetMs,
+    )) {
+      if (getOffset(start) >= maxOffsetMs) {
+        break;
+      }
+      if (
+        start !== requestedStart &&
+        !starts.includes(start) &&
+        findRunAt(search, start)
+      ) {
+        starts.push(start);
+        starts.sort(
+          (first, second) =>
+            getOffset(first) - getOffset(second) || first - second,
+        );
+        const lastStart = starts[ALTERNATIVE_COUNT - 1];
+        maxOffsetMs =
+          lastStart === undefined ? maxOffsetMs : getOffset(lastStart);
+      }
+    }
+    return true;
+  });
+  return starts.slice(0, ALTERNATIVE_COUNT);
+}

@@ -1,0 +1,113 @@
+import type {TurfPin, searchRoutes} from '../../domain/api/search';
+import type {FreeTime, turfRoutes} from '../../domain/api/turfs';
+import type {Bounds} from '../../domain/rules/geo';
+import {parseIstDateTime, toIstClock, toIstDate} from '../../domain/rules/time';
+import type {Handlers} from '../http/handler';
+import {mapPage} from '../http/paging';
+import {getPublishedTurf} from '../turfs/access';
+import {getTurfIndex, type TurfIndex} from '../turfs/turfIndex';
+import {toTurfCard} from '../turfs/views';
+import {
+  createRunSearch,
+  findOffer,
+  isCandidate,
+  parseFilters,
+  type TurfFilter,
+} from './filters';
+import {listSuggestedRuns, toFreeTime} from './freeRuns';
+import {listAlternativeStarts, listNearestRuns} from './nearestTimes';
+import {searchTurfs, type SearchResult} from './search';
+
+type SearchRoutes = typeof searchRoutes &
+  Pick<typeof turfRoutes, 'listFreeTimes'>;
+
+/** A card's times are all for one sport: the one searched for, or else the turf's first. */
+function listCardTimes(
+  filter: TurfFilter,
+  {entry: {turf}, run}: SearchResult,
+  count: number,
+): FreeTime[] | undefined {
+  if (count === 0 || turf.ownerId === filter.callerId) {
+    return undefined;
+  }
+  const sport = run?.sport ?? filter.sport ?? turf.sports[0];
+  const search = createRunSearch({...filter, sport}, turf);
+  return listSuggestedRuns(search, run?.start ?? filter.now, count).map(
+    toFreeTime,
+  );
+}
+
+function listPins(
+  index: TurfIndex,
+  filter: TurfFilter,
+  bounds: Bounds,
+): TurfPin[] {
+  const pins: TurfPin[] = [];
+  index.byLatitude.scanBounds(
+    bounds,
+    entry => {
+      const offer = isCandidate(filter, entry) && findOffer(filter, entry.turf);
+      if (offer) {
+        const {id, name, lat, lng} = entry.turf;
+        pins.push({id, name, lat, lng, amount: offer.amount});
+      }
+      return true;
+    },
+    bounds.south,
+    bounds.north,
+  );
+  return pins;
+}
+
+export const searchHandlers: Handlers<SearchRoutes> = {
+  searchTurfs(context, {caller, query}) {
+    const index = getTurfIndex(context.db);
+    const filter = parseFilters(context, caller.id, query);
+    return context.db.read(() =>
+      mapPage(searchTurfs(index, filter, query), result =>
+        toTurfCard(context.publicUrl, result.entry.turf, {
+          distanceKm: Math.round(result.distanceKm * 100) / 100,
+          match: result.run && toFreeTime(result.run),
+          freeTimes: listCardTimes(filter, result, query.freeTimeCount),
+        }),
+      ),
+    );
+  },
+
+  listTurfPins(context, {caller, query}) {
+    const index = getTurfIndex(context.db);
+    const filter = parseFilters(context, caller.id, query);
+    const items = context.db.read(() => listPins(index, filter, query));
+    return {items, nextCursor: null};
+  },
+
+  listAlternativeTimes(context, {caller, query}) {
+    const index = getTurfIndex(context.db);
+    const filter = parseFilters(context, caller.id, query);
+    const starts = context.db.read(() =>
+      listAlternativeStarts(
+        index,
+        filter,
+        query,
+        parseIstDateTime(query.date, query.start),
+      ),
+    );
+    const items = starts.map(start => ({
+      date: toIstDate(start),
+      start: toIstClock(start),
+    }));
+    return {items, nextCursor: null};
+  },
+
+  listFreeTimes(context, {caller, params, query}) {
+    const filter = parseFilters(context, caller.id, query);
+    const search = createRunSearch(
+      filter,
+      getPublishedTurf(context.db, params.id),
+    );
+    const runs = context.db.read(() =>
+      listNearestRuns(search, query.near ?? filter.now),
+    );
+    return {items: runs.map(toFreeTime), nextCursor: null};
+  },
+};

@@ -1,0 +1,127 @@
+// Published turfs in memory. It holds no availability, and each use first checks `turf_revisions`.
+import assert from 'node:assert';
+import type {Database} from '../db/database';
+import {listActiveSports} from '../sports/queries';
+import {toPublishedTurf, type PublishedTurf} from './publishedTurf';
+import {
+  findTurf,
+  findTurfRevision,
+  listTurfChanges,
+  type TurfChange,
+} from './queries';
+import {buildSearchText} from './searchText';
+import {SortedPointList} from './sortedPointList';
+
+const MAX_RATING_HUNDREDTHS = 500;
+const MAX_RATING_COUNT = 1e9;
+
+export interface IndexedTurf {
+  lat: number;
+  lng: number;
+  searchText: string;
+  /** Unique, so it breaks every tie in a sort order. */
+  rowNumber: number;
+  turf: PublishedTurf;
+}
+
+export interface TurfIndex {
+  revision: number;
+  byId: Map<string, IndexedTurf>;
+  byLatitude: SortedPointList<IndexedTurf>;
+  byRatingRank: SortedPointList<IndexedTurf>;
+  byLowestHourlyPrice: SortedPointList<IndexedTurf>;
+}
+
+const indexByDatabase = new WeakMap<Database, TurfIndex>();
+
+/** A non-negative integer that is lower for a higher average, and then for more ratings. */
+function getRatingRank({ratingAvg, ratingCount}: PublishedTurf): number {
+  return (
+    (MAX_RATING_HUNDREDTHS + 1 - Math.round(ratingAvg * 100)) *
+      MAX_RATING_COUNT -
+    ratingCount
+  );
+}
+
+function getLowestHourlyPrice(turf: PublishedTurf): number {
+  return Math.min(
+    ...Object.values(turf.pricePerHourBySport),
+    ...turf.priceBands.map(band => band.pricePerHour),
+  );
+}
+
+function createEmptyIndex(db: Database): TurfIndex {
+  const index: TurfIndex = {
+    revision: 0,
+    byId: new Map(),
+    byLatitude: new SortedPointList(({lat}) => lat),
+    byRatingRank: new SortedPointList(({turf}) => getRatingRank(turf)),
+    byLowestHourlyPrice: new SortedPointList(({turf}) =>
+      getLowestHourlyPrice(turf),
+    ),
+  };
+  indexByDatabase.set(db, index);
+  return index;
+}
+
+function loadPublishedTurf(
+  db: Database,
+  turfId: string,
+): PublishedTurf | undefined {
+  const turf = findTurf(db, turfId);
+  return turf && toPublishedTurf(turf, listActiveSports(db));
+}
+
+function loadEntries(db: Database, changes: TurfChange[]): IndexedTurf[] {
+  return changes.flatMap(({turfId, rowNumber}) => {
+    const turf = loadPublishedTurf(db, turfId);
+    if (!turf || rowNumber === null) {
+      return [];
+    }
+    const searchText = buildSearchText(
+      `${turf.name} ${turf.address} ${turf.city}`,
+    );
+    return {lat: turf.lat, lng: turf.lng, searchText, rowNumber, turf};
+  });
+}
+
+/** Returns the index with every committed change applied. */
+export function getTurfIndex(db: Database): TurfIndex {
+  assert(
+    !db.connection.inTransaction,
+    'getTurfIndex must not read uncommitted rows',
+  );
+  const index = indexByDatabase.get(db) ?? createEmptyIndex(db);
+  const changes = listTurfChanges(db, index.revision);
+  const lastChange = changes.at(-1);
+  if (!lastChange) {
+    return index;
+  }
+  const newEntries = db.read(() => loadEntries(db, changes));
+  const oldEntries = changes.flatMap(
+    ({turfId}) => index.byId.get(turfId) ?? [],
+  );
+  for (const list of [
+    index.byLatitude,
+    index.byRatingRank,
+    index.byLowestHourlyPrice,
+  ]) {
+    oldEntries.forEach(entry => list.removeItem(entry));
+    list.insertItems(newEntries);
+  }
+  oldEntries.forEach(entry => index.byId.delete(entry.turf.id));
+  newEntries.forEach(entry => index.byId.set(entry.turf.id, entry));
+  index.revision = lastChange.revision;
+  return index;
+}
+
+/** Safe inside a write: a turf that is newer than the index is read from the database instead. */
+export function findPublishedTurf(
+  db: Database,
+  turfId: string,
+): PublishedTurf | undefined {
+  const index = indexByDatabase.get(db);
+  return index && (findTurfRevision(db, turfId) ?? 0) <= index.revision
+    ? index.byId.get(turfId)?.turf
+    : loadPublishedTurf(db, turfId);
+}

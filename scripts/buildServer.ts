@@ -1,5 +1,6 @@
 // Writes dist/server, and a dist/package.json that lists only the server's dependencies.
 import {cpSync, rmSync, writeFileSync} from 'node:fs';
+import {basename} from 'node:path';
 import {buildSync} from 'esbuild';
 import rootPackage from '../package.json';
 import serverPackage from '../server/package.json';
@@ -18,9 +19,11 @@ buildSync({
 });
 
 // Source files read these directories relative to __dirname, which is OUTPUT_DIRECTORY in the bundle.
-cpSync('server/db/migrations', `${OUTPUT_DIRECTORY}/migrations`, {
-  recursive: true,
-});
+for (const directory of ['db/migrations', 'pages/templates', 'pages/assets']) {
+  cpSync(`server/${directory}`, `${OUTPUT_DIRECTORY}/${basename(directory)}`, {
+    recursive: true,
+  });
+}
 
 const distPackage = {
   ...serverPackage,

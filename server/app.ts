@@ -8,6 +8,7 @@ import {parseQueryString} from './http/queryString';
 import {createRequestLog} from './http/requestLog';
 import {setSecurityHeaders} from './http/securityHeaders';
 import {createWebAppRouter} from './http/webApp';
+import {createPageRouter} from './pages/router';
 import {createPhotoFileHandler} from './photos/files';
 
 export function createApp(context: ServerContext): Express {
@@ -21,6 +22,7 @@ export function createApp(context: ServerContext): Express {
   app.use(createApiRouter(context, handlers));
   app.use('/photos', createPhotoFileHandler(context.photoDirectory));
   app.use('/app', createWebAppRouter(context.webDirectory));
+  app.use(createPageRouter(context));
   app.get('/', (_request, response) => response.redirect('/app/'));
   app.use(request => {
     throw new ApiError(

@@ -6,6 +6,7 @@ import type {Handlers} from './http/handler';
 import {notificationHandlers} from './notifications/routes';
 import {placeHandlers} from './places/routes';
 import {paymentHandlers} from './payments/routes';
+import {splitHandlers} from './splits/routes';
 import {ownerTurfHandlers} from './turfs/ownerRoutes';
 import {turfHandlers} from './turfs/routes';
 import {favouriteHandlers} from './favourites/routes';
@@ -24,6 +25,7 @@ export const handlers: Partial<Handlers<Routes>> = {
   ...notificationHandlers,
   ...placeHandlers,
   ...paymentHandlers,
+  ...splitHandlers,
   ...ownerTurfHandlers,
   ...turfHandlers,
   ...favouriteHandlers,

@@ -13,6 +13,10 @@ export interface Bounds {
 const EARTH_RADIUS_KM = 6371.0088;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
+export function buildWebDirectionsUrl({lat, lng}: Coordinates): string {
+  return `https://www.google.com/maps/dir/?api=1&destination=${lat},${lng}`;
+}
+
 /** Great-circle distance by the haversine formula. */
 export function getDistanceKm(from: Coordinates, to: Coordinates): number {
   const latTerm = Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2);

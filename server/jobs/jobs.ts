@@ -1,4 +1,4 @@
-import {MINUTE_MS, SECOND_MS} from '../../domain/rules/time';
+import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../../domain/rules/time';
 import {sendDueReminders} from '../bookings/reminders';
 import {storeDueTransitions} from '../bookings/transitions';
 import {voidLapsedMoves} from '../moves/expiry';
@@ -6,6 +6,7 @@ import {lookUpDueOrders} from '../payments/orderLookup';
 import {sendDueRefunds} from '../refunds/settle';
 import {checkDueAlerts} from '../slotAlerts/slotAlerts';
 import {sendDueSms} from '../sms/outbox';
+import {pruneExpiredSplits} from '../splits/service';
 import type {Job} from './job';
 import {pruneExpiredRows} from './prune';
 
@@ -27,6 +28,7 @@ export const JOBS: Job[] = [
   {name: 'slotAlerts', intervalMs: SECOND_MS, runStep: checkDueAlerts},
   {name: 'reminders', intervalMs: SECOND_MS, runStep: sendDueReminders},
   {name: 'prune', intervalMs: MINUTE_MS, runStep: pruneExpiredRows},
+  {name: 'splitExpiry', intervalMs: HOUR_MS, runStep: pruneExpiredSplits},
   {name: 'orderLookups', intervalMs: SECOND_MS, runStep: lookUpDueOrders},
   {
     name: 'refunds',

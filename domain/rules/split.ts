@@ -1,0 +1,95 @@
+import type {BookingStatus} from './booking';
+import {LIMITS} from './limits';
+import {PAISE_PER_RUPEE} from './price';
+import {DAY_MS} from './time';
+
+/** The first share is the organiser's own, so it always counts as paid. */
+export const ORGANISER_SHARE_INDEX = 0;
+
+export interface SplitPlayer {
+  name: string;
+  /** The share when it was marked paid, or null while it is unpaid. */
+  paidAmount: number | null;
+}
+
+export interface Share {
+  name: string;
+  amount: number;
+  paid: boolean;
+  paidAmount: number;
+}
+
+/** Shares are whole rupees that add up to `total`. The first ones each carry one odd rupee. */
+export function getShareAmount(
+  total: number,
+  playerCount: number,
+  index: number,
+): number {
+  const rupees = total / PAISE_PER_RUPEE;
+  const oddRupee = index < rupees % playerCount ? 1 : 0;
+  return (Math.floor(rupees / playerCount) + oddRupee) * PAISE_PER_RUPEE;
+}
+
+/** A cancelled booking is refunded in full, so it leaves nothing to share. */
+export function buildShares(
+  booking: {status: BookingStatus; amount: number},
+  players: SplitPlayer[],
+): Share[] {
+  const total = booking.status === 'cancelled' ? 0 : booking.amount;
+  return players.map((player, index) => {
+    const amount = getShareAmount(total, players.length, index);
+    const paidAmount =
+      index === ORGANISER_SHARE_INDEX ? amount : player.paidAmount;
+    return {
+      name: player.name,
+      amount,
+      paid: paidAmount !== null,
+      paidAmount: paidAmount ?? 0,
+    };
+  });
+}
+
+/** Positive when the player owes the organiser, and negative when the organiser owes the player. */
+export function getShareBalance({amount, paidAmount}: Share): number {
+  return amount - paidAmount;
+}
+
+/** Replaces each blank name with the organiser's name or a numbered placeholder. */
+export function fillBlankNames(
+  names: string[],
+  organiserName: string,
+): string[] {
+  return names.map(
+    (name, index) =>
+      name ||
+      (index === ORGANISER_SHARE_INDEX && organiserName) ||
+      `Player ${index + 1}`,
+  );
+}
+
+/** A paid mark follows its name. A new name at the index of a name that has gone counts as a rename. */
+export function carryPaidMarks(
+  previousPlayers: SplitPlayer[],
+  names: string[],
+): SplitPlayer[] {
+  const unclaimed = new Set(previousPlayers.slice(ORGANISER_SHARE_INDEX + 1));
+  const claimPlayer = (player?: SplitPlayer): SplitPlayer | undefined =>
+    player && unclaimed.delete(player) ? player : undefined;
+  const findByName = (name: string): SplitPlayer | undefined =>
+    [...unclaimed].find(
+      player => player.name.toLowerCase() === name.toLowerCase(),
+    );
+
+  const namesakes = names.map((name, index) =>
+    index === ORGANISER_SHARE_INDEX ? undefined : claimPlayer(findByName(name)),
+  );
+  return names.map((name, index) => {
+    const previous = namesakes[index] ?? claimPlayer(previousPlayers[index]);
+    return {name, paidAmount: previous?.paidAmount ?? null};
+  });
+}
+
+/** The instant at which a booking's split and its link end. */
+export function getSplitExpiry(bookingEnd: number): number {
+  return bookingEnd + LIMITS.splitLinkDays * DAY_MS;
+}

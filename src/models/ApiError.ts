@@ -1,8 +1,4 @@
-import type {
-  ErrorCode,
-  ErrorDetails,
-  FieldErrors,
-} from '../../domain/api/errors';
+import type {ErrorCode, FieldErrors} from '../../domain/api/errors';
 
 /** `offline` and `timeout` mean that no response arrived. */
 export type ApiErrorCode = ErrorCode | 'offline' | 'timeout';
@@ -11,14 +7,19 @@ export type ApiErrorCode = ErrorCode | 'offline' | 'timeout';
 export class ApiError extends Error {
   readonly code: ApiErrorCode;
   readonly fields: FieldErrors;
-  readonly retryAfterSeconds: number | null;
+  /** When a rate-limited call may be repeated, on the server's clock. */
+  readonly retryAt: number | null;
 
-  constructor(code: ApiErrorCode, message: string, details: ErrorDetails = {}) {
+  constructor(
+    code: ApiErrorCode,
+    message: string,
+    details: {fields?: FieldErrors; retryAt?: number} = {},
+  ) {
     super(message);
     this.name = 'ApiError';
     this.code = code;
     this.fields = details.fields ?? {};
-    this.retryAfterSeconds = details.retryAfterSeconds ?? null;
+    this.retryAt = details.retryAt ?? null;
   }
 }
 

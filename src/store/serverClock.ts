@@ -1,5 +1,6 @@
 import {createJSONStorage, persist} from 'zustand/middleware';
 import {createStore} from 'zustand/vanilla';
+import {SECOND_MS} from '../../domain/rules/time';
 import {deviceStorage} from './storage';
 
 /** `offsetMs` is the server's clock minus the device's. It is persisted for offline starts. */
@@ -13,6 +14,15 @@ export const serverClockStore = createStore(
 
 export function getServerNow(): number {
   return Date.now() + serverClockStore.getState().offsetMs;
+}
+
+/** The whole seconds left until `instant`, rounded up and at least 0. */
+export function getSecondsUntil(instant: number): number {
+  return Math.max(0, Math.ceil((instant - getServerNow()) / SECOND_MS));
+}
+
+export function toDeviceTime(serverTime: number): number {
+  return serverTime - serverClockStore.getState().offsetMs;
 }
 
 /**

@@ -3,7 +3,7 @@ import {ERROR_STATUSES, type ErrorBody} from '../../../domain/api/errors';
 import {SERVER_TIME_HEADER} from '../../../domain/api/route';
 import {SECOND_MS} from '../../../domain/rules/time';
 import {ApiError} from '../../models/ApiError';
-import {recordServerTime} from '../../store/serverClock';
+import {getServerNow, recordServerTime} from '../../store/serverClock';
 import {reportReachability} from '../connectivity';
 
 declare module 'axios' {
@@ -24,7 +24,12 @@ function toApiError({code, message, response}: RequestFailure): ApiError {
   }
   const error = response.data?.error;
   if (error && error.code in ERROR_STATUSES) {
-    return new ApiError(error.code, error.message, error);
+    const {fields, retryAfterSeconds} = error;
+    const retryAt =
+      retryAfterSeconds === undefined
+        ? undefined
+        : getServerNow() + retryAfterSeconds * SECOND_MS;
+    return new ApiError(error.code, error.message, {fields, retryAt});
   }
   const isTooLarge = response.status === ERROR_STATUSES.too_large;
   return new ApiError(isTooLarge ? 'too_large' : 'internal_error', message);

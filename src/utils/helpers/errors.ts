@@ -2,6 +2,7 @@ import {t} from 'i18next';
 import type {FieldValues, Path, UseFormReturn} from 'react-hook-form';
 import {LIMITS} from '../../../domain/rules/limits';
 import {ApiError} from '../../models/ApiError';
+import {getSecondsUntil} from '../../store/serverClock';
 import {showToast} from './toast';
 
 const MESSAGE_VALUES = {
@@ -10,7 +11,7 @@ const MESSAGE_VALUES = {
 };
 
 /** Rounds up, so that a retry after the stated wait is accepted. */
-export function formatWait(seconds: number): string {
+function formatWait(seconds: number): string {
   if (seconds < 60) {
     return t('errors.wait.seconds', {count: seconds});
   }
@@ -30,11 +31,11 @@ export function getErrorMessage(error: unknown): string {
     return fieldMessage;
   }
   const cause = t(`errors.codes.${error.code}`, MESSAGE_VALUES);
-  return error.retryAfterSeconds === null
+  return error.retryAt === null
     ? cause
     : t('errors.retryAfter', {
         cause,
-        wait: formatWait(error.retryAfterSeconds),
+        wait: formatWait(Math.max(1, getSecondsUntil(error.retryAt))),
       });
 }
 

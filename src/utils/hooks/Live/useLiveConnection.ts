@@ -16,13 +16,7 @@ export function useLiveConnection(): void {
     return openLiveConnection(apiUrl, {
       onSlotsChange: turfId =>
         invalidateQueries(queryKeys.availability(turfId)),
-      onInboxChange: () =>
-        invalidateQueries(
-          queryKeys.notifications,
-          queryKeys.bookings,
-          queryKeys.slotAlerts,
-          queryKeys.ownerActivity,
-        ),
+      onInboxChange: () => invalidateQueries(queryKeys.notifications),
     });
   }, [apiUrl, isOnline]);
 }

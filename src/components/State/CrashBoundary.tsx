@@ -1,0 +1,50 @@
+import Danger from 'iconsax-react-nativejs/dist/esm/Danger';
+import type {ReactElement, ReactNode} from 'react';
+import {ErrorBoundary, useErrorBoundary} from 'react-error-boundary';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useAdapters} from '../../utils/hooks/useAdapters';
+import {Screen} from '../Screen/Screen';
+import {EmptyState} from './EmptyState';
+
+interface CrashScreenProps {
+  /** Set it inside a navigator, where the header's back button leaves the failed screen. */
+  hasHeader?: boolean;
+}
+
+function CrashScreen({hasHeader}: CrashScreenProps): ReactElement {
+  const {t} = useTranslation();
+  const {resetBoundary} = useErrorBoundary();
+  return (
+    <Screen title={hasHeader ? t('common.appName') : undefined}>
+      <View className="grow justify-center">
+        <EmptyState
+          isError
+          icon={Danger}
+          title={t('errors.crash.title')}
+          message={t('errors.crash.message')}
+          action={{label: t('errors.crash.recover'), onPress: resetBoundary}}
+        />
+      </View>
+    </Screen>
+  );
+}
+
+/** Reports a render error and offers to mount `children` again. */
+export function CrashBoundary({
+  children,
+  hasHeader,
+}: CrashScreenProps & {children: ReactNode}): ReactElement {
+  const {crashReporter} = useAdapters();
+  return (
+    <ErrorBoundary
+      fallback={<CrashScreen hasHeader={hasHeader} />}
+      onError={error =>
+        crashReporter.reportError(
+          error instanceof Error ? error : new Error(String(error)),
+        )
+      }>
+      {children}
+    </ErrorBoundary>
+  );
+}

@@ -15,3 +15,5 @@ const {
   ReanimatedLogLevel,
 } = require('react-native-reanimated');
 configureReanimatedLogger({level: ReanimatedLogLevel.error});
+// Metro compiles the stylesheet for phones. Jest cannot parse it.
+jest.mock('../../global.css', () => ({}));

@@ -1,0 +1,38 @@
+import NetInfo, {
+  type NetInfoChangeHandler,
+  type NetInfoState,
+} from '@react-native-community/netinfo';
+import {act} from '@testing-library/react-native';
+import axios, {AxiosError} from 'axios';
+import {httpClient} from '../../../src/services/api/httpClient';
+
+const sendRequest = axios.getAdapter('fetch');
+const listeners = new Set<NetInfoChangeHandler>();
+let isOnline = true;
+
+function getNetworkState() {
+  return {isConnected: isOnline, isInternetReachable: isOnline} as NetInfoState;
+}
+
+jest.mocked(NetInfo.addEventListener).mockImplementation(listener => {
+  listeners.add(listener);
+  listener(getNetworkState());
+  return () => listeners.delete(listener);
+});
+
+httpClient.defaults.adapter = config =>
+  isOnline
+    ? sendRequest(config)
+    : Promise.reject(
+        new AxiosError('Network Error', AxiosError.ERR_NETWORK, config),
+      );
+
+beforeEach(() => {
+  isOnline = true;
+});
+
+/** Cuts or restores the app's network. The test's own API clients stay connected. */
+export function setAirplaneMode(isOn: boolean) {
+  isOnline = !isOn;
+  act(() => listeners.forEach(listener => listener(getNetworkState())));
+}

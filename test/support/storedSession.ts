@@ -1,0 +1,21 @@
+import {startSession} from '../../server/auth/sessions';
+import type {TestServer} from './server';
+
+/**
+ * Starts a session for `user` and returns it as the app keeps it in its secret store. The session
+ * is separate from that of the test's API client, so that each rotates its own refresh token.
+ */
+export async function createStoredSession(
+  server: TestServer,
+  user: {id: string},
+) {
+  const {accessToken, refreshToken} = await server.db.write(() =>
+    startSession(server.context, user.id),
+  );
+  return JSON.stringify({
+    accessToken,
+    refreshToken,
+    userId: user.id,
+    issuedAt: server.clock.now(),
+  });
+}

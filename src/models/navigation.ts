@@ -25,7 +25,7 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Notifications: undefined;
   DeleteAccount: undefined;
-  Search: undefined;
+  Search: {autoFocus?: boolean} | undefined;
   TurfMap: undefined;
   Compare: {turfIds: string[]};
   /** `date` is the grid's day. `start` and `end` are ISO instants that preselect a run. */

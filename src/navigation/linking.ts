@@ -35,7 +35,7 @@ export const linking: LinkingOptions<StackParams> = {
       },
       Notifications: 'notifications',
       DeleteAccount: 'profile/deletion',
-      Search: 'search',
+      Search: {path: 'search', parse: {autoFocus: Boolean}},
       TurfMap: 'map',
       Compare: {
         path: 'compare',

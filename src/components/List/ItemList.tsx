@@ -1,5 +1,9 @@
-import {FlashList, type FlashListProps} from '@shopify/flash-list';
-import type {ReactElement} from 'react';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import {useEffect, useRef, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {LAYOUT} from '../../constants/theme';
 import {useBottomClearance} from '../Screen/useBottomClearance';
@@ -10,9 +14,11 @@ export interface ItemListProps<Item> {
   renderItem: FlashListProps<Item>['renderItem'];
   header?: ReactElement;
   footer?: ReactElement;
-  empty: ReactElement;
+  empty: ReactElement | undefined;
   onRefresh(): Promise<unknown>;
   onEndReached?(): void;
+  /** The list scrolls to the top when this changes. */
+  scrollResetKey?: string;
 }
 
 // By default FlashList keeps the first visible item in place, which hides items inserted above it.
@@ -33,11 +39,18 @@ export function ItemList<Item extends {id: string}>({
   empty,
   onRefresh,
   onEndReached,
+  scrollResetKey,
 }: ItemListProps<Item>): ReactElement {
   const paddingBottom = useBottomClearance();
   const refreshControl = useRefreshControl(onRefresh);
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToTop({animated: false});
+  }, [scrollResetKey]);
+
   return (
     <FlashList
+      ref={listRef}
       data={items}
       renderItem={renderItem}
       keyExtractor={getItemId}

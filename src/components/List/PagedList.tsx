@@ -8,7 +8,7 @@ import {ItemList, type ItemListProps} from './ItemList';
 
 interface PagedListProps<Item> extends Pick<
   ItemListProps<Item>,
-  'renderItem' | 'header' | 'empty'
+  'renderItem' | 'header' | 'empty' | 'scrollResetKey'
 > {
   query: UseInfiniteQueryResult<Item[]>;
   skeleton?: ReactElement;

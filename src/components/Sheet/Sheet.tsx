@@ -1,4 +1,5 @@
 import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
+import {useIsFocused} from '@react-navigation/native';
 import {useRef, useState, type ReactNode} from 'react';
 import {
   KeyboardAvoidingView,
@@ -36,11 +37,13 @@ interface SheetProps {
 }
 
 export function Sheet({
-  isOpen,
+  isOpen: isRequested,
   onClose,
   isFullHeight = false,
   ...content
 }: SheetProps): ReactNode {
+  // A link or the browser's Back button can change the screen under an open sheet.
+  const isOpen = useIsFocused() && isRequested;
   const insets = useSafeAreaInsets();
   const {width} = useWindowDimensions();
   const {sheetRef, isMounted, handleSwipeClose} = useSheetPresence(

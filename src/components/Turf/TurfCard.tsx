@@ -14,13 +14,18 @@ import {Icon} from '../Icon/Icon';
 import {getSportGlyph} from '../Icon/sportGlyphs';
 import {Photo} from '../Photo/Photo';
 import {RatingSummary} from '../Rating/RatingSummary';
+import {SkeletonList} from '../State/Skeleton';
 import {AppText} from '../Text/AppText';
 import {FreeTimeChips} from './FreeTimeChips';
 import {TurfPrice} from './TurfPrice';
 
 const MAX_SPORT_ICONS = 5;
 
-export interface TurfCardProps {
+export function TurfCardSkeletons({count}: {count: number}): ReactElement {
+  return <SkeletonList count={count} itemClassName="h-[280px] rounded-card" />;
+}
+
+interface TurfCardProps {
   turf: TurfCardData;
   /** The sport whose price is shown. */
   sport?: string;
@@ -43,7 +48,8 @@ export const TurfCard = memo(function TurfCardContent({
   onToggleCompare,
 }: TurfCardProps): ReactElement {
   const {t} = useTranslation();
-  const freeTimes = turf.match ? [turf.match] : (turf.freeTimes ?? []);
+  const matches = turf.match ? [turf.match] : [];
+  const freeTimes = turf.freeTimes?.length ? turf.freeTimes : matches;
   return (
     <Card isPadded={false} className="p-2">
       <Pressable

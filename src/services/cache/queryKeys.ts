@@ -5,6 +5,7 @@ export const queryKeys = {
   me: ['me'],
   sports: ['sports'],
   places: (text: string) => ['places', text],
+  position: ['position'],
   nearestPlace: (coordinates: object) => ['nearestPlace', coordinates],
 
   searches: ['searches'],

@@ -1,2 +1,111 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {ChipRow} from '../../../components/Chip/ChipRow';
 import {Screen} from '../../../components/Screen/Screen';
-export const HomeScreen = (): React.ReactElement => <Screen title="Home">{null}</Screen>;
+import type {TabScreenProps} from '../../../models/navigation';
+import {
+  clearFilters,
+  useSearchStore,
+  type SearchFilters,
+} from '../../../store/searchStore';
+import {useBookings} from '../../../utils/hooks/Booking/useBookings';
+import {
+  FREE_TIMES_PER_CARD,
+  useTurfSearch,
+} from '../../../utils/hooks/Search/useTurfSearch';
+import {useRefreshActiveQueries} from '../../../utils/hooks/useRefreshActiveQueries';
+import {NoTurfsNearby} from '../components/NoTurfsNearby';
+import {PlaceRequired} from '../components/PlaceRequired';
+import {PlaceSheet} from '../components/PlaceSheet';
+import {SportChips} from '../components/SportChips';
+import {usePlacePicker} from '../hooks/usePlacePicker';
+import {HomeHeader} from './components/HomeHeader';
+import {NearbyTurfs} from './components/NearbyTurfs';
+import {NextGameCard} from './components/NextGameCard';
+import {TopRatedTurfs} from './components/TopRatedTurfs';
+
+const NEARBY_COUNT = 8;
+const TOP_RATED_COUNT = 5;
+/** Players travel further for a well-rated turf. */
+const MIN_TOP_RATED_RADIUS_KM = 15;
+
+export function HomeScreen({navigation}: TabScreenProps<'Home'>): ReactElement {
+  const placePicker = usePlacePicker();
+  const sport = useSearchStore(filters => filters.sport);
+  const radiusKm = useSearchStore(filters => filters.radiusKm);
+  const topRatedRadiusKm = Math.max(radiusKm, MIN_TOP_RATED_RADIUS_KM);
+  const refreshQueries = useRefreshActiveQueries();
+  const {data: upcomingBookings = []} = useBookings('upcoming');
+  const nearbyQuery = useTurfSearch({
+    sport,
+    radiusKm,
+    sort: 'distance',
+    limit: NEARBY_COUNT,
+    freeTimeCount: FREE_TIMES_PER_CARD,
+  });
+  const topRatedQuery = useTurfSearch({
+    sport,
+    radiusKm: topRatedRadiusKm,
+    sort: 'rating',
+    limit: TOP_RATED_COUNT,
+  });
+
+  const openSearch = (
+    changes: Partial<SearchFilters>,
+    params?: {autoFocus: boolean},
+  ): void => {
+    clearFilters({sport, ...changes});
+    navigation.navigate('Search', params);
+  };
+  const openMap = (): void => {
+    clearFilters({sport});
+    navigation.navigate('TurfMap');
+  };
+
+  return (
+    <Screen
+      onRefresh={refreshQueries}
+      header={
+        <HomeHeader
+          onChangePlace={placePicker.openPicker}
+          onSearch={() => openSearch({sort: 'distance'}, {autoFocus: true})}
+          onOpenMap={openMap}
+        />
+      }>
+      <View className="pt-3">
+        <ChipRow>
+          <SportChips />
+        </ChipRow>
+      </View>
+      <NextGameCard bookings={upcomingBookings} />
+      {placePicker.isPlaceRequired ? (
+        <PlaceRequired onChoosePlace={placePicker.openPicker} />
+      ) : (
+        <>
+          <NearbyTurfs
+            query={nearbyQuery}
+            sport={sport}
+            empty={
+              <NoTurfsNearby
+                radiusKm={radiusKm}
+                isFiltered={!!sport}
+                onChangePlace={placePicker.openPicker}
+              />
+            }
+            onSeeAll={() => openSearch({sort: 'distance'})}
+          />
+          {!nearbyQuery.isLoadingError && (
+            <TopRatedTurfs
+              query={topRatedQuery}
+              sport={sport}
+              onSeeAll={() =>
+                openSearch({sort: 'rating', radiusKm: topRatedRadiusKm})
+              }
+            />
+          )}
+        </>
+      )}
+      <PlaceSheet picker={placePicker} />
+    </Screen>
+  );
+}

@@ -5,15 +5,15 @@ import type {TurfCard} from '../../../../domain/api/turfs';
 import {queryKeys} from '../../../services/cache/queryKeys';
 import {flattenPages} from '../../helpers/paging';
 
-/** The turf's card from a list that is already loaded, to show while `useTurf` is pending. */
+/** The turf's card from the latest list that has it, to show while `useTurf` is pending. */
 export function useCachedTurfCard(turfId: string): TurfCard | undefined {
   const queryClient = useQueryClient();
   return useMemo(() => {
     const searchedTurfs = queryClient
       .getQueriesData<InfiniteData<Page<TurfCard>>>({
         queryKey: queryKeys.turfSearch({}),
-        type: 'active',
       })
+      .reverse()
       .flatMap(([, data]) => (data ? flattenPages(data) : []));
     const favourites =
       queryClient.getQueryData<TurfCard[]>(queryKeys.favourites) ?? [];

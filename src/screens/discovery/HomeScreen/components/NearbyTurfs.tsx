@@ -1,0 +1,65 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, useWindowDimensions, View} from 'react-native';
+import {QueryView} from '../../../../components/State/QueryView';
+import {
+  TurfCard,
+  TurfCardSkeletons,
+} from '../../../../components/Turf/TurfCard';
+import {LAYOUT} from '../../../../constants/theme';
+import {useFavouriteToggle} from '../../../../utils/hooks/Favourite/useFavouriteToggle';
+import {useOpenTurf} from '../../../../utils/hooks/Turf/useOpenTurf';
+import {TurfSection, type TurfListProps} from './TurfSection';
+
+const CARD_GAP = 12;
+/** How much narrower than the column a card is, so that the next one shows. */
+const CARD_INSET = 24;
+
+export function NearbyTurfs({
+  query,
+  sport,
+  empty,
+  onSeeAll,
+}: TurfListProps & {empty: ReactElement}): ReactElement {
+  const {t} = useTranslation();
+  const openTurf = useOpenTurf(sport);
+  const {favouriteIds, toggleFavourite} = useFavouriteToggle();
+  const contentWidth =
+    Math.min(useWindowDimensions().width, LAYOUT.columnWidth) -
+    2 * LAYOUT.gutter;
+  const cardWidth =
+    query.data?.length === 1 ? contentWidth : contentWidth - CARD_INSET;
+  return (
+    <TurfSection title={t('discovery.home.nearYou')} onSeeAll={onSeeAll}>
+      <QueryView query={query} skeleton={<TurfCardSkeletons count={1} />}>
+        {turfs =>
+          turfs.length === 0 ? (
+            empty
+          ) : (
+            // The key returns the row to its start when the nearest turf changes.
+            <ScrollView
+              key={turfs[0]?.id}
+              horizontal
+              showsHorizontalScrollIndicator={false}
+              snapToInterval={cardWidth + CARD_GAP}
+              decelerationRate="fast"
+              className="-mx-gutter"
+              contentContainerClassName="gap-3 px-gutter">
+              {turfs.map(turf => (
+                <View key={turf.id} style={{width: cardWidth}}>
+                  <TurfCard
+                    turf={turf}
+                    sport={sport}
+                    isFavourite={favouriteIds.has(turf.id)}
+                    onOpen={openTurf}
+                    onToggleFavourite={toggleFavourite}
+                  />
+                </View>
+              ))}
+            </ScrollView>
+          )
+        }
+      </QueryView>
+    </TurfSection>
+  );
+}

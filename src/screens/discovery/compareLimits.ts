@@ -1,0 +1,2 @@
+export const MIN_COMPARED_TURFS = 2;
+export const MAX_COMPARED_TURFS = 3;

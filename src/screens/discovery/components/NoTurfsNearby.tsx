@@ -1,0 +1,74 @@
+import SearchNormal1 from 'iconsax-react-nativejs/dist/esm/SearchNormal1';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Button, type ButtonProps} from '../../../components/Button/Button';
+import {EmptyState} from '../../../components/State/EmptyState';
+import {
+  clearFilters,
+  RADIUS_OPTIONS_KM,
+  updateFilters,
+} from '../../../store/searchStore';
+
+interface WidenRadiusButtonProps extends Pick<ButtonProps, 'variant'> {
+  radiusKm: number;
+}
+
+/** Renders nothing at the widest radius. */
+export function WidenRadiusButton({
+  radiusKm,
+  variant,
+}: WidenRadiusButtonProps): ReactElement | null {
+  const {t} = useTranslation();
+  const widerRadiusKm = RADIUS_OPTIONS_KM.find(option => option > radiusKm);
+  if (!widerRadiusKm) {
+    return null;
+  }
+  return (
+    <Button
+      variant={variant}
+      label={t('discovery.empty.widen', {radiusKm: widerRadiusKm})}
+      onPress={() => updateFilters({radiusKm: widerRadiusKm})}
+    />
+  );
+}
+
+interface NoTurfsNearbyProps {
+  radiusKm: number;
+  isFiltered: boolean;
+  onChangePlace(): void;
+}
+
+export function NoTurfsNearby({
+  radiusKm,
+  isFiltered,
+  onChangePlace,
+}: NoTurfsNearbyProps): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <EmptyState
+      icon={SearchNormal1}
+      title={t('discovery.empty.title')}
+      message={t(
+        isFiltered ? 'discovery.empty.filtered' : 'discovery.empty.unfiltered',
+        {radiusKm},
+      )}>
+      <View className="gap-2">
+        <WidenRadiusButton radiusKm={radiusKm} />
+        {isFiltered ? (
+          <Button
+            variant="tonal"
+            label={t('discovery.empty.clearFilters')}
+            onPress={clearFilters}
+          />
+        ) : (
+          <Button
+            variant="tonal"
+            label={t('discovery.empty.changePlace')}
+            onPress={onChangePlace}
+          />
+        )}
+      </View>
+    </EmptyState>
+  );
+}

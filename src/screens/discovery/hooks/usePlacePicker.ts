@@ -1,0 +1,34 @@
+import {useEffect, useState} from 'react';
+import {useOrigin} from '../../../utils/hooks/Place/useOrigin';
+import {usePosition} from '../../../utils/hooks/Place/usePosition';
+
+export interface PlacePicker {
+  isOpen: boolean;
+  /** Locating has failed and no place is chosen. */
+  isPlaceRequired: boolean;
+  openPicker(): void;
+  closePicker(): void;
+}
+
+/** The state of a `PlaceSheet`, which opens by itself when locating fails. */
+export function usePlacePicker(): PlacePicker {
+  const origin = useOrigin();
+  const {errorUpdateCount} = usePosition();
+  const [isOpen, setIsOpen] = useState(false);
+  const isPlaceRequired = !origin && errorUpdateCount > 0;
+
+  useEffect(() => {
+    if (!isPlaceRequired) {
+      return undefined;
+    }
+    setIsOpen(true);
+    return () => setIsOpen(false);
+  }, [isPlaceRequired]);
+
+  return {
+    isOpen,
+    isPlaceRequired,
+    openPicker: () => setIsOpen(true),
+    closePicker: () => setIsOpen(false),
+  };
+}

@@ -1,4 +1,10 @@
-import {type ReactElement, useEffect, useEffectEvent, useMemo} from 'react';
+import {
+  type ReactElement,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+} from 'react';
 import Supercluster from 'supercluster';
 import {
   CLUSTER_MAX_ZOOM,
@@ -31,6 +37,7 @@ export function ClusterMap({
 }: ClusterMapProps): ReactElement {
   const controller = useViewport(center, zoom);
   const {viewport, animateCamera} = controller;
+  const isPanningRef = useRef(false);
   const clusterIndex = useMemo(
     () =>
       new Supercluster({
@@ -50,11 +57,19 @@ export function ClusterMap({
     }
   }, [viewport]);
 
+  function selectPin(pinId: string): void {
+    if (!isPanningRef.current) {
+      onPinPress(pinId);
+    }
+  }
+
   function expandCluster(cluster: ClusterMarker): void {
-    animateCamera({
-      ...toMercator(cluster),
-      zoom: clusterIndex.getClusterExpansionZoom(cluster.clusterId),
-    });
+    if (!isPanningRef.current) {
+      animateCamera({
+        ...toMercator(cluster),
+        zoom: clusterIndex.getClusterExpansionZoom(cluster.clusterId),
+      });
+    }
   }
 
   const {west, south, east, north} = getBounds(viewport, MARKER_MARGIN);
@@ -68,7 +83,13 @@ export function ClusterMap({
   }));
 
   return (
-    <MapCanvas controller={controller} isDark={isDark} markerPoints={markers}>
+    <MapCanvas
+      controller={controller}
+      isDark={isDark}
+      markerPoints={markers}
+      onPanningChange={isPanning => {
+        isPanningRef.current = isPanning;
+      }}>
       {markers.map(marker => {
         const isSelected = marker.id === selectedPinId;
         return (
@@ -79,7 +100,7 @@ export function ClusterMap({
             <MarkerButton
               marker={marker}
               isSelected={isSelected}
-              onPinPress={onPinPress}
+              onPinPress={selectPin}
               onClusterPress={expandCluster}
             />
           </ScreenAnchor>

@@ -15,6 +15,7 @@ interface MapCanvasProps {
   /** Screen positions that place names keep clear of. */
   markerPoints: Point[];
   children: ReactNode;
+  onPanningChange?(isPanning: boolean): void;
 }
 
 export function MapCanvas({
@@ -22,11 +23,19 @@ export function MapCanvas({
   isDark,
   markerPoints,
   children,
+  onPanningChange,
 }: MapCanvasProps): ReactElement {
   const panGesture = Gesture.Pan()
     .runOnJS(true)
     .averageTouches(true)
-    .onStart(stopAnimation)
+    .onStart(() => {
+      stopAnimation();
+      onPanningChange?.(true);
+    })
+    // Deferred past the click that a browser fires when a drag ends on a marker.
+    .onEnd(() => {
+      setTimeout(() => onPanningChange?.(false), 0);
+    })
     .onChange(({changeX, changeY}) =>
       updateViewport(current => panCamera(current, {x: changeX, y: changeY})),
     );
@@ -41,7 +50,8 @@ export function MapCanvas({
 
   return (
     <View
-      className="flex-1 overflow-hidden"
+      // With `hidden`, a browser scrolls the canvas when a marker at its edge takes focus.
+      className="flex-1 overflow-hidden web:overflow-clip"
       onLayout={({nativeEvent: {layout}}) =>
         updateViewport(() => ({width: layout.width, height: layout.height}))
       }>

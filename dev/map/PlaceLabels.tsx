@@ -66,7 +66,7 @@ export function PlaceLabels({
     <ScreenAnchor key={label.id} point={label}>
       <Text
         allowFontScaling={false}
-        className={`max-w-28 text-center text-soft ${label.isTown ? 'font-semibold text-[13px]' : 'font-medium text-[11px]'}`}>
+        className={`max-w-36 text-center text-soft ${label.isTown ? 'font-semibold text-[13px]' : 'font-medium text-[11px]'}`}>
         {label.name}
       </Text>
     </ScreenAnchor>

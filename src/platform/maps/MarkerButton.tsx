@@ -45,6 +45,7 @@ export function MarkerButton({
       role="button"
       aria-label={marker.accessibilityLabel}
       accessibilityState={{selected: isSelected}}
+      aria-pressed={isSelected}
       className="min-h-11 min-w-11 justify-center active:opacity-70"
       onPress={() => onPinPress(marker.id)}>
       <View

@@ -79,7 +79,7 @@ export function checkDevBundle(
   outputDirectory: string,
 ): void {
   const bundlePath = path.join(outputDirectory, 'dev.js');
-  buildBundle('dev/index.js', platform, bundlePath);
+  buildBundle('dev/index.tsx', platform, bundlePath);
   assert.ok(
     listNonReleaseModules(bundlePath).length > 0,
     'No dev/ module was detected in the dev bundle, so the release check cannot fail',

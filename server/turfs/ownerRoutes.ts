@@ -25,18 +25,11 @@ export const ownerTurfHandlers: Handlers<typeof ownerTurfRoutes> = {
   },
 
   async updateTurf(context, {caller, params, body}) {
-    const {previous, turf} = await context.db.write(() =>
+    const {turf, removedPhotoIds, stranded} = await context.db.write(() =>
       updateTurf(context, caller.id, params.id, body),
     );
-    await deletePhotoFiles(
-      context.photoDirectory,
-      previous.photoIds.filter(photoId => !turf.photoIds.includes(photoId)),
-    );
-    return {
-      ...toTurfView(context.publicUrl, turf),
-      strandedBookings: [],
-      strandedCounterBookings: [],
-    };
+    await deletePhotoFiles(context.photoDirectory, removedPhotoIds);
+    return {...toTurfView(context.publicUrl, turf), ...stranded};
   },
 
   async deleteTurf({db, photoDirectory}, {caller, params}) {

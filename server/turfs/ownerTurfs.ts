@@ -13,6 +13,7 @@ import {
   saveTurf,
   type TurfRecord,
 } from './queries';
+import {listStrandedBookings, type StrandedBookings} from './strandedBookings';
 
 const EMPTY_DRAFT: Omit<TurfRecord, 'id' | 'ownerId' | 'createdAt'> = {
   name: '',
@@ -64,10 +65,17 @@ export function updateTurf(
   ownerId: string,
   turfId: string,
   edit: TurfEdit,
-): {previous: TurfRecord; turf: TurfRecord} {
+): {turf: TurfRecord; removedPhotoIds: string[]; stranded: StrandedBookings} {
   const previous = getOwnedTurf(context.db, ownerId, turfId);
   saveTurf(context.db, applyTurfEdit(context, previous, edit));
-  return {previous, turf: getOwnedTurf(context.db, ownerId, turfId)};
+  const turf = getOwnedTurf(context.db, ownerId, turfId);
+  return {
+    turf,
+    removedPhotoIds: previous.photoIds.filter(
+      id => !turf.photoIds.includes(id),
+    ),
+    stranded: listStrandedBookings(context, previous, turf),
+  };
 }
 
 /** Returns the deleted turf. */

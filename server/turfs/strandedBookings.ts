@@ -1,0 +1,58 @@
+import type {Block, OwnerBooking} from '../../domain/api/ownerCalendar';
+import {listPitchesForSport} from '../../domain/rules/schedule';
+import {findSlotRun} from '../../domain/rules/slots';
+import type {Interval} from '../../domain/rules/time';
+import {listUnfinishedCounterBookings} from '../blocks/queries';
+import {toBlockResponse} from '../blocks/response';
+import type {DataContext} from '../context';
+import {listUnfinishedBookings} from '../ownerBookings/queries';
+import {toOwnerBookingResponse} from '../ownerBookings/response';
+import type {TurfRecord} from './queries';
+
+interface Game extends Interval {
+  pitchId: string | null;
+  sport: string | null;
+}
+
+export interface StrandedBookings {
+  strandedBookings: OwnerBooking[];
+  strandedCounterBookings: Block[];
+}
+
+/** Tests with one-minute slots, because a new slot length alone strands nothing. */
+function isOpenForGame({openingHours}: TurfRecord, game: Game): boolean {
+  return findSlotRun({openingHours, slotMinutes: 1}, game) !== null;
+}
+
+function hasPitchForGame(turf: TurfRecord, game: Game): boolean {
+  return listPitchesForSport(turf, game.sport ?? undefined).some(
+    pitch => pitch.id === game.pitchId,
+  );
+}
+
+/** The unfinished bookings that `previous` provided for and `turf` does not. */
+export function listStrandedBookings(
+  {db, clock}: DataContext,
+  previous: TurfRecord,
+  turf: TurfRecord,
+): StrandedBookings {
+  const now = clock.now();
+  const isUnpublished =
+    previous.status === 'published' && turf.status !== 'published';
+  const isStranded = (game: Game): boolean =>
+    [isOpenForGame, hasPitchForGame].some(
+      isMet => isMet(previous, game) && !isMet(turf, game),
+    );
+  return {
+    strandedBookings: listUnfinishedBookings(db, turf.id, now)
+      .filter(
+        booking =>
+          booking.status === 'confirmed' &&
+          (isUnpublished || isStranded(booking)),
+      )
+      .map(booking => toOwnerBookingResponse(db, booking)),
+    strandedCounterBookings: listUnfinishedCounterBookings(db, turf.id, now)
+      .filter(isStranded)
+      .map(toBlockResponse),
+  };
+}

@@ -1,0 +1,86 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import Svg, {Line} from 'react-native-svg';
+import type {Booking} from '../../../domain/api/bookings';
+import {useTheme} from '../../utils/hooks/Theme/useTheme';
+import type {Tint} from '../Badge/tints';
+import {Card} from '../Card/Card';
+import type {Glyph} from '../Icon/Icon';
+import {AppText} from '../Text/AppText';
+import {BookingDetails} from './BookingDetails';
+import {StatusDisc} from './StatusDisc';
+import {TurfSummary} from './TurfSummary';
+
+interface BookingTicketProps {
+  booking: Booking;
+  status: {label: string; icon: Glyph; tone: Tint};
+}
+
+function BookingCode({code}: Pick<Booking, 'code'>): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <View className="items-center rounded-2xl bg-lime-tint py-3">
+      <AppText
+        selectable
+        variant="display"
+        allowFontScaling={false}
+        className="tracking-[2px]">
+        {code}
+      </AppText>
+      <AppText variant="small" tone="soft" className="text-center">
+        {t('booking.ticket.codeHint')}
+      </AppText>
+    </View>
+  );
+}
+
+function Perforation(): ReactElement {
+  const {colors} = useTheme();
+  return (
+    <View className="-mx-px flex-row items-center gap-2">
+      <View className="h-6 w-3 rounded-r-full border border-l-0 border-line bg-ground" />
+      <View className="flex-1">
+        <Svg aria-hidden width="100%" height={2}>
+          <Line
+            x2="100%"
+            y1={1}
+            y2={1}
+            stroke={colors.outline}
+            strokeDasharray="5 5"
+          />
+        </Svg>
+      </View>
+      <View className="h-6 w-3 rounded-l-full border border-r-0 border-line bg-ground" />
+    </View>
+  );
+}
+
+/** Shows the code only for a booking that is confirmed or completed. */
+export function BookingTicket({
+  booking,
+  status,
+}: BookingTicketProps): ReactElement {
+  const hasValidCode =
+    booking.status === 'confirmed' || booking.status === 'completed';
+  return (
+    <View className="pt-14">
+      <Card isPadded={false}>
+        <View className="gap-3 px-4 pb-2 pt-11">
+          <AppText role="heading" variant="heading" className="text-center">
+            {status.label}
+          </AppText>
+          {hasValidCode && <BookingCode code={booking.code} />}
+        </View>
+        <Perforation />
+        <View className="gap-4 px-4 pb-4 pt-2">
+          <TurfSummary turf={booking.turf} />
+          <BookingDetails booking={booking} />
+        </View>
+      </Card>
+      <View className="pointer-events-none absolute -top-4 left-0 right-0 items-center">
+        <StatusDisc icon={status.icon} tone={status.tone} />
+      </View>
+    </View>
+  );
+}

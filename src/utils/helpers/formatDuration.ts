@@ -1,0 +1,13 @@
+import {t} from 'i18next';
+
+/** `30 min`, `2 h` or `1 h 30 min` */
+export function formatDuration(totalMinutes: number): string {
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  if (hours === 0) {
+    return t('booking.duration.minutes', {minutes});
+  }
+  return minutes === 0
+    ? t('booking.duration.hours', {hours})
+    : t('booking.duration.hoursAndMinutes', {hours, minutes});
+}

@@ -12,7 +12,11 @@ import './network';
 
 configure({asyncUtilTimeout: 20_000});
 
-beforeEach(() => Promise.all([userStorage.clear(), deviceStorage.clear()]));
+beforeEach(async () => {
+  // Responses and socket events from a real server arrive at times that `act` cannot enclose.
+  Object.assign(globalThis, {IS_REACT_ACT_ENVIRONMENT: false});
+  await Promise.all([userStorage.clear(), deviceStorage.clear()]);
+});
 
 interface RenderAppOptions {
   /** Omit it to start signed out. */

@@ -60,6 +60,8 @@ export function CodeField({
           autoComplete="one-time-code"
           inputMode="numeric"
           value={value}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
           onChangeText={text => onChange(extractCode(text, value, length))}
           className="absolute inset-0 text-[16px] text-surface opacity-[0.02]"
         />

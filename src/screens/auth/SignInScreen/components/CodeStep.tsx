@@ -25,7 +25,7 @@ interface CodeStepProps {
 }
 
 export function CodeStep({
-  sentCode: {phone, resendAt},
+  sentCode: {phone, resendAt, lifetimeMinutes},
   onCodeSent,
   onChangePhone,
 }: CodeStepProps): ReactElement {
@@ -87,6 +87,7 @@ export function CodeStep({
       }>
       <CodeField
         label={t('account.signIn.code.label')}
+        hint={t('account.signIn.code.hint', {lifetimeMinutes})}
         length={LIMITS.otpLength}
         value={code}
         error={errorMessage}

@@ -1,6 +1,6 @@
-import type {ReactElement, ReactNode} from 'react';
+import {useEffect, useRef, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {Keyboard, View, type ScrollView} from 'react-native';
 import {BrandMark} from '../../../../components/Brand/BrandMark';
 import {LightBeams} from '../../../../components/Brand/LightBeams';
 import {Screen} from '../../../../components/Screen/Screen';
@@ -21,8 +21,21 @@ export function SignInLayout({
   children,
 }: SignInLayoutProps): ReactElement {
   const {t} = useTranslation();
+  const scrollRef = useRef<ScrollView>(null);
+
+  // The input is at the end of the content, which the keyboard pushes out of view on a small phone.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      scrollRef.current?.scrollToEnd(),
+    );
+    return () => subscription.remove();
+  }, []);
+
   return (
-    <Screen backdrop={<LightBeams height={460} />} footer={footer}>
+    <Screen
+      scrollRef={scrollRef}
+      backdrop={<LightBeams height={460} />}
+      footer={footer}>
       <View className="flex-row items-center gap-3 pt-4">
         <BrandMark size={44} />
         <AppText aria-hidden variant="heading">

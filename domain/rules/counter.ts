@@ -2,9 +2,7 @@
 import {calculatePrice} from './price';
 import type {TurfSchedule} from './schedule';
 import {getGridDayStart, getGridInterval, type GridSegment} from './slots';
-import {DAY_MS, type Interval} from './time';
-
-const WEEK_MS = 7 * DAY_MS;
+import {DAY_MS, WEEK_MS, type Interval} from './time';
 
 export interface CounterPayment {
   amount: number;

@@ -5,6 +5,7 @@ export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+export const WEEK_MS = 7 * DAY_MS;
 export const DAY_MINUTES = 1440;
 export const IST_OFFSET_MINUTES = 330;
 
@@ -31,6 +32,13 @@ export function toIso(instant: number): string {
 
 export function parseInterval(range: {start: string; end: string}): Interval {
   return {start: Date.parse(range.start), end: Date.parse(range.end)};
+}
+
+export function toIsoRange({start, end}: Interval): {
+  start: string;
+  end: string;
+} {
+  return {start: toIso(start), end: toIso(end)};
 }
 
 export function toIstDate(instant: number): string {

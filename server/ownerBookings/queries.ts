@@ -64,3 +64,19 @@ export function listOwnerBookingsByCode(
     filter,
   );
 }
+
+/** Bookings with a live pending move into the interval. A null `pitchId` means any pitch. */
+export function listBookingsMovingInto(
+  db: Database,
+  filter: Interval & {turfId: string; pitchId: string | null; now: number},
+): BookingRecord[] {
+  return selectBookings(
+    db,
+    `${SELECT_BOOKINGS}
+     WHERE b.turf_id = :turfId AND b.id IN (
+       SELECT booking_id FROM booking_moves
+       WHERE status = 'pending' AND hold_expires_at > :now AND start_at < :end AND end_at > :start
+         AND pitch_id = coalesce(:pitchId, pitch_id))`,
+    filter,
+  );
+}

@@ -14,6 +14,7 @@ CREATE TABLE blocks (
   amount INTEGER NOT NULL DEFAULT 0 CHECK (amount >= 0),
   paid_amount INTEGER NOT NULL DEFAULT 0 CHECK (paid_amount BETWEEN 0 AND amount),
   paid_method TEXT CHECK (paid_method IN ('cash', 'upi')),
+  -- The id of the request that created a counter booking, which its weekly repeats share.
   series_id TEXT,
   -- Set when a closure cancels a counter booking. The row then reserves nothing.
   cancelled_at INTEGER,
@@ -23,5 +24,5 @@ CREATE TABLE blocks (
   CHECK (end_at - start_at BETWEEN 1 AND 86400000)
 ) STRICT;
 CREATE INDEX blocks_by_turf ON blocks (turf_id, start_at);
-CREATE INDEX blocks_by_series ON blocks (series_id) WHERE series_id IS NOT NULL;
+CREATE INDEX blocks_by_series ON blocks (series_id, turf_id) WHERE series_id IS NOT NULL;
 CREATE INDEX blocks_by_customer_phone ON blocks (customer_phone) WHERE customer_phone IS NOT NULL;

@@ -1,0 +1,89 @@
+import type {ownerCalendarRoutes} from '../../domain/api/ownerCalendar';
+import {toAsciiDigits} from '../../domain/rules/digits';
+import {toIsoRange} from '../../domain/rules/time';
+import {createBlock, deleteBlock} from '../blocks/blocks';
+import {
+  createCounterBooking,
+  updateCounterBooking,
+} from '../blocks/counterBookings';
+import {planCounterWeeks} from '../blocks/counterPlan';
+import {toBlockResponse} from '../blocks/response';
+import {getBooking} from '../bookings/access';
+import {createNotFoundError} from '../http/apiError';
+import type {Handlers} from '../http/handler';
+import {listOwnerBookingsByCode} from '../ownerBookings/queries';
+import {toOwnerBookingResponse} from '../ownerBookings/response';
+import {getOwnedTurf} from '../turfs/access';
+import {buildCalendar} from './calendar';
+import {createClosure, previewClosure} from './closures';
+
+export const ownerCalendarHandlers: Handlers<typeof ownerCalendarRoutes> = {
+  getCalendar: (context, {caller, params, query}) =>
+    buildCalendar(
+      context,
+      getOwnedTurf(context.db, caller.id, params.id),
+      query.date,
+    ),
+
+  findOwnerBookings({db, clock}, {caller, query}) {
+    const bookings = listOwnerBookingsByCode(db, {
+      ownerId: caller.id,
+      code: toAsciiDigits(query.code).toUpperCase().replace(/\W/g, ''),
+      now: clock.now(),
+    });
+    return {
+      items: bookings.map(booking => toOwnerBookingResponse(db, booking)),
+      nextCursor: null,
+    };
+  },
+
+  getOwnerBooking(context, {caller, params}) {
+    const booking = getBooking(context, params.id);
+    if (booking.ownerId !== caller.id) {
+      throw createNotFoundError('Booking', params.id);
+    }
+    return toOwnerBookingResponse(context.db, booking);
+  },
+
+  createBlock: (context, {caller, params, body}) =>
+    context.db.write(() =>
+      toBlockResponse(createBlock(context, caller.id, params.id, body)),
+    ),
+
+  deleteBlock: ({db}, {caller, params, query}) =>
+    db.write(() => deleteBlock(db, caller.id, params.id, query.scope)),
+
+  previewCounterBooking(context, {caller, params, body}) {
+    const turf = getOwnedTurf(context.db, caller.id, params.id);
+    return {
+      items: planCounterWeeks(context, turf, body).map(week => ({
+        ...toIsoRange(week),
+        hasClash: week.pitch === undefined,
+      })),
+      nextCursor: null,
+    };
+  },
+
+  async createCounterBooking(context, {caller, params, body}) {
+    const {blocks, skipped} = await context.db.write(() =>
+      createCounterBooking(context, caller.id, params.id, body),
+    );
+    return {
+      blocks: blocks.map(toBlockResponse),
+      skipped: skipped.map(toIsoRange),
+    };
+  },
+
+  updateCounterBooking: (context, {caller, params, body}) =>
+    context.db.write(() =>
+      toBlockResponse(
+        updateCounterBooking(context, caller.id, params.id, body),
+      ),
+    ),
+
+  previewClosure: (context, {caller, params, body}) =>
+    previewClosure(context, caller.id, params.id, body),
+
+  createClosure: (context, {caller, params, body}) =>
+    context.db.write(() => createClosure(context, caller.id, params.id, body)),
+};

@@ -1,0 +1,133 @@
+import type {Dashboard} from '../../domain/api/ownerReports';
+import {calculateOccupancy} from '../../domain/rules/occupancy';
+import {getGridDayStart} from '../../domain/rules/slots';
+import {DAY_MS, getDayStart, toIstDate} from '../../domain/rules/time';
+import {isActiveCounterBooking, listDayBlocks} from '../blocks/queries';
+import {toBlockResponse} from '../blocks/response';
+import type {ServerContext} from '../context';
+import type {Database} from '../db/database';
+import {listDayBookings} from '../ownerBookings/queries';
+import {toOwnerBookingResponse} from '../ownerBookings/response';
+import {getCoverPhotoUrl} from '../photos/urls';
+import {listOwnedTurfs, type TurfRecord} from '../turfs/queries';
+import {
+  hasSales,
+  listBookedTimes,
+  listOldestUncollected,
+  sumTakingsByDay,
+  sumUncollected,
+  sumUpcomingSales,
+  type ReportFilter,
+} from './queries';
+
+const TAKINGS_DAY_COUNT = 14;
+const OCCUPANCY_WEEK_COUNT = 4;
+const MAX_UNCOLLECTED_BOOKINGS = 50;
+
+interface DashboardScope {
+  ownerId: string;
+  now: number;
+}
+
+/** The last `dayCount` days, including today. */
+function buildRecentFilter(
+  {ownerId, now}: DashboardScope,
+  dayCount: number,
+): ReportFilter {
+  const lastDay = getDayStart(now);
+  return {ownerId, firstDay: lastDay - (dayCount - 1) * DAY_MS, lastDay};
+}
+
+function summariseTurf(
+  {db, publicUrl}: ServerContext,
+  turf: TurfRecord,
+  now: number,
+): Dashboard['turfs'][number] {
+  const today = getGridDayStart(turf, now);
+  return {
+    id: turf.id,
+    name: turf.name,
+    status: turf.status,
+    coverPhotoUrl: getCoverPhotoUrl(publicUrl, turf.photoIds[0]),
+    gridDate: toIstDate(today),
+    todayBookings: listDayBookings(db, turf.id, today, now).map(booking =>
+      toOwnerBookingResponse(db, booking),
+    ),
+    todayCounterBookings: listDayBlocks(db, turf.id, today)
+      .filter(isActiveCounterBooking)
+      .map(toBlockResponse),
+  };
+}
+
+function summariseUncollected(
+  db: Database,
+  turfs: TurfRecord[],
+  now: number,
+): Dashboard['toCollect'] {
+  const todayByTurfId = Object.fromEntries(
+    turfs.map(turf => [turf.id, getGridDayStart(turf, now)]),
+  );
+  return {
+    ...sumUncollected(db, todayByTurfId),
+    counterBookings: listOldestUncollected(
+      db,
+      todayByTurfId,
+      MAX_UNCOLLECTED_BOOKINGS,
+    ).map(toBlockResponse),
+  };
+}
+
+function listTakings(
+  db: Database,
+  scope: DashboardScope,
+): Dashboard['takings'] {
+  const filter = buildRecentFilter(scope, TAKINGS_DAY_COUNT);
+  const onlineByDay = sumTakingsByDay(db, 'online', filter);
+  const counterByDay = sumTakingsByDay(db, 'counter', filter);
+  return Array.from({length: TAKINGS_DAY_COUNT}, (_, dayIndex) => {
+    const dayStart = filter.firstDay + dayIndex * DAY_MS;
+    return {
+      date: toIstDate(dayStart),
+      online: onlineByDay.get(dayStart) ?? 0,
+      counter: counterByDay.get(dayStart) ?? 0,
+    };
+  });
+}
+
+/** An unpublished turf counts only if it had sales, so that an unused draft does not lower the ratios. */
+function listOccupancy(
+  db: Database,
+  scope: DashboardScope,
+  turfs: TurfRecord[],
+): Dashboard['occupancy'] {
+  const filter = buildRecentFilter(scope, OCCUPANCY_WEEK_COUNT * 7);
+  return calculateOccupancy(
+    turfs.filter(
+      turf => turf.status === 'published' || hasSales(db, turf.id, filter),
+    ),
+    [
+      ...listBookedTimes(db, 'online', filter),
+      ...listBookedTimes(db, 'counter', filter),
+    ],
+    OCCUPANCY_WEEK_COUNT,
+  );
+}
+
+export function buildDashboard(
+  context: ServerContext,
+  ownerId: string,
+): Dashboard {
+  const {db, clock} = context;
+  const scope = {ownerId, now: clock.now()};
+  const turfs = listOwnedTurfs(db, ownerId);
+  return {
+    turfs: turfs.map(turf => summariseTurf(context, turf, scope.now)),
+    upcoming: {
+      online: sumUpcomingSales(db, 'online', scope),
+      counter: sumUpcomingSales(db, 'counter', scope),
+    },
+    toCollect: summariseUncollected(db, turfs, scope.now),
+    takings: listTakings(db, scope),
+    occupancy: listOccupancy(db, scope, turfs),
+  };
+}

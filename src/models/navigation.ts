@@ -46,7 +46,8 @@ export type StackParams = {
   SlotAlerts: undefined;
   TurfEditor: {turfId?: string} | undefined;
   OwnerBooking: {bookingId: string};
-  Closure: {turfId: string; date?: string};
+  /** `start` and `end` are ISO instants that preselect the period. */
+  Closure: {turfId: string; date?: string; start?: string; end?: string};
 };
 
 export type StackNavigation = NativeStackNavigationProp<StackParams>;

@@ -9,7 +9,6 @@ import {AppText, COMPACT_FONT_SCALE} from '../Text/AppText';
 
 /** A day's width plus the gap after it. */
 const DAY_STRIDE = 64;
-const DAYS_BEFORE_SELECTION = 2;
 
 /** Dates are `YYYY-MM-DD`. */
 interface DateStripProps {
@@ -17,6 +16,8 @@ interface DateStripProps {
   dayCount: number;
   value: string | null;
   onChange(date: string): void;
+  /** Omits the month, for a strip beside a control that shows it. */
+  isCompact?: boolean;
 }
 
 export const DateStrip = memo(function DateStripContent({
@@ -24,6 +25,7 @@ export const DateStrip = memo(function DateStripContent({
   dayCount,
   value,
   onChange,
+  isCompact = false,
 }: DateStripProps): ReactElement {
   const {t} = useTranslation();
   const today = useToday();
@@ -32,12 +34,13 @@ export const DateStrip = memo(function DateStripContent({
     addDays(firstDate, index),
   );
   const selectedIndex = dates.findIndex(date => date === value);
+  const leadingDayCount = isCompact ? 1 : 2;
 
   const scrollToSelection = useCallback(() => {
     scrollRef.current?.scrollTo({
-      x: Math.max(0, selectedIndex - DAYS_BEFORE_SELECTION) * DAY_STRIDE,
+      x: Math.max(0, selectedIndex - leadingDayCount) * DAY_STRIDE,
     });
-  }, [selectedIndex]);
+  }, [selectedIndex, leadingDayCount]);
   useEffect(scrollToSelection, [scrollToSelection]);
 
   return (
@@ -67,7 +70,9 @@ export const DateStrip = memo(function DateStripContent({
               maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
               {formatIst(dayStart, 'D')}
             </AppText>
-            <AppText {...captionProps}>{formatIst(dayStart, 'MMM')}</AppText>
+            {!isCompact && (
+              <AppText {...captionProps}>{formatIst(dayStart, 'MMM')}</AppText>
+            )}
           </Pressable>
         );
       })}

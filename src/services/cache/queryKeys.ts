@@ -36,6 +36,18 @@ export const queryKeys = {
     'calendar',
     date,
   ],
+  weeklyPreview: (turfId: string, body: object) => [
+    'availability',
+    turfId,
+    'weeklyPreview',
+    body,
+  ],
+  closurePreview: (turfId: string, body: object) => [
+    'availability',
+    turfId,
+    'closurePreview',
+    body,
+  ],
 
   bookings: ['bookings'],
   bookingLists: ['bookings', 'list'],

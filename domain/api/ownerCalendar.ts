@@ -70,12 +70,16 @@ export const blockSchema = z.object({
 });
 export type Block = z.output<typeof blockSchema>;
 
-const counterBookingBodySchema = intervalSchema.safeExtend({
+const counterTargetSchema = intervalSchema.safeExtend({
+  sport: sportCodeSchema.optional(),
+  pitchId: idSchema.optional(),
+  weekCount: z.int().min(1).max(LIMITS.maxRepeatWeeks).default(1),
+});
+
+const counterBookingBodySchema = counterTargetSchema.safeExtend({
   ...counterFieldsSchema.partial().shape,
   customerName: nameSchema,
   id: z.guid().optional(),
-  pitchId: idSchema.optional(),
-  weekCount: z.int().min(1).max(LIMITS.maxRepeatWeeks).default(1),
   skipClashes: z.boolean().default(false),
 });
 
@@ -169,7 +173,7 @@ export const ownerCalendarRoutes = {
     summary:
       'Lists each week of a counter booking and whether it clashes. Stores nothing.',
     params: idParamsSchema,
-    body: counterBookingBodySchema,
+    body: counterTargetSchema,
     response: createPageSchema(timeRangeSchema.extend({hasClash: z.boolean()})),
   },
   createCounterBooking: {
@@ -190,7 +194,8 @@ export const ownerCalendarRoutes = {
     method: 'patch',
     path: '/owner/counter-bookings/:id',
     access: 'owner',
-    summary: "Updates one counter booking's customer, price or payment.",
+    summary:
+      "Updates one counter booking's customer, price or payment. `paidMethod` applies to an increase of `paidAmount`; without an increase it corrects the method of the whole amount.",
     params: idParamsSchema,
     body: counterFieldsSchema.partial(),
     response: blockSchema,

@@ -26,6 +26,22 @@ export function findCounterPaymentErrors({
   return errors;
 }
 
+/**
+ * The part of `edited.paidAmount` that was not paid by `edited.paidMethod`, such as a UPI advance
+ * before a balance in cash. A change of method without a new payment corrects the whole amount.
+ */
+export function calculateOtherMethodAmount(
+  stored: CounterPayment & {otherMethodAmount: number},
+  edited: CounterPayment,
+): number {
+  if (edited.paidMethod === stored.paidMethod) {
+    return Math.min(stored.otherMethodAmount, edited.paidAmount);
+  }
+  return edited.paidAmount > stored.paidAmount
+    ? stored.paidAmount - stored.otherMethodAmount
+    : 0;
+}
+
 export function listWeeklyIntervals(
   {start, end}: Interval,
   weekCount: number,

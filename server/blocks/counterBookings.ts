@@ -3,6 +3,7 @@ import type {ownerCalendarRoutes} from '../../domain/api/ownerCalendar';
 import type {RouteRequest} from '../../domain/api/route';
 import {
   calculateListedPrice,
+  calculateOtherMethodAmount,
   findCounterPaymentErrors,
   listWeeklyIntervals,
   type CounterPayment,
@@ -129,7 +130,9 @@ export function updateCounterBooking(
     throw createRejectionError('sport_not_offered');
   }
   const edited = {...stored, ...changes};
-  const booking = {...edited, ...validatePayment(edited)};
+  const payment = validatePayment(edited);
+  const otherMethodAmount = calculateOtherMethodAmount(stored, payment);
+  const booking = {...edited, ...payment, otherMethodAmount};
   saveCounterFields(db, booking, clock.now());
   return booking;
 }

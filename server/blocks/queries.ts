@@ -2,19 +2,16 @@ import type {CounterPayment} from '../../domain/rules/counter';
 import {DAY_MS, type Interval} from '../../domain/rules/time';
 import type {Database} from '../db/database';
 
-export interface CounterFields extends CounterPayment {
-  /** Null for a block that is not a counter booking. */
-  customerName: string | null;
-  customerPhone: string | null;
-  sport: string | null;
-}
-
-export interface NewBlock extends Interval, CounterFields {
+export interface NewBlock extends Interval, CounterPayment {
   id: string;
   turfId: string;
   pitchId: string | null;
   gridDay: number;
   reason: string;
+  /** Null for a block that is not a counter booking. */
+  customerName: string | null;
+  customerPhone: string | null;
+  sport: string | null;
   seriesId: string | null;
 }
 
@@ -23,6 +20,7 @@ export interface BlockRecord extends NewBlock {
   pitchName: string | null;
   /** 1 when the series has another week. */
   isRepeated: number;
+  otherMethodAmount: number;
   cancelledAt: number | null;
 }
 
@@ -32,7 +30,8 @@ export function buildBlocksQuery(idQuery: string): string {
     SELECT k.id, k.turf_id AS turfId, k.pitch_id AS pitchId, pitches.name AS pitchName, min(k.start_at) AS start,
            max(k.end_at) AS end, min(k.grid_day) AS gridDay, k.reason, k.customer_name AS customerName,
            k.customer_phone AS customerPhone, k.sport, k.amount, k.paid_amount AS paidAmount,
-           k.paid_method AS paidMethod, k.series_id AS seriesId, k.cancelled_at AS cancelledAt,
+           k.paid_method AS paidMethod, k.other_method_amount AS otherMethodAmount, k.series_id AS seriesId,
+           k.cancelled_at AS cancelledAt,
            EXISTS (SELECT 1 FROM blocks WHERE series_id = k.series_id AND turf_id = k.turf_id AND rowid <> k.rowid)
              AS isRepeated
     FROM blocks k LEFT JOIN pitches ON pitches.turf_id = k.turf_id AND pitches.id = k.pitch_id
@@ -119,12 +118,13 @@ export function insertBlockRow(db: Database, row: NewBlock, now: number): void {
 
 export function saveCounterFields(
   db: Database,
-  booking: CounterFields & {id: string},
+  booking: BlockRecord,
   now: number,
 ): void {
   db.run(
     `UPDATE blocks SET customer_name = :customerName, customer_phone = :customerPhone, sport = :sport,
-                       amount = :amount, paid_amount = :paidAmount, paid_method = :paidMethod, updated_at = :now
+                       amount = :amount, paid_amount = :paidAmount, paid_method = :paidMethod,
+                       other_method_amount = :otherMethodAmount, updated_at = :now
      WHERE id = :id`,
     {...booking, now},
   );

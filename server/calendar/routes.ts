@@ -19,11 +19,10 @@ import {createClosure, previewClosure} from './closures';
 
 export const ownerCalendarHandlers: Handlers<typeof ownerCalendarRoutes> = {
   getCalendar: (context, {caller, params, query}) =>
-    buildCalendar(
-      context,
-      getOwnedTurf(context.db, caller.id, params.id),
-      query.date,
-    ),
+    context.db.read(() => {
+      const turf = getOwnedTurf(context.db, caller.id, params.id);
+      return buildCalendar(context, turf, query.date);
+    }),
 
   findOwnerBookings({db, clock}, {caller, query}) {
     const bookings = listOwnerBookingsByCode(db, {

@@ -110,8 +110,8 @@ export function sumCounterMoney(
   filter: ReportFilter,
 ): CounterTotals {
   return db.get(
-    `SELECT total(paid_amount) FILTER (WHERE paid_method = 'cash') AS cash,
-            total(paid_amount) FILTER (WHERE paid_method = 'upi') AS upi,
+    `SELECT total(iif(paid_method = 'cash', paid_amount - other_method_amount, other_method_amount)) AS cash,
+            total(iif(paid_method = 'upi', paid_amount - other_method_amount, other_method_amount)) AS upi,
             total(amount - paid_amount) AS unpaid
      ${FROM_SALES.counter} AND ${IS_IN_RANGE}`,
     filter,

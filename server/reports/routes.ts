@@ -22,15 +22,16 @@ function buildPayoutFilter(
 }
 
 export const ownerReportHandlers: Handlers<typeof ownerReportRoutes> = {
-  getDashboard: (context, {caller}) => buildDashboard(context, caller.id),
+  getDashboard: (context, {caller}) =>
+    context.db.read(() => buildDashboard(context, caller.id)),
 
   listPayouts({db, clock}, {caller, query}) {
     const filter = buildPayoutFilter(caller.id, query, clock.now());
-    return {
+    return db.read(() => ({
       ...sumPayouts(db, filter),
       counter: sumCounterMoney(db, filter),
       ...getPayoutPage(db, filter, query),
-    };
+    }));
   },
 
   exportPayouts: ({db, clock}, {caller, query}) =>

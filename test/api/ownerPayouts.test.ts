@@ -135,6 +135,31 @@ describe('payouts', () => {
     });
   });
 
+  test.each([
+    [
+      'the balance is paid in cash',
+      {paidAmount: 120_000, paidMethod: 'cash'},
+      {cash: 100_000, upi: 20_000},
+    ],
+    ['its method is corrected', {paidMethod: 'cash'}, {cash: 20_000, upi: 0}],
+    ['it is removed', {paidAmount: 0}, {cash: 0, upi: 0}],
+  ])(
+    'totals by method follow a UPI advance when %s',
+    async (_description, changes, expected) => {
+      const {owner, turf} = await setUpVenue();
+      const block = await bookAtCounter(owner, turf, {
+        ...MORNING,
+        paidAmount: 20_000,
+        paidMethod: 'upi',
+      });
+      await getBody(
+        owner.patch(`/owner/counter-bookings/${block.id}`, changes),
+      );
+
+      expect((await getPayouts(owner)).counter).toMatchObject(expected);
+    },
+  );
+
   test('paging returns each booking once when several turfs share a start time', async () => {
     const {server, owner, turf, player} = await setUpVenue();
     const codes: string[] = [];

@@ -14,6 +14,8 @@ CREATE TABLE blocks (
   amount INTEGER NOT NULL DEFAULT 0 CHECK (amount >= 0),
   paid_amount INTEGER NOT NULL DEFAULT 0 CHECK (paid_amount BETWEEN 0 AND amount),
   paid_method TEXT CHECK (paid_method IN ('cash', 'upi')),
+  -- The part of paid_amount that was paid earlier by the method that is not paid_method.
+  other_method_amount INTEGER NOT NULL DEFAULT 0 CHECK (other_method_amount BETWEEN 0 AND paid_amount),
   -- The id of the request that created a counter booking, which its weekly repeats share.
   series_id TEXT,
   -- Set when a closure cancels a counter booking. The row then reserves nothing.

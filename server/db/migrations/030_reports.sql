@@ -5,7 +5,7 @@ CREATE INDEX bookings_sold ON bookings (turf_id, grid_day, status, start_at, end
   WHERE status IN ('confirmed', 'completed');
 CREATE INDEX bookings_payout_lines ON bookings (turf_id, start_at) WHERE confirmed_at IS NOT NULL;
 
-CREATE INDEX blocks_sold ON blocks (turf_id, grid_day, start_at, end_at, amount, paid_amount, paid_method)
+CREATE INDEX blocks_sold ON blocks (turf_id, grid_day, start_at, end_at, amount, paid_amount, paid_method, other_method_amount)
   WHERE customer_name IS NOT NULL AND cancelled_at IS NULL;
 CREATE INDEX blocks_to_collect ON blocks (turf_id, grid_day, start_at, amount, paid_amount)
   WHERE paid_amount < amount AND cancelled_at IS NULL;

@@ -5,8 +5,11 @@ import type {Database} from '../db/database';
 import {ApiError, createRetryLaterError} from '../http/apiError';
 import {listUnpaidHolds} from './queries';
 
-export function assertNoDeletionRequest(db: Database, playerId: string): void {
-  if (findUser(db, playerId)?.deletionRequestedAt !== null) {
+export function assertNoDeletionRequest(
+  db: Database,
+  userId: string | null,
+): void {
+  if (findUser(db, userId)?.deletionRequestedAt !== null) {
     throw new ApiError(
       'deletion_pending',
       'The account has a deletion request; withdraw it with DELETE /me/deletion-request',

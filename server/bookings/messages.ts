@@ -6,6 +6,9 @@ import type {DataContext} from '../context';
 import {notifyUser, type Message} from '../notifications/notify';
 import type {BookingRecord} from './queries';
 
+/** Erasure finds a quoted reason by this prefix. */
+export const CANCEL_REASON_PREFIX = ' Reason: ';
+
 export function describeBooking(booking: BookingRecord): string {
   return `${booking.turfName}, ${formatDayTimeRange(booking)}`;
 }
@@ -63,7 +66,7 @@ export function notifyCancellation(
   notifyPlayer(context, booking, {
     type: 'cancellation',
     title: titles[cancelledBy ?? 'operator'],
-    body: `${describeBooking(booking)}. We are refunding the full ${formatRupees(booking.amount)}.${cancelReason ? ` Reason: ${cancelReason}` : ''}`,
+    body: `${describeBooking(booking)}. We are refunding the full ${formatRupees(booking.amount)}.${cancelReason ? CANCEL_REASON_PREFIX + cancelReason : ''}`,
     sendsSms: cancelledBy !== 'player',
   });
   if (cancelledBy !== 'owner') {

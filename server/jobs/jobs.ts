@@ -1,6 +1,8 @@
 import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../../domain/rules/time';
 import {sendDueReminders} from '../bookings/reminders';
 import {storeDueTransitions} from '../bookings/transitions';
+import {eraseDueAccounts} from '../deletion/erasure';
+import {purgeErasedData} from '../deletion/purge';
 import {voidLapsedMoves} from '../moves/expiry';
 import {lookUpDueOrders} from '../payments/orderLookup';
 import {sendDueRefunds} from '../refunds/settle';
@@ -27,6 +29,8 @@ export const JOBS: Job[] = [
   },
   {name: 'slotAlerts', intervalMs: SECOND_MS, runStep: checkDueAlerts},
   {name: 'reminders', intervalMs: SECOND_MS, runStep: sendDueReminders},
+  {name: 'erasure', intervalMs: SECOND_MS, runStep: eraseDueAccounts},
+  {name: 'erasurePurge', intervalMs: SECOND_MS, runStep: purgeErasedData},
   {name: 'prune', intervalMs: MINUTE_MS, runStep: pruneExpiredRows},
   {name: 'splitExpiry', intervalMs: HOUR_MS, runStep: pruneExpiredSplits},
   {name: 'orderLookups', intervalMs: SECOND_MS, runStep: lookUpDueOrders},

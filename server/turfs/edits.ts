@@ -6,6 +6,7 @@ import {
   type Pitch,
   type PriceBand,
 } from '../../domain/rules/schedule';
+import {assertNoDeletionRequest} from '../bookings/holdLimits';
 import type {DataContext} from '../context';
 import type {Database} from '../db/database';
 import {ApiError, createFieldsError} from '../http/apiError';
@@ -100,6 +101,9 @@ export function applyTurfEdit(
       'turf_suspended',
       'Only the operator can set or lift the status "suspended"',
     );
+  }
+  if (status === 'published') {
+    assertNoDeletionRequest(db, stored.ownerId);
   }
   const sports = [...new Set(edit.sports ?? stored.sports)];
   const retained = restrictToSports(stored, sports);

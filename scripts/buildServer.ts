@@ -9,7 +9,7 @@ const OUTPUT_DIRECTORY = 'dist/server';
 
 rmSync(OUTPUT_DIRECTORY, {recursive: true, force: true});
 buildSync({
-  entryPoints: {main: 'server/main.ts'},
+  entryPoints: {main: 'server/main.ts', admin: 'server/cli/main.ts'},
   outdir: OUTPUT_DIRECTORY,
   bundle: true,
   platform: 'node',

@@ -1,0 +1,48 @@
+import type {Command} from 'commander';
+import {formatRupees} from '../../../domain/rules/format';
+import {toIstDate} from '../../../domain/rules/time';
+import {createNotFoundError} from '../../http/apiError';
+import type {ActionRunner, AdminContext} from '../action';
+import {formatTable} from '../output';
+import {listFailedRefunds, requeueFailedRefund} from '../queries';
+
+function listFailures({db}: AdminContext): string[] {
+  const rows = listFailedRefunds(db).map(refund => ({
+    Id: refund.id,
+    Amount: formatRupees(refund.amount),
+    'Failed on': toIstDate(refund.failedAt),
+    Booking: refund.bookingCode,
+    'Player phone': refund.playerPhone ?? '-',
+    'Gateway payment': refund.gatewayPaymentId,
+  }));
+  return formatTable(rows, 'No refunds have failed.');
+}
+
+async function retryRefund(
+  {db, clock}: AdminContext,
+  refundId: string,
+): Promise<string[]> {
+  if (!(await db.write(() => requeueFailedRefund(db, refundId, clock.now())))) {
+    throw createNotFoundError('Failed refund', refundId);
+  }
+  return [`Refund ${refundId} is queued for the server to send.`];
+}
+
+export function addRefundsCommands(
+  program: Command,
+  runAction: ActionRunner,
+): void {
+  const refunds = program
+    .command('refunds')
+    .description('list and retry failed refunds');
+  refunds
+    .command('failed')
+    .description('list refunds that the server has stopped retrying')
+    .action(() => runAction(listFailures));
+  refunds
+    .command('retry <refund-id>')
+    .description('send a failed refund again')
+    .action((refundId: string) =>
+      runAction(context => retryRefund(context, refundId)),
+    );
+}

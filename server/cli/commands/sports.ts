@@ -1,0 +1,71 @@
+import type {Command} from 'commander';
+import {nameSchema, sportCodeSchema} from '../../../domain/api/fields';
+import {LIMITS} from '../../../domain/rules/limits';
+import {createNotFoundError} from '../../http/apiError';
+import {listAllSports} from '../../sports/queries';
+import type {ActionRunner, AdminContext} from '../action';
+import {createArgumentParser} from '../arguments';
+import {formatTable} from '../output';
+import {markSportRetired, saveActiveSport} from '../queries';
+
+const parseCode = createArgumentParser(
+  sportCodeSchema,
+  '2 to 32 lower-case letters, digits or underscores, such as box_cricket',
+);
+const parseLabel = createArgumentParser(
+  nameSchema,
+  `1 to ${LIMITS.maxNameLength} characters`,
+);
+
+function listSports({db}: AdminContext): string[] {
+  const rows = listAllSports(db).map(sport => ({
+    Code: sport.code,
+    Status: sport.active ? 'active' : 'retired',
+    Label: sport.label,
+  }));
+  return formatTable(rows, 'There are no sports.');
+}
+
+async function addSport(
+  {db}: AdminContext,
+  code: string,
+  label: string,
+): Promise<string[]> {
+  await db.write(() => saveActiveSport(db, code, label));
+  return [`Sport ${code} is active with the label "${label}".`];
+}
+
+async function retireSport(
+  {db}: AdminContext,
+  code: string,
+): Promise<string[]> {
+  if (!(await db.write(() => markSportRetired(db, code)))) {
+    throw createNotFoundError('Sport', code);
+  }
+  return [`Sport ${code} is retired. Existing bookings are unchanged.`];
+}
+
+export function addSportsCommands(
+  program: Command,
+  runAction: ActionRunner,
+): void {
+  const sports = program
+    .command('sports')
+    .description('list, add and retire sports');
+  sports
+    .command('list')
+    .description('list every sport')
+    .action(() => runAction(listSports));
+  sports
+    .command('add')
+    .description('add a sport, or relabel and reactivate an existing one')
+    .argument('<code>', 'permanent code, such as pickleball', parseCode)
+    .argument('<label>', 'name that users see', parseLabel)
+    .action((code: string, label: string) =>
+      runAction(context => addSport(context, code, label)),
+    );
+  sports
+    .command('retire <code>')
+    .description('stop offering a sport')
+    .action((code: string) => runAction(context => retireSport(context, code)));
+}

@@ -31,6 +31,7 @@ export const LIMITS = {
   deletionGraceDays: 14,
   deletionDeadlineDays: 30,
   otpLength: 6,
+  bookingCodeLength: 8,
   defaultPageSize: 20,
   maxPageSize: 100,
 } as const;

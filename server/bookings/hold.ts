@@ -14,7 +14,6 @@ import {insertHold} from './writeQueries';
 
 // Omits 0, O, 1, I and L, which are confused when a code is read out.
 const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
-const CODE_LENGTH = 8;
 
 interface HoldRequest extends RunRequest {
   id?: string;
@@ -23,7 +22,7 @@ interface HoldRequest extends RunRequest {
 
 function generateBookingCode(db: Database): string {
   let code = '';
-  while (code.length < CODE_LENGTH) {
+  while (code.length < LIMITS.bookingCodeLength) {
     code += CODE_ALPHABET[randomInt(CODE_ALPHABET.length)];
   }
   return isCodeTaken(db, code) ? generateBookingCode(db) : code;

@@ -10,7 +10,14 @@ import {
 import {parseInterval} from '../../../domain/rules/time';
 import {DetailRow} from './DetailRow';
 
-export function BookingDetails({booking}: {booking: Booking}): ReactElement {
+interface BookingDetailsProps {
+  booking: Pick<
+    Booking,
+    'start' | 'end' | 'sportLabel' | 'pitchName' | 'amount'
+  >;
+}
+
+export function BookingDetails({booking}: BookingDetailsProps): ReactElement {
   const {t} = useTranslation();
   const run = parseInterval(booking);
   return (

@@ -4,8 +4,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {Turf} from '../../../domain/api/turfs';
-import {openDirections, openPhoneCall} from '../../platform/links';
-import {formatPhone} from '../../utils/helpers/formatPhone';
+import {openDirections} from '../../platform/links';
+import {callPhone} from '../../utils/helpers/callPhone';
 import {showToast} from '../../utils/helpers/toast';
 import {Button} from '../Button/Button';
 
@@ -25,15 +25,6 @@ export function ContactButtons({turf}: ContactButtonsProps): ReactElement {
     }
   }
 
-  async function callTurf(phone: string): Promise<void> {
-    if (!(await openPhoneCall(phone))) {
-      showToast(
-        'info',
-        t('booking.contact.noDialler', {phone: formatPhone(phone)}),
-      );
-    }
-  }
-
   return (
     <View className="flex-row gap-2">
       <Button
@@ -50,7 +41,7 @@ export function ContactButtons({turf}: ContactButtonsProps): ReactElement {
           variant="tonal"
           icon={Call}
           label={t('booking.contact.call')}
-          onPress={() => callTurf(contactPhone)}
+          onPress={() => callPhone(contactPhone)}
           className="flex-1"
         />
       )}

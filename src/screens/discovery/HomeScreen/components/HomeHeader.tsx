@@ -1,7 +1,5 @@
-import {useNavigation} from '@react-navigation/native';
 import ArrowDown2 from 'iconsax-react-nativejs/dist/esm/ArrowDown2';
 import Map1 from 'iconsax-react-nativejs/dist/esm/Map1';
-import Notification from 'iconsax-react-nativejs/dist/esm/Notification';
 import SearchNormal1 from 'iconsax-react-nativejs/dist/esm/SearchNormal1';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -10,6 +8,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {BrandMark} from '../../../../components/Brand/BrandMark';
 import {LightBeams} from '../../../../components/Brand/LightBeams';
 import {IconButton} from '../../../../components/Button/IconButton';
+import {NotificationsButton} from '../../../../components/Button/NotificationsButton';
 import {Icon} from '../../../../components/Icon/Icon';
 import {AppText} from '../../../../components/Text/AppText';
 import {useUnreadCount} from '../../../../utils/hooks/Notification/useNotifications';
@@ -29,7 +28,6 @@ export function HomeHeader({
   onOpenMap,
 }: HomeHeaderProps): ReactElement {
   const {t} = useTranslation();
-  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const place = useOriginLabel();
   const unreadCount = useUnreadCount();
@@ -54,12 +52,7 @@ export function HomeHeader({
               <Icon glyph={ArrowDown2} size={16} />
             </View>
           </Pressable>
-          <IconButton
-            icon={Notification}
-            label={t('discovery.home.notifications', {count: unreadCount})}
-            badgeCount={unreadCount}
-            onPress={() => navigation.navigate('Notifications')}
-          />
+          <NotificationsButton unreadCount={unreadCount} />
         </View>
         <View className="flex-row items-center gap-2">
           <Pressable

@@ -1,0 +1,26 @@
+import Mobile from 'iconsax-react-nativejs/dist/esm/Mobile';
+import type {ReactElement} from 'react';
+import type {OwnerBooking} from '../../../domain/api/ownerCalendar';
+import {formatDayTimeRange, formatRupees} from '../../../domain/rules/format';
+import {parseInterval} from '../../../domain/rules/time';
+import {getPlayerName} from '../../utils/helpers/ownerLabels';
+import {ListRow} from '../List/ListRow';
+
+interface OwnerBookingRowProps {
+  booking: OwnerBooking;
+  onPress?(): void;
+}
+
+export function OwnerBookingRow({
+  booking,
+  onPress,
+}: OwnerBookingRowProps): ReactElement {
+  return (
+    <ListRow
+      icon={Mobile}
+      title={getPlayerName(booking)}
+      description={`${formatDayTimeRange(parseInterval(booking))}\n${booking.pitchName} · ${formatRupees(booking.amount)}`}
+      onPress={onPress}
+    />
+  );
+}

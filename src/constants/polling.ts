@@ -1,0 +1,4 @@
+import {SECOND_MS} from '../../domain/rules/time';
+
+/** Polling keeps availability current while the socket is down. */
+export const AVAILABILITY_REFRESH_MS = 30 * SECOND_MS;

@@ -1,0 +1,83 @@
+import CloudDrizzle from 'iconsax-react-nativejs/dist/esm/CloudDrizzle';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {formatRupees} from '../../../../../domain/rules/format';
+import {parseInterval} from '../../../../../domain/rules/time';
+import {ListRow} from '../../../../components/List/ListRow';
+import {ReasonField} from '../../../../components/Owner/ReasonField';
+import {ConfirmSheet} from '../../../../components/Sheet/ConfirmSheet';
+import {formatPeriod} from '../../../../utils/helpers/ownerLabels';
+import {useCreateClosure} from '../../../../utils/hooks/Owner/useClosure';
+import {useReasonForm} from '../../../../utils/hooks/Owner/useReasonForm';
+import type {Closure} from '../types';
+
+interface ClosureConfirmSheetProps {
+  isOpen: boolean;
+  turfId: string;
+  closure: Closure;
+  onClose(): void;
+  onCreated(closure: Closure): void;
+}
+
+export function ClosureConfirmSheet({
+  isOpen,
+  turfId,
+  closure,
+  onClose,
+  onCreated,
+}: ClosureConfirmSheetProps): ReactElement {
+  const {t} = useTranslation();
+  const form = useReasonForm(t('calendar.reason.quick.rain'));
+  const creation = useCreateClosure(turfId);
+  // The live preview empties as soon as the closure is stored, before the mutation settles.
+  const [submittedImpact, setSubmittedImpact] = useState(closure.impact);
+  const {bookings, refundAmount, counterBookings} = creation.isPending
+    ? submittedImpact
+    : closure.impact;
+  const sentences = [
+    t('calendar.closure.confirm.online', {
+      count: bookings.length,
+      amount: formatRupees(refundAmount),
+    }),
+    counterBookings.length > 0 &&
+      t('calendar.closure.confirm.counter', {count: counterBookings.length}),
+  ];
+
+  const createClosure = form.handleSubmit(({reason}) => {
+    setSubmittedImpact(closure.impact);
+    creation.mutate(
+      {params: {id: turfId}, body: {...closure.target, reason}},
+      {onSuccess: impact => onCreated({...closure, impact})},
+    );
+  });
+
+  return (
+    <ConfirmSheet
+      isOpen={isOpen}
+      isDestructive
+      title={t('calendar.closure.confirm.title')}
+      message={sentences.filter(Boolean).join(' ')}
+      confirmLabel={
+        refundAmount > 0
+          ? t('calendar.closure.confirm.closeAndRefund', {
+              amount: formatRupees(refundAmount),
+            })
+          : t('calendar.closure.confirm.close')
+      }
+      cancelLabel={t('calendar.closure.confirm.cancel')}
+      isLoading={creation.isPending}
+      error={creation.error}
+      onConfirm={createClosure}
+      onClose={onClose}>
+      <ListRow
+        icon={CloudDrizzle}
+        title={formatPeriod(parseInterval(closure.target))}
+        description={closure.pitchName}
+      />
+      <ReasonField
+        control={form.control}
+        hint={t('calendar.closure.reasonHint')}
+      />
+    </ConfirmSheet>
+  );
+}

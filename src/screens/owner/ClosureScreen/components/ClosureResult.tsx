@@ -1,0 +1,60 @@
+import CloudDrizzle from 'iconsax-react-nativejs/dist/esm/CloudDrizzle';
+import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {formatRupees} from '../../../../../domain/rules/format';
+import {parseInterval} from '../../../../../domain/rules/time';
+import {Button} from '../../../../components/Button/Button';
+import {Card} from '../../../../components/Card/Card';
+import {ListRow} from '../../../../components/List/ListRow';
+import {Notice} from '../../../../components/Notice/Notice';
+import {CallList} from '../../../../components/Owner/CallList';
+import {Screen} from '../../../../components/Screen/Screen';
+import {AppText} from '../../../../components/Text/AppText';
+import {SectionTitle} from '../../../../components/Text/SectionTitle';
+import {formatPeriod} from '../../../../utils/helpers/ownerLabels';
+import type {Closure} from '../types';
+
+interface ClosureResultProps {
+  closure: Closure;
+  onDone(): void;
+}
+
+export function ClosureResult({
+  closure: {target, pitchName, impact},
+  onDone,
+}: ClosureResultProps): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <Screen
+      title={t('calendar.closure.result.title')}
+      footer={
+        <Button label={t('calendar.closure.result.done')} onPress={onDone} />
+      }>
+      <Card className="gap-2">
+        <ListRow
+          icon={CloudDrizzle}
+          title={formatPeriod(parseInterval(target))}
+          description={pitchName}
+        />
+        <Notice
+          tone="success"
+          icon={TickCircle}
+          message={t('calendar.closure.result.refunded', {
+            count: impact.bookings.length,
+            amount: formatRupees(impact.refundAmount),
+          })}
+        />
+      </Card>
+      {impact.counterBookings.length > 0 && (
+        <Card>
+          <SectionTitle title={t('calendar.callList.title')} />
+          <CallList blocks={impact.counterBookings} />
+        </Card>
+      )}
+      <AppText variant="small" tone="soft" className="text-center">
+        {t('calendar.closure.result.reopen')}
+      </AppText>
+    </Screen>
+  );
+}

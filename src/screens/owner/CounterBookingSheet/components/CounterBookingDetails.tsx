@@ -1,0 +1,59 @@
+import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {formatRupees} from '../../../../../domain/rules/format';
+import {parseInterval} from '../../../../../domain/rules/time';
+import {ListRow} from '../../../../components/List/ListRow';
+import {ContactRow} from '../../../../components/Owner/ContactRow';
+import {FigureRow} from '../../../../components/Owner/FigureRow';
+import {
+  getAmountDue,
+  type CounterBooking,
+} from '../../../../utils/helpers/blocks';
+import {formatPeriod} from '../../../../utils/helpers/ownerLabels';
+import {useSportLabel} from '../../../../utils/hooks/Turf/useSports';
+
+export function CounterBookingDetails({
+  booking,
+}: {
+  booking: CounterBooking;
+}): ReactElement {
+  const {t} = useTranslation();
+  const getSportLabel = useSportLabel();
+  const {customerName, customerPhone, sport, seriesId, amount, paidAmount} =
+    booking.counter;
+  const amountDue = getAmountDue(booking);
+  const details = [
+    booking.pitchName,
+    sport && getSportLabel(sport),
+    seriesId && t('calendar.repeat.weekly'),
+  ];
+  return (
+    <>
+      <View>
+        <ContactRow name={customerName} phone={customerPhone} />
+        <ListRow
+          icon={Clock}
+          title={formatPeriod(parseInterval(booking))}
+          description={details.filter(Boolean).join(' · ')}
+        />
+      </View>
+      <FigureRow
+        figures={[
+          {
+            label: t('calendar.counter.price'),
+            value: formatRupees(amount),
+            tone: 'violet',
+          },
+          {label: t('calendar.counter.paid'), value: formatRupees(paidAmount)},
+          {
+            label: t('calendar.counter.due'),
+            value: formatRupees(amountDue),
+            tone: amountDue > 0 ? 'warning' : 'success',
+          },
+        ]}
+      />
+    </>
+  );
+}

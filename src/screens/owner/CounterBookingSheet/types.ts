@@ -1,0 +1,6 @@
+import type {CounterBooking} from '../../../utils/helpers/blocks';
+
+export interface StepProps {
+  booking: CounterBooking;
+  onDone(): void;
+}

@@ -1,0 +1,50 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {OwnerBooking} from '../../../../../domain/api/ownerCalendar';
+import {formatRupees} from '../../../../../domain/rules/format';
+import {ReasonField} from '../../../../components/Owner/ReasonField';
+import {ConfirmSheet} from '../../../../components/Sheet/ConfirmSheet';
+import {getPlayerName} from '../../../../utils/helpers/ownerLabels';
+import {useCancelBooking} from '../../../../utils/hooks/Booking/useCancelBooking';
+import {useReasonForm} from '../../../../utils/hooks/Owner/useReasonForm';
+
+interface RefundSheetProps {
+  booking: OwnerBooking;
+  isOpen: boolean;
+  onClose(): void;
+}
+
+/** Stays busy after a success, until the refetched booking makes the screen close it. */
+export function RefundSheet({
+  booking,
+  isOpen,
+  onClose,
+}: RefundSheetProps): ReactElement {
+  const {t} = useTranslation();
+  const form = useReasonForm();
+  const cancellation = useCancelBooking();
+  const amount = formatRupees(booking.amount);
+  return (
+    <ConfirmSheet
+      isOpen={isOpen}
+      isDestructive
+      title={t('calendar.refund.title')}
+      message={t('calendar.refund.message', {
+        name: getPlayerName(booking),
+        amount,
+      })}
+      confirmLabel={t('calendar.refund.confirm', {amount})}
+      cancelLabel={t('calendar.refund.keep')}
+      isLoading={cancellation.isPending || cancellation.isSuccess}
+      error={cancellation.error}
+      onConfirm={form.handleSubmit(({reason}) =>
+        cancellation.mutate({bookingId: booking.id, reason}),
+      )}
+      onClose={onClose}>
+      <ReasonField
+        control={form.control}
+        hint={t('calendar.refund.reasonHint')}
+      />
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,121 @@
+import Lock1 from 'iconsax-react-nativejs/dist/esm/Lock1';
+import Mobile from 'iconsax-react-nativejs/dist/esm/Mobile';
+import Repeat from 'iconsax-react-nativejs/dist/esm/Repeat';
+import Shop from 'iconsax-react-nativejs/dist/esm/Shop';
+import Timer1 from 'iconsax-react-nativejs/dist/esm/Timer1';
+import {t} from 'i18next';
+import {memo, type ReactElement} from 'react';
+import {Pressable, View} from 'react-native';
+import {formatTimeRange} from '../../../../../domain/rules/format';
+import {DAY_MS} from '../../../../../domain/rules/time';
+import {Icon} from '../../../../components/Icon/Icon';
+import {AppText, COMPACT_FONT_SCALE} from '../../../../components/Text/AppText';
+import {
+  formatPaymentStatus,
+  formatPeriod,
+  getPlayerName,
+} from '../../../../utils/helpers/ownerLabels';
+import type {CalendarEntry} from '../utils/entries';
+import {ROW_HEIGHT} from '../utils/gridLayout';
+
+const KIND_STYLES = {
+  online: {
+    icon: Mobile,
+    tone: 'violet',
+    classes: 'border-violet/30 bg-violet-tint',
+  },
+  counter: {
+    icon: Shop,
+    tone: 'success',
+    classes: 'border-success/30 bg-success-tint',
+  },
+  hold: {
+    icon: Timer1,
+    tone: 'warning',
+    classes: 'border-dashed border-warning bg-warning-tint',
+  },
+  block: {icon: Lock1, tone: 'soft', classes: 'border-outline bg-muted'},
+} as const;
+
+const LINE_PROPS = {
+  numberOfLines: 1,
+  maxFontSizeMultiplier: COMPACT_FONT_SCALE,
+  className: 'shrink',
+};
+
+function getEntryText(entry: CalendarEntry): {title: string; status: string} {
+  switch (entry.kind) {
+    case 'online':
+      return {
+        title: getPlayerName(entry.booking),
+        status: t('calendar.paidOnline'),
+      };
+    case 'counter':
+      return {
+        title: entry.block.counter.customerName,
+        status: formatPaymentStatus(entry.block),
+      };
+    case 'hold':
+      return {
+        title: t('calendar.grid.held'),
+        status: t('calendar.grid.paying'),
+      };
+    case 'block':
+      return {title: entry.block.reason, status: t('calendar.grid.blocked')};
+  }
+}
+
+interface EntryCellProps {
+  entry: CalendarEntry;
+  pitchName: string;
+  top: number;
+  height: number;
+  onPress(entry: CalendarEntry): void;
+}
+
+export const EntryCell = memo(function EntryCellContent({
+  entry,
+  pitchName,
+  top,
+  height,
+  onPress,
+}: EntryCellProps): ReactElement {
+  const {icon, tone, classes} = KIND_STYLES[entry.kind];
+  const {title, status} = getEntryText(entry);
+  const time =
+    entry.end - entry.start < DAY_MS
+      ? formatTimeRange(entry)
+      : formatPeriod(entry);
+  const isWeekly =
+    entry.kind === 'counter' && entry.block.counter.seriesId !== null;
+  return (
+    <Pressable
+      role="button"
+      aria-label={[time, pitchName, title, status].join(', ')}
+      disabled={entry.kind === 'hold'}
+      onPress={() => onPress(entry)}
+      className={`absolute inset-x-0.5 overflow-hidden rounded-xl border px-2 py-1 active:opacity-70 ${classes}`}
+      style={{top, height}}>
+      <View className="flex-row items-center justify-between gap-1">
+        <AppText variant="label" {...LINE_PROPS}>
+          {title}
+        </AppText>
+        {isWeekly && <Icon glyph={Repeat} size={14} color={tone} />}
+      </View>
+      <View className="flex-row items-center gap-1">
+        <Icon glyph={icon} size={14} color={tone} variant="Bold" />
+        <AppText variant="small" tone={tone} {...LINE_PROPS}>
+          {status}
+        </AppText>
+      </View>
+      {height > ROW_HEIGHT && (
+        <AppText
+          variant="small"
+          tone="soft"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          {time}
+        </AppText>
+      )}
+    </Pressable>
+  );
+});

@@ -1,0 +1,103 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {formatDayTimeRange} from '../../../../../domain/rules/format';
+import {isOverlapping} from '../../../../../domain/rules/time';
+import {Button} from '../../../../components/Button/Button';
+import {SwitchRow} from '../../../../components/Control/SwitchRow';
+import {ErrorNotice} from '../../../../components/Notice/ErrorNotice';
+import {Notice} from '../../../../components/Notice/Notice';
+import {ReasonField} from '../../../../components/Owner/ReasonField';
+import {Sheet} from '../../../../components/Sheet/Sheet';
+import {AppText} from '../../../../components/Text/AppText';
+import {toBlockTarget} from '../../../../utils/helpers/blocks';
+import {showToast} from '../../../../utils/helpers/toast';
+import {useCreateBlock} from '../../../../utils/hooks/Owner/useBlocks';
+import {useReasonForm} from '../../../../utils/hooks/Owner/useReasonForm';
+import type {SelectionSheetProps} from '../types';
+import type {CalendarEntry} from '../utils/entries';
+
+export function NewBlockSheet({
+  isOpen,
+  turf,
+  selection,
+  pitchName,
+  entries,
+  onClose,
+  onDone,
+}: SelectionSheetProps & {entries: CalendarEntry[]}): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const [isAllPitches, setIsAllPitches] = useState(false);
+  const form = useReasonForm();
+  const creation = useCreateBlock(turf.id);
+  const {pitchId, ...range} = toBlockTarget(selection);
+  const needsClosure =
+    isAllPitches &&
+    !creation.isPending &&
+    entries.some(entry => isOverlapping(entry, selection));
+
+  const saveBlock = form.handleSubmit(({reason}) =>
+    creation.mutate(
+      {
+        params: {id: turf.id},
+        body: {...range, reason, pitchId: isAllPitches ? undefined : pitchId},
+      },
+      {
+        onSuccess: () => {
+          onDone();
+          showToast('success', t('calendar.block.saved'));
+        },
+      },
+    ),
+  );
+  const openClosure = (): void => {
+    onDone();
+    navigation.navigate('Closure', {turfId: turf.id, ...range});
+  };
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t('calendar.block.title')}
+      footer={
+        needsClosure ? (
+          <>
+            <Notice
+              tone="warning"
+              message={t('calendar.block.otherPitchTaken')}
+            />
+            <Button
+              label={t('calendar.block.openClosure')}
+              onPress={openClosure}
+            />
+          </>
+        ) : (
+          <>
+            <ErrorNotice error={creation.error} />
+            <Button
+              label={t('calendar.block.save')}
+              isLoading={creation.isPending}
+              onPress={saveBlock}
+            />
+          </>
+        )
+      }>
+      <AppText tone="soft" className="-mt-2">
+        {`${formatDayTimeRange(selection)} · ${isAllPitches ? t('calendar.allPitches') : pitchName}`}
+      </AppText>
+      <ReasonField
+        control={form.control}
+        hint={t('calendar.block.reasonHint')}
+      />
+      {turf.pitches.length > 1 && (
+        <SwitchRow
+          title={t('calendar.block.allPitches')}
+          isOn={isAllPitches}
+          onChange={setIsAllPitches}
+        />
+      )}
+    </Sheet>
+  );
+}

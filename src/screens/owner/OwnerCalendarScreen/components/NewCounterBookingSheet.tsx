@@ -1,0 +1,122 @@
+import {useMemo, useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {v4 as createUuid} from 'uuid';
+import {formatDayTimeRange} from '../../../../../domain/rules/format';
+import {Button} from '../../../../components/Button/Button';
+import {Chip} from '../../../../components/Chip/Chip';
+import {ChipRow} from '../../../../components/Chip/ChipRow';
+import {getSportGlyph} from '../../../../components/Icon/sportGlyphs';
+import {ErrorNotice} from '../../../../components/Notice/ErrorNotice';
+import {
+  CustomerFields,
+  PaymentFields,
+} from '../../../../components/Owner/CounterFields';
+import {Sheet} from '../../../../components/Sheet/Sheet';
+import {AppText} from '../../../../components/Text/AppText';
+import {toBlockTarget} from '../../../../utils/helpers/blocks';
+import {showToast} from '../../../../utils/helpers/toast';
+import {
+  useCreateCounterBooking,
+  useWeeklyClashes,
+} from '../../../../utils/hooks/Owner/useCounterBookings';
+import {useSportLabel} from '../../../../utils/hooks/Turf/useSports';
+import type {CounterDraft} from '../hooks/useCounterDraft';
+import type {SelectionSheetProps} from '../types';
+import {WeeklyRepeatFields} from './WeeklyRepeatFields';
+
+export function NewCounterBookingSheet({
+  isOpen,
+  turf,
+  selection,
+  pitchName,
+  draft: {form, sports, sport, selectSport},
+  onClose,
+  onDone,
+}: SelectionSheetProps & {draft: CounterDraft}): ReactElement {
+  const {t} = useTranslation();
+  const getSportLabel = useSportLabel();
+  const [weekCount, setWeekCount] = useState(1);
+  const clashes = useWeeklyClashes(turf.id, selection, weekCount);
+  const creation = useCreateCounterBooking(turf.id);
+  // One id per selection, so that a retry after a lost response returns the same booking.
+  const target = useMemo(
+    () => ({id: createUuid(), ...toBlockTarget(selection)}),
+    [selection],
+  );
+  const isWeekly = weekCount > 1;
+  const clashCount = isWeekly ? (clashes.data?.length ?? 0) : 0;
+
+  const saveBooking = form.handleSubmit(fields =>
+    creation.mutate(
+      {
+        params: {id: turf.id},
+        body: {
+          ...fields,
+          ...target,
+          sport,
+          weekCount,
+          skipClashes: clashCount > 0,
+        },
+      },
+      {
+        onSuccess: ({blocks}) => {
+          onDone();
+          showToast(
+            'success',
+            t('calendar.counter.saved', {
+              name: fields.customerName,
+              count: blocks.length,
+            }),
+          );
+        },
+      },
+    ),
+  );
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t('calendar.counter.newTitle')}
+      footer={
+        <>
+          <ErrorNotice error={creation.error} />
+          <Button
+            label={
+              isWeekly
+                ? t('calendar.repeat.save', {count: weekCount - clashCount})
+                : t('calendar.counter.save')
+            }
+            isLoading={creation.isPending}
+            isDisabled={isWeekly && (!clashes.data || clashCount === weekCount)}
+            onPress={saveBooking}
+          />
+        </>
+      }>
+      <AppText
+        tone="soft"
+        className="-mt-2">{`${formatDayTimeRange(selection)} · ${pitchName}`}</AppText>
+      <CustomerFields form={form} autoFocus />
+      {sports.length > 1 && (
+        <ChipRow>
+          {sports.map(code => (
+            <Chip
+              key={code}
+              label={getSportLabel(code)}
+              icon={getSportGlyph(code)}
+              isSelected={code === sport}
+              onPress={() => selectSport(code)}
+            />
+          ))}
+        </ChipRow>
+      )}
+      <PaymentFields form={form} />
+      <WeeklyRepeatFields
+        firstWeek={selection}
+        weekCount={weekCount}
+        clashes={clashes}
+        onChange={setWeekCount}
+      />
+    </Sheet>
+  );
+}

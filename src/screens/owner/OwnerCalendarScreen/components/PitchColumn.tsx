@@ -1,0 +1,69 @@
+import {memo, type ReactElement} from 'react';
+import {View} from 'react-native';
+import type {OwnerCalendar} from '../../../../../domain/api/ownerCalendar';
+import type {CalendarRow} from '../../../../../domain/rules/calendar';
+import {isOverlapping} from '../../../../../domain/rules/time';
+import type {PitchInterval} from '../../../../utils/helpers/blocks';
+import {isTaken, type CalendarEntry} from '../utils/entries';
+import {getCellFrame, ROW_HEIGHT} from '../utils/gridLayout';
+import {EntryCell} from './EntryCell';
+import {SlotCell} from './SlotCell';
+
+interface PitchColumnProps {
+  pitch: OwnerCalendar['pitches'][number];
+  rows: CalendarRow[];
+  entries: CalendarEntry[];
+  now: number;
+  width: number;
+  selection: PitchInterval | null;
+  onSlotPress(slot: PitchInterval): void;
+  onEntryPress(entry: CalendarEntry): void;
+}
+
+export const PitchColumn = memo(function PitchColumnContent({
+  pitch,
+  rows,
+  entries,
+  now,
+  width,
+  selection,
+  onSlotPress,
+  onEntryPress,
+}: PitchColumnProps): ReactElement {
+  const pitchEntries = entries.filter(
+    entry =>
+      entry.pitchId === pitch.id && rows.some(row => isOverlapping(row, entry)),
+  );
+  const freeRows = pitch.isRemoved
+    ? []
+    : rows.filter(row => !isTaken({...row, pitchId: pitch.id}, pitchEntries));
+  // Time order is the focus order for keyboards and screen readers.
+  const cells = [...pitchEntries, ...freeRows].sort(
+    (first, second) => first.start - second.start,
+  );
+  return (
+    <View style={{width, height: rows.length * ROW_HEIGHT}}>
+      {cells.map(cell =>
+        'kind' in cell ? (
+          <EntryCell
+            key={cell.start}
+            {...getCellFrame(rows, cell)}
+            entry={cell}
+            pitchName={pitch.name}
+            onPress={onEntryPress}
+          />
+        ) : (
+          <SlotCell
+            key={cell.start}
+            {...getCellFrame(rows, cell)}
+            row={cell}
+            pitch={pitch}
+            isPast={cell.end <= now}
+            isSelected={!!selection && isOverlapping(selection, cell)}
+            onPress={onSlotPress}
+          />
+        ),
+      )}
+    </View>
+  );
+});

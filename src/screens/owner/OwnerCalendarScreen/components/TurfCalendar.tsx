@@ -1,0 +1,131 @@
+import {useNavigation} from '@react-navigation/native';
+import {useCallback, useMemo, useState, type ReactElement} from 'react';
+import {View} from 'react-native';
+import type {OwnerTurf} from '../../../../../domain/api/ownerTurfs';
+import {getGridDayStart} from '../../../../../domain/rules/slots';
+import {MINUTE_MS, toIstDate} from '../../../../../domain/rules/time';
+import {Screen} from '../../../../components/Screen/Screen';
+import {QueryView} from '../../../../components/State/QueryView';
+import {SkeletonList} from '../../../../components/State/Skeleton';
+import {isCounterBooking} from '../../../../utils/helpers/blocks';
+import {useCalendar} from '../../../../utils/hooks/Owner/useCalendar';
+import {useServerNow} from '../../../../utils/hooks/Time/useServerNow';
+import {CounterBookingSheet} from '../../CounterBookingSheet';
+import {useSelection} from '../hooks/useSelection';
+import {listEntries, type CalendarEntry} from '../utils/entries';
+import {CalendarGrid} from './CalendarGrid';
+import {CalendarHeader} from './CalendarHeader';
+import {CancelledCustomers} from './CancelledCustomers';
+import {ClosedDay} from './ClosedDay';
+import {DateBar} from './DateBar';
+import {SelectionBar} from './SelectionBar';
+import {UnblockSheet} from './UnblockSheet';
+
+interface TurfCalendarProps {
+  turf: OwnerTurf;
+  turfs: OwnerTurf[];
+  /** Without it, the calendar follows the turf's current day. */
+  requestedDate: string | undefined;
+  onTurfChange(turfId: string): void;
+  onDateChange(date: string | undefined): void;
+}
+
+export function TurfCalendar({
+  turf,
+  turfs,
+  requestedDate,
+  onTurfChange,
+  onDateChange,
+}: TurfCalendarProps): ReactElement {
+  const navigation = useNavigation();
+  const now = useServerNow(MINUTE_MS);
+  const currentDate = toIstDate(getGridDayStart(turf, now));
+  const date = requestedDate ?? currentDate;
+  const query = useCalendar(turf.id, date);
+  const calendar = query.data;
+  const entries = useMemo(
+    () => (calendar ? listEntries(calendar) : []),
+    [calendar],
+  );
+  const {selection, pressSlot, clearSelection} = useSelection(date, entries);
+  const [openBlockId, setOpenBlockId] = useState<string | null>(null);
+  const openBlock = calendar?.blocks.find(({id}) => id === openBlockId);
+  const hasGrid = !!calendar && calendar.rows.length > 0;
+
+  const openEntry = useCallback(
+    (entry: CalendarEntry) => {
+      if (entry.kind === 'online') {
+        navigation.navigate('OwnerBooking', {bookingId: entry.booking.id});
+      } else if (entry.kind !== 'hold') {
+        setOpenBlockId(entry.block.id);
+      }
+    },
+    [navigation],
+  );
+
+  return (
+    <Screen
+      isScrollable={!hasGrid}
+      header={
+        <View className="gap-2 pb-2">
+          <CalendarHeader
+            turf={turf}
+            turfs={turfs}
+            date={date}
+            calendar={calendar}
+            onTurfChange={onTurfChange}
+          />
+          <DateBar
+            date={date}
+            currentDate={currentDate}
+            onChange={value =>
+              onDateChange(value === currentDate ? undefined : value)
+            }
+          />
+          {calendar && (
+            <CancelledCustomers blocks={calendar.closedCounterBookings} />
+          )}
+        </View>
+      }
+      footer={
+        selection && (
+          <SelectionBar
+            turf={turf}
+            selection={selection}
+            entries={entries}
+            onClear={clearSelection}
+          />
+        )
+      }>
+      {hasGrid ? (
+        <CalendarGrid
+          key={date}
+          calendar={calendar}
+          entries={entries}
+          now={now}
+          selection={selection}
+          onSlotPress={pressSlot}
+          onEntryPress={openEntry}
+          onRefresh={query.refetch}
+        />
+      ) : (
+        <QueryView
+          query={query}
+          skeleton={<SkeletonList count={8} itemClassName="h-12 rounded-xl" />}>
+          {() => <ClosedDay turfId={turf.id} date={date} />}
+        </QueryView>
+      )}
+      <CounterBookingSheet
+        booking={
+          openBlock && isCounterBooking(openBlock) ? openBlock : undefined
+        }
+        onClose={() => setOpenBlockId(null)}
+      />
+      <UnblockSheet
+        turfId={turf.id}
+        block={openBlock?.counter ? undefined : openBlock}
+        onClose={() => setOpenBlockId(null)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import {useEffect, useState} from 'react';
+import {useForm} from 'react-hook-form';
+import type {OwnerTurf} from '../../../../../domain/api/ownerTurfs';
+import {calculateListedPrice} from '../../../../../domain/rules/counter';
+import {listPitchesForSport} from '../../../../../domain/rules/schedule';
+import type {PitchInterval} from '../../../../utils/helpers/blocks';
+import {
+  counterFormResolver,
+  type CounterForm,
+} from '../../../../utils/validation/counterForm';
+
+export interface CounterDraft {
+  form: CounterForm;
+  /** The sports of the selected pitch. A draft turf may have none. */
+  sports: string[];
+  sport: string | undefined;
+  listedPrice: number;
+  selectSport(sport: string): void;
+}
+
+/** The form of a new counter booking. Its price follows the selection and the sport. */
+export function useCounterDraft(
+  turf: OwnerTurf,
+  selection: PitchInterval,
+): CounterDraft {
+  const [selectedSport, selectSport] = useState<string>();
+  const sports = turf.sports.filter(code =>
+    listPitchesForSport(turf, code).some(({id}) => id === selection.pitchId),
+  );
+  const sport = sports.find(code => code === selectedSport) ?? sports[0];
+  const listedPrice = sport
+    ? calculateListedPrice(turf, sport, selection.pitchId, selection)
+    : 0;
+  const form = useForm({
+    resolver: counterFormResolver,
+    defaultValues: {
+      customerName: '',
+      customerPhone: '',
+      amount: listedPrice,
+      paidAmount: 0,
+      paidMethod: null,
+    },
+  });
+  const {setValue} = form;
+  useEffect(() => setValue('amount', listedPrice), [setValue, listedPrice]);
+  return {form, sports, sport, listedPrice, selectSport};
+}

@@ -1,0 +1,69 @@
+import type {
+  Block,
+  OwnerBooking,
+  OwnerCalendar,
+} from '../../../../../domain/api/ownerCalendar';
+import {isOverlapping, parseInterval} from '../../../../../domain/rules/time';
+import {
+  isCounterBooking,
+  type CounterBooking,
+  type PitchInterval,
+} from '../../../../utils/helpers/blocks';
+
+/** Whatever takes time on one pitch. A block of every pitch has one entry per pitch. */
+export type CalendarEntry = PitchInterval &
+  (
+    | {kind: 'online'; booking: OwnerBooking}
+    | {kind: 'counter'; block: CounterBooking}
+    | {kind: 'block'; block: Block}
+    | {kind: 'hold'}
+  );
+
+function listBlockEntries(
+  block: Block,
+  allPitchIds: string[],
+): CalendarEntry[] {
+  const content = isCounterBooking(block)
+    ? ({kind: 'counter', block} as const)
+    : ({kind: 'block', block} as const);
+  const pitchIds = block.pitchId ? [block.pitchId] : allPitchIds;
+  return pitchIds.map(pitchId => ({
+    ...content,
+    ...parseInterval(block),
+    pitchId,
+  }));
+}
+
+export function listEntries({
+  pitches,
+  bookings,
+  holds,
+  blocks,
+}: OwnerCalendar): CalendarEntry[] {
+  const activePitchIds = pitches
+    .filter(pitch => !pitch.isRemoved)
+    .map(pitch => pitch.id);
+  return [
+    ...bookings.map((booking): CalendarEntry => ({
+      kind: 'online',
+      booking,
+      pitchId: booking.pitchId,
+      ...parseInterval(booking),
+    })),
+    ...holds.map((hold): CalendarEntry => ({
+      kind: 'hold',
+      pitchId: hold.pitchId,
+      ...parseInterval(hold),
+    })),
+    ...blocks.flatMap(block => listBlockEntries(block, activePitchIds)),
+  ];
+}
+
+export function isTaken(
+  target: PitchInterval,
+  entries: PitchInterval[],
+): boolean {
+  return entries.some(
+    entry => entry.pitchId === target.pitchId && isOverlapping(entry, target),
+  );
+}

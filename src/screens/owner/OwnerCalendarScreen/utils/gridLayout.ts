@@ -1,0 +1,43 @@
+import type {Interval} from '../../../../../domain/rules/time';
+
+export const ROW_HEIGHT = 52;
+export const TIME_AXIS_WIDTH = 60;
+/** The space on each side of a cell. */
+export const CELL_MARGIN = 2;
+
+const MIN_COLUMN_WIDTH = 100;
+/** The visible part of the first column that does not fit, which shows that the grid scrolls. */
+const PEEK_FRACTION = 0.3;
+
+export function getColumnWidth(
+  availableWidth: number,
+  pitchCount: number,
+): number {
+  const fittingCount = Math.floor(availableWidth / MIN_COLUMN_WIDTH);
+  return (
+    availableWidth /
+    (pitchCount <= fittingCount ? pitchCount : fittingCount + PEEK_FRACTION)
+  );
+}
+
+/** The distance of `instant` from the top of the grid, clamped to the grid. */
+export function getOffset(rows: Interval[], instant: number): number {
+  const elapsedRowCount = rows.reduce(
+    (total, {start, end}) =>
+      total + Math.min(1, Math.max(0, (instant - start) / (end - start))),
+    0,
+  );
+  return elapsedRowCount * ROW_HEIGHT;
+}
+
+export function getCellFrame(
+  rows: Interval[],
+  {start, end}: Interval,
+): {top: number; height: number} {
+  const top = getOffset(rows, start) + CELL_MARGIN;
+  return {top, height: getOffset(rows, end) - CELL_MARGIN - top};
+}
+
+export function isWithinRows(rows: Interval[], instant: number): boolean {
+  return rows.some(({start, end}) => start <= instant && instant < end);
+}

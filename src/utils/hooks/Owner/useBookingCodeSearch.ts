@@ -1,0 +1,18 @@
+import {useQuery, type UseQueryResult} from '@tanstack/react-query';
+import type {OwnerBooking} from '../../../../domain/api/ownerCalendar';
+import {LIMITS} from '../../../../domain/rules/limits';
+import {queryKeys} from '../../../services/cache/queryKeys';
+import {ownerCalendarService} from '../../../services/ownerCalendarService';
+
+/** The query is disabled until `text` contains a whole code. */
+export function useBookingCodeSearch(
+  text: string,
+): UseQueryResult<OwnerBooking[]> {
+  const code = text.replace(/[\s-]/g, '');
+  return useQuery({
+    queryKey: queryKeys.ownerBookingSearch(code),
+    queryFn: () => ownerCalendarService.findOwnerBookings({query: {code}}),
+    select: page => page.items,
+    enabled: code.length >= LIMITS.bookingCodeLength,
+  });
+}

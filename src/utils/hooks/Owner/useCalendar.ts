@@ -1,0 +1,20 @@
+import {useQuery, type UseQueryResult} from '@tanstack/react-query';
+import type {OwnerCalendar} from '../../../../domain/api/ownerCalendar';
+import {AVAILABILITY_REFRESH_MS} from '../../../constants/polling';
+import {queryKeys} from '../../../services/cache/queryKeys';
+import {ownerCalendarService} from '../../../services/ownerCalendarService';
+import {useLiveSlots} from '../Live/useLiveSlots';
+
+export function useCalendar(
+  turfId: string,
+  date: string,
+): UseQueryResult<OwnerCalendar> {
+  useLiveSlots(turfId);
+  return useQuery({
+    queryKey: queryKeys.calendar(turfId, date),
+    queryFn: () =>
+      ownerCalendarService.getCalendar({params: {id: turfId}, query: {date}}),
+    staleTime: 0,
+    refetchInterval: AVAILABILITY_REFRESH_MS,
+  });
+}

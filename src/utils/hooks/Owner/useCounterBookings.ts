@@ -1,0 +1,42 @@
+import {useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {LIMITS} from '../../../../domain/rules/limits';
+import {parseInterval, type Interval} from '../../../../domain/rules/time';
+import {queryKeys} from '../../../services/cache/queryKeys';
+import {ownerCalendarService} from '../../../services/ownerCalendarService';
+import {toBlockTarget, type PitchInterval} from '../../helpers/blocks';
+import {
+  useCalendarMutation,
+  type CalendarMutation,
+} from './useCalendarMutation';
+
+export function useCreateCounterBooking(
+  turfId: string,
+): CalendarMutation<'createCounterBooking'> {
+  return useCalendarMutation(turfId, ownerCalendarService.createCounterBooking);
+}
+
+export function useUpdateCounterBooking(
+  turfId: string,
+): CalendarMutation<'updateCounterBooking'> {
+  return useCalendarMutation(turfId, ownerCalendarService.updateCounterBooking);
+}
+
+/** The taken weeks among the first `weekCount`. One request covers every possible `weekCount`. */
+export function useWeeklyClashes(
+  turfId: string,
+  firstWeek: PitchInterval,
+  weekCount: number,
+): UseQueryResult<Interval[]> {
+  const body = {...toBlockTarget(firstWeek), weekCount: LIMITS.maxRepeatWeeks};
+  return useQuery({
+    queryKey: queryKeys.weeklyPreview(turfId, body),
+    queryFn: () =>
+      ownerCalendarService.previewCounterBooking({params: {id: turfId}, body}),
+    select: ({items}) =>
+      items
+        .slice(0, weekCount)
+        .filter(week => week.hasClash)
+        .map(parseInterval),
+    enabled: weekCount > 1,
+  });
+}

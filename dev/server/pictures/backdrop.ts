@@ -153,7 +153,15 @@ export function drawBackdrop(scene: Scene): Markup {
     drawSunOrMoon(scene),
     drawClouds(scene),
     [0.62, 0.34, 0].map(haze =>
-      drawScenery(scene, mixColours(lighting.silhouette, horizon, haze), haze),
+      drawScenery(
+        scene,
+        mixColours(
+          lighting.silhouette,
+          mixColours(middle, horizon, 0.55),
+          haze,
+        ),
+        haze,
+      ),
     ),
     drawRect([0, horizonY, WIDTH, HEIGHT - horizonY], 'url(#ground)'),
   ];

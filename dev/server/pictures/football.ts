@@ -96,14 +96,22 @@ function drawBall(scene: Scene, anchor: Point): Sprite {
 
 /** Draws an attack on the goal that every viewpoint faces. */
 function drawMatch(scene: Scene): Sprite[] {
-  const {random} = scene;
+  const {camera, random} = scene;
   const side = random.pickItem(SIGNS);
   const scatterPoint = (x: number, y: number): Point => [
     x + random.nextFloat(-0.8, 0.8),
     side * y + random.nextFloat(-0.8, 0.8),
   ];
   const striker = scatterPoint(9, 1.6);
-  const ball: Point = [striker[0] + 1.7, striker[1] - side * 0.9];
+  // The ball is beside the striker's boot, on the side of the picture where the goal is.
+  const strikerOffset = camera.getRightOffset(striker);
+  const goalDirection = Math.sign(
+    camera.getRightOffset([PITCH.halfLength, 0]) - strikerOffset,
+  );
+  const ball = camera.getGroundPoint(
+    camera.getDepth(striker) + 0.4,
+    strikerOffset + 1.4 * goalDirection,
+  );
   const players: Player[] = [
     {anchor: striker, pose: 'kick', isHomeTeam: true},
     {anchor: scatterPoint(11, -4.5), pose: 'run', isHomeTeam: true},

@@ -1,8 +1,3 @@
-import {createHash} from 'node:crypto';
-import {existsSync} from 'node:fs';
-import {mkdir, readFile, rename, writeFile} from 'node:fs/promises';
-import path from 'node:path';
-import sharp from 'sharp';
 import {createRandom, getCyclicItem} from '../random';
 import {drawBackdrop} from './backdrop';
 import {badmintonHall} from './badminton';
@@ -20,8 +15,6 @@ import {
   WIDTH,
   type Markup,
 } from './svg';
-
-const CACHE_DIRECTORY = path.join(__dirname, '../../../.cache/pictures');
 
 const SUBJECTS = {
   football: footballPitch,
@@ -83,7 +76,8 @@ function drawGroundLight({camera, lighting}: Scene): Markup {
   ];
 }
 
-function drawPicture({
+/** Returns an SVG document. The same options always give the same drawing. */
+export function drawPicture({
   sport,
   venueName,
   hasPalms,
@@ -114,24 +108,4 @@ function drawPicture({
       scene.camera.drawSprites(sprites),
     ],
   );
-}
-
-/** Returns a JPEG of a venue. The cache is keyed by the drawing, so a change to the code redraws it. */
-export async function renderPicture(options: PictureOptions): Promise<Buffer> {
-  const svg = Buffer.from(drawPicture(options));
-  const cacheFile = path.join(
-    CACHE_DIRECTORY,
-    `${createHash('sha256').update(svg).digest('hex')}.jpg`,
-  );
-  if (existsSync(cacheFile)) {
-    return readFile(cacheFile);
-  }
-  const jpeg = await sharp(svg)
-    .jpeg({quality: 92, chromaSubsampling: '4:4:4'})
-    .toBuffer();
-  const partialFile = `${cacheFile}.${process.pid}`;
-  await mkdir(CACHE_DIRECTORY, {recursive: true});
-  await writeFile(partialFile, jpeg);
-  await rename(partialFile, cacheFile);
-  return jpeg;
 }

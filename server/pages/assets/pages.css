@@ -1,4 +1,4 @@
-/* The font files are subsets of src/assets/fonts: Latin-1, punctuation and the rupee sign. */
+/* The font files are subsets of Poppins (SIL Open Font License). Devanagari loads only when a name needs it. */
 @font-face {
   font-family: Poppins;
   font-display: swap;
@@ -9,6 +9,19 @@
   font-weight: 600;
   font-display: swap;
   src: url(Poppins-SemiBold.woff2);
+}
+@font-face {
+  font-family: Poppins;
+  font-display: swap;
+  src: url(Poppins-Regular-Devanagari.woff2);
+  unicode-range: U+900-97F, U+200C-200D;
+}
+@font-face {
+  font-family: Poppins;
+  font-weight: 600;
+  font-display: swap;
+  src: url(Poppins-SemiBold-Devanagari.woff2);
+  unicode-range: U+900-97F, U+200C-200D;
 }
 
 :root {

@@ -36,7 +36,7 @@ export function renderCheckoutPage(order: Order, isPaid: boolean): string {
   <style>${STYLES}</style>
 </head>
 <body>
-  <header>Test gateway: no real money moves</header>
+  <header>Test gateway: no real money</header>
   <main>
     <section>
       <p>${isPaid ? 'This order is already paid' : 'Payment to Pitchlight'}</p>

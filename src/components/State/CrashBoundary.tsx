@@ -1,8 +1,9 @@
 import Danger from 'iconsax-react-nativejs/dist/esm/Danger';
-import type {ReactElement, ReactNode} from 'react';
+import {useState, type ReactElement, type ReactNode} from 'react';
 import {ErrorBoundary, useErrorBoundary} from 'react-error-boundary';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {refreshCachedData} from '../../utils/helpers/refreshCachedData';
 import {useAdapters} from '../../utils/hooks/useAdapters';
 import {Screen} from '../Screen/Screen';
 import {EmptyState} from './EmptyState';
@@ -15,6 +16,15 @@ interface CrashScreenProps {
 function CrashScreen({hasHeader}: CrashScreenProps): ReactElement {
   const {t} = useTranslation();
   const {resetBoundary} = useErrorBoundary();
+  const [isRecovering, setIsRecovering] = useState(false);
+
+  // Cached data that caused the error would cause it again.
+  async function recoverScreen(): Promise<void> {
+    setIsRecovering(true);
+    await refreshCachedData();
+    resetBoundary();
+  }
+
   return (
     <Screen title={hasHeader ? t('common.appName') : undefined}>
       <View className="grow justify-center">
@@ -23,7 +33,11 @@ function CrashScreen({hasHeader}: CrashScreenProps): ReactElement {
           icon={Danger}
           title={t('errors.crash.title')}
           message={t('errors.crash.message')}
-          action={{label: t('errors.crash.recover'), onPress: resetBoundary}}
+          action={{
+            label: t('errors.crash.recover'),
+            isLoading: isRecovering,
+            onPress: recoverScreen,
+          }}
         />
       </View>
     </Screen>

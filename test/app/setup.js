@@ -17,3 +17,4 @@ const {
 configureReanimatedLogger({level: ReanimatedLogLevel.error});
 // Metro compiles the stylesheet for phones. Jest cannot parse it.
 jest.mock('../../global.css', () => ({}));
+require('@testing-library/react-native').configure({asyncUtilTimeout: 20000});

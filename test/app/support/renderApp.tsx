@@ -1,4 +1,4 @@
-import {configure, render, screen} from '@testing-library/react-native';
+import {render, screen} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import {App} from '../../../App';
 import type {Role} from '../../../domain/api/account';
@@ -9,8 +9,6 @@ import type {TestServer} from '../../support/server';
 import {createStoredSession} from '../../support/storedSession';
 import {createFakeAdapters} from './fakeAdapters';
 import './network';
-
-configure({asyncUtilTimeout: 20_000});
 
 beforeEach(async () => {
   // Responses and socket events from a real server arrive at times that `act` cannot enclose.

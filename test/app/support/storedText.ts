@@ -1,0 +1,16 @@
+import {waitFor} from '@testing-library/react-native';
+import {deviceStorage, userStorage} from '../../../src/store/storage';
+
+/** Everything that the app has written to AsyncStorage. */
+export async function readStoredText() {
+  const entries = await Promise.all(
+    [userStorage, deviceStorage].map(async storage =>
+      storage.getMany(await storage.getAllKeys()),
+    ),
+  );
+  return JSON.stringify(entries);
+}
+
+export function waitUntilStored(text: string) {
+  return waitFor(async () => expect(await readStoredText()).toContain(text));
+}

@@ -48,7 +48,8 @@ export function listMatchingTurfs(db: Database, text: string): TurfMatch[] {
   return db.all(
     `SELECT turfs.id, status, turfs.name, city, users.name AS ownerName, phone AS ownerPhone
      FROM turfs LEFT JOIN users ON users.id = owner_id
-     WHERE turfs.id = :text OR instr(lower(concat_ws(' ', turfs.name, city, users.name, phone)), lower(:text))
+     WHERE turfs.id = :text OR instr(lower(concat_ws(' ', turfs.name, city, users.name)), lower(:text))
+        OR instr(phone, replace(:text, ' ', ''))
      ORDER BY turfs.name, city`,
     {text},
   );

@@ -1,5 +1,5 @@
 import {once} from 'node:events';
-import {mkdtempSync, rmSync} from 'node:fs';
+import {mkdirSync, mkdtempSync, rmSync} from 'node:fs';
 import type {AddressInfo} from 'node:net';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
@@ -8,6 +8,7 @@ import pino from 'pino';
 import {createApp} from '../../server/app';
 import {createTokenCodec} from '../../server/auth/tokens';
 import type {RateLimits, ServerContext} from '../../server/context';
+import {getDataPaths} from '../../server/dataDirectory';
 import {openDatabase} from '../../server/db/database';
 import {createServer} from '../../server/server';
 import {createHttpGateway} from '../../server/vendors/httpGateway';
@@ -25,14 +26,21 @@ export interface TestServerOptions {
   now?: number;
   /** Freezes the clock and runs jobs only through `runJobs`. */
   isManual?: boolean;
+  /** Keeps the database on disk here instead of in memory. `close` deletes the directory. */
+  dataDirectory?: string;
   webDirectory?: string;
   rateLimits?: Partial<RateLimits>;
+}
+
+export function createTemporaryDirectory() {
+  return mkdtempSync(path.join(tmpdir(), 'pitchlight-'));
 }
 
 /** The in-memory server: the real app and HTTP adapters on SQLite `:memory:`, with stand-in vendors. */
 export async function startTestServer({
   now = DEFAULT_NOW,
   isManual = false,
+  dataDirectory,
   webDirectory,
   rateLimits,
 }: TestServerOptions = {}) {
@@ -41,11 +49,13 @@ export async function startTestServer({
     key: VENDOR_KEY,
     webhookSecret: WEBHOOK_SECRET,
   });
-  const photoDirectory = mkdtempSync(path.join(tmpdir(), 'pitchlight-photos-'));
+  const directory = dataDirectory ?? createTemporaryDirectory();
+  const {databaseFile, photoDirectory} = getDataPaths(directory);
+  mkdirSync(photoDirectory, {recursive: true});
   const clock = createMovableClock(now, !isManual);
   const logLines: string[] = [];
   const context: ServerContext = {
-    db: openDatabase(':memory:'),
+    db: openDatabase(dataDirectory ? databaseFile : ':memory:'),
     clock,
     sms: createHttpSmsSender({url: smsRelay.url, key: VENDOR_KEY}),
     gateway: createHttpGateway({
@@ -99,7 +109,7 @@ export async function startTestServer({
       const closing = server.close();
       server.httpServer.closeAllConnections();
       await Promise.all([closing, gateway.close(), smsRelay.close()]);
-      rmSync(photoDirectory, {recursive: true, force: true});
+      rmSync(directory, {recursive: true, force: true});
     },
   };
 }

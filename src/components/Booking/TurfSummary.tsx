@@ -4,7 +4,15 @@ import type {Booking} from '../../../domain/api/bookings';
 import {Photo} from '../Photo/Photo';
 import {AppText} from '../Text/AppText';
 
-export function TurfSummary({turf}: Pick<Booking, 'turf'>): ReactElement {
+interface TurfSummaryProps {
+  turf: Booking['turf'];
+  caption?: string;
+}
+
+export function TurfSummary({
+  turf,
+  caption = turf.address,
+}: TurfSummaryProps): ReactElement {
   return (
     <View className="flex-row items-center gap-3">
       <Photo uri={turf.coverPhotoUrl} className="h-14 w-14 rounded-2xl" />
@@ -13,7 +21,7 @@ export function TurfSummary({turf}: Pick<Booking, 'turf'>): ReactElement {
           {turf.name}
         </AppText>
         <AppText variant="small" tone="soft" numberOfLines={2}>
-          {turf.address}
+          {caption}
         </AppText>
       </View>
     </View>

@@ -9,6 +9,8 @@ const PITCH_MARKINGS =
 interface PhotoProps {
   /** A drawn pitch is shown when this is null or fails to load. */
   uri: string | null;
+  /** A smaller copy that is already cached, shown while `uri` loads. */
+  previewUri?: string | null;
   /** Omit it for a photo that is decorative. */
   accessibilityLabel?: string;
   /** Size and radius, such as `h-40 rounded-2xl`. */
@@ -17,6 +19,7 @@ interface PhotoProps {
 
 export function Photo({
   uri,
+  previewUri,
   accessibilityLabel,
   className,
 }: PhotoProps): ReactElement {
@@ -26,6 +29,13 @@ export function Photo({
   const handleError = useCallback(() => setFailedUri(uri), [uri]);
   return (
     <View className={`overflow-hidden bg-muted ${className}`}>
+      {!!previewUri && (
+        <Image
+          source={{uri: previewUri}}
+          resizeMode="cover"
+          style={StyleSheet.absoluteFill}
+        />
+      )}
       {uri && uri !== failedUri ? (
         <Image
           source={{uri}}

@@ -1,0 +1,90 @@
+import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
+import EmptyWalletChange from 'iconsax-react-nativejs/dist/esm/EmptyWalletChange';
+import Timer1 from 'iconsax-react-nativejs/dist/esm/Timer1';
+import Unlock from 'iconsax-react-nativejs/dist/esm/Unlock';
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Booking} from '../../../../../domain/api/bookings';
+import {
+  formatDayTimeRange,
+  formatRupees,
+} from '../../../../../domain/rules/format';
+import {parseInterval} from '../../../../../domain/rules/time';
+import {TurfSummary} from '../../../../components/Booking/TurfSummary';
+import {Button} from '../../../../components/Button/Button';
+import {Card} from '../../../../components/Card/Card';
+import {Screen} from '../../../../components/Screen/Screen';
+import {EmptyState} from '../../../../components/State/EmptyState';
+import type {StackNavigation} from '../../../../models/navigation';
+import type {PaymentPhase} from '../../../../utils/hooks/Payment/usePaymentFlow';
+
+const OUTCOME_GLYPHS = {
+  expired: Timer1,
+  released: Unlock,
+  checking: Clock,
+  slotGone: EmptyWalletChange,
+  unconfirmed: EmptyWalletChange,
+};
+
+interface EndedHoldProps {
+  booking: Booking;
+  phase: PaymentPhase;
+}
+
+function getOutcome({
+  booking,
+  phase,
+}: EndedHoldProps): keyof typeof OUTCOME_GLYPHS {
+  if (booking.refunds.length > 0) {
+    return booking.refunds.some(({reason}) => reason === 'slot_unavailable')
+      ? 'slotGone'
+      : 'unconfirmed';
+  }
+  if (booking.status === 'cancelled') {
+    return 'released';
+  }
+  return phase === 'checking' ? 'checking' : 'expired';
+}
+
+export function EndedHold({booking, phase}: EndedHoldProps): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation<StackNavigation>();
+  const outcome = getOutcome({booking, phase});
+  const {turfId, sport, gridDate: date, start, end} = booking;
+  const refundAmount = booking.refunds.reduce(
+    (sum, {amount}) => sum + amount,
+    0,
+  );
+  return (
+    <Screen
+      title={t('booking.checkout.title')}
+      footer={
+        <Button
+          label={t(
+            outcome === 'checking'
+              ? 'booking.checkout.chooseAgainUnpaid'
+              : 'booking.checkout.chooseAgain',
+          )}
+          variant={outcome === 'checking' ? 'outlined' : 'filled'}
+          onPress={() =>
+            navigation.popTo('TurfDetail', {turfId, sport, date, start, end})
+          }
+        />
+      }>
+      <EmptyState
+        icon={OUTCOME_GLYPHS[outcome]}
+        title={t(`booking.checkout.outcomes.${outcome}.title`, {
+          amount: formatRupees(refundAmount),
+        })}
+        message={t(`booking.checkout.outcomes.${outcome}.message`)}
+      />
+      <Card>
+        <TurfSummary
+          turf={booking.turf}
+          caption={formatDayTimeRange(parseInterval(booking))}
+        />
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Booking} from '../../../../../domain/api/bookings';
+import {BookingDetails} from '../../../../components/Booking/BookingDetails';
+import {CancellationNotice} from '../../../../components/Booking/CancellationNotice';
+import {HoldCountdown} from '../../../../components/Booking/HoldCountdown';
+import {TurfSummary} from '../../../../components/Booking/TurfSummary';
+import {Card} from '../../../../components/Card/Card';
+import {Divider} from '../../../../components/List/Divider';
+import {Screen} from '../../../../components/Screen/Screen';
+import type {PaymentFlow} from '../../../../utils/hooks/Payment/usePaymentFlow';
+import {PaymentBar} from '../../components/PaymentBar';
+import {LeaveGuard} from './LeaveGuard';
+
+interface LiveHoldProps {
+  booking: Booking;
+  flow: PaymentFlow;
+}
+
+export function LiveHold({booking, flow}: LiveHoldProps): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <Screen
+      title={t('booking.checkout.title')}
+      footer={<PaymentBar flow={flow} amount={booking.amount} />}>
+      <HoldCountdown holdExpiresAt={booking.holdExpiresAt} />
+      {/* Above the details, so that it is visible with Pay on a small phone. */}
+      <CancellationNotice deadline={Date.parse(booking.cancellableUntil)} />
+      <Card className="gap-4">
+        <TurfSummary turf={booking.turf} />
+        <Divider />
+        <BookingDetails booking={booking} />
+      </Card>
+      <LeaveGuard booking={booking} />
+    </Screen>
+  );
+}

@@ -1,0 +1,114 @@
+import {useNavigation} from '@react-navigation/native';
+import Timer1 from 'iconsax-react-nativejs/dist/esm/Timer1';
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Booking} from '../../../../../domain/api/bookings';
+import type {RunRequest} from '../../../../../domain/rules/availability';
+import {formatDayTimeRange} from '../../../../../domain/rules/format';
+import {isOverlapping, parseInterval} from '../../../../../domain/rules/time';
+import {ErrorNotice} from '../../../../components/Notice/ErrorNotice';
+import {Notice} from '../../../../components/Notice/Notice';
+import {hasErrorCode} from '../../../../models/ApiError';
+import {showErrorToast} from '../../../../utils/helpers/errors';
+import {useMe} from '../../../../utils/hooks/Account/useMe';
+import {useCreateHold} from '../../../../utils/hooks/Booking/useCreateHold';
+import {useIsOnline} from '../../../../utils/hooks/useIsOnline';
+import {SelectionBar} from '../../components/SelectionBar';
+import {SelectionNotice} from '../../components/SelectionNotice';
+import type {SlotPickerState} from '../../hooks/useSlotPicker';
+
+interface BookBarProps {
+  turfId: string;
+  picker: SlotPickerState;
+  ownHold: Booking | undefined;
+}
+
+export function BookBar({turfId, picker, ownHold}: BookBarProps): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const {data: user} = useMe();
+  const hold = useCreateHold(turfId);
+  const {run, sport, turf} = picker;
+
+  function openCheckout(booking: Booking): void {
+    picker.clearRun();
+    navigation.navigate('Checkout', {bookingId: booking.id});
+  }
+
+  function holdRun(request: RunRequest): void {
+    hold.mutate(request, {
+      onSuccess: openCheckout,
+      onError: error => {
+        if (hasErrorCode(error, 'slot_taken')) {
+          showErrorToast(error);
+          picker.clearRun();
+          hold.reset();
+        }
+      },
+    });
+  }
+
+  function getDisabledReason(): string | null {
+    if (user && turf?.ownerId === user.id) {
+      return t('booking.turf.ownTurf');
+    }
+    return isOnline ? null : t('booking.turf.offline');
+  }
+
+  function renderNotice(): ReactNode {
+    // The live event of the player's own hold can arrive before its response.
+    if (hold.isPending) {
+      return null;
+    }
+    if (
+      hold.isError &&
+      hold.variables.start === run?.start &&
+      hold.variables.end === run.end
+    ) {
+      const isRetryable = hasErrorCode(
+        hold.error,
+        'timeout',
+        'offline',
+        'internal_error',
+      );
+      return (
+        <ErrorNotice
+          error={hold.error}
+          onRetry={isRetryable ? () => holdRun(hold.variables) : undefined}
+        />
+      );
+    }
+    if (ownHold && (!run || isOverlapping(run, parseInterval(ownHold)))) {
+      return (
+        <Notice
+          tone="violet"
+          icon={Timer1}
+          message={t('booking.turf.ownHold', {
+            time: formatDayTimeRange(parseInterval(ownHold)),
+          })}
+          action={{
+            label: t('booking.turf.resume'),
+            onPress: () => openCheckout(ownHold),
+          }}
+        />
+      );
+    }
+    return <SelectionNotice picker={picker} />;
+  }
+
+  return (
+    <>
+      {renderNotice()}
+      <SelectionBar
+        picker={picker}
+        disabledReason={getDisabledReason()}
+        action={{
+          label: t('booking.turf.book'),
+          isLoading: hold.isPending,
+          onPress: quotedRun => holdRun({...quotedRun, sport}),
+        }}
+      />
+    </>
+  );
+}

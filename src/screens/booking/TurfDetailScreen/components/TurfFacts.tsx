@@ -1,0 +1,59 @@
+import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
+import Grid2 from 'iconsax-react-nativejs/dist/esm/Grid2';
+import ShieldTick from 'iconsax-react-nativejs/dist/esm/ShieldTick';
+import Tag from 'iconsax-react-nativejs/dist/esm/Tag';
+import {memo, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import type {Turf} from '../../../../../domain/api/turfs';
+import {Card} from '../../../../components/Card/Card';
+import {ListRow} from '../../../../components/List/ListRow';
+import {SectionTitle} from '../../../../components/Text/SectionTitle';
+import {useSportLabel} from '../../../../utils/hooks/Turf/useSports';
+import {formatOpeningHours, formatPriceRange} from '../factLabels';
+
+export const TurfFacts = memo(function TurfFactsContent({
+  turf,
+}: {
+  turf: Turf;
+}): ReactElement {
+  const {t} = useTranslation();
+  const getSportLabel = useSportLabel();
+  const priceLines = turf.sports.map(
+    sport => `${getSportLabel(sport)}: ${formatPriceRange(turf, sport)}`,
+  );
+  const pitchLines = turf.pitches.map(({name, size, sports}) =>
+    [name, size, sports?.map(getSportLabel).join(', ')]
+      .filter(Boolean)
+      .join(' · '),
+  );
+  return (
+    <View className="gap-3 pt-2">
+      <SectionTitle title={t('booking.facts.title')} />
+      <Card isPadded={false} className="px-4 py-2">
+        <ListRow
+          icon={Tag}
+          title={t('booking.facts.prices')}
+          description={priceLines.join('\n')}
+        />
+        <ListRow
+          icon={Clock}
+          title={t('booking.facts.hours')}
+          description={formatOpeningHours(turf.openingHours).join('\n')}
+        />
+        <ListRow
+          icon={Grid2}
+          title={t('booking.facts.pitches', {count: turf.pitches.length})}
+          description={pitchLines.join('\n')}
+        />
+        <ListRow
+          icon={ShieldTick}
+          title={t('booking.facts.cancellation')}
+          description={t('booking.facts.cancellationTerms', {
+            count: turf.cancelWindowHours,
+          })}
+        />
+      </Card>
+    </View>
+  );
+});

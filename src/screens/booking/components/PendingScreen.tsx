@@ -1,0 +1,25 @@
+import type {ReactElement} from 'react';
+import {Screen} from '../../../components/Screen/Screen';
+import {ErrorState} from '../../../components/State/ErrorState';
+import {SkeletonList} from '../../../components/State/Skeleton';
+
+interface PendingScreenProps {
+  title: string;
+  query?: {error: Error | null; refetch(): unknown};
+}
+
+/** A skeleton, or the error of `query`, in place of a screen that has nothing to show yet. */
+export function PendingScreen({
+  title,
+  query,
+}: PendingScreenProps): ReactElement {
+  return (
+    <Screen title={title}>
+      {query?.error ? (
+        <ErrorState error={query.error} onRetry={query.refetch} />
+      ) : (
+        <SkeletonList itemClassName="h-44 rounded-card" />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import {
+  hashKey,
+  useMutation,
+  type UseMutationResult,
+} from '@tanstack/react-query';
+import {useRef} from 'react';
+import {v4 as createUuid} from 'uuid';
+import type {Booking} from '../../../../domain/api/bookings';
+import type {RunRequest} from '../../../../domain/rules/availability';
+import {toIsoRange} from '../../../../domain/rules/time';
+import {bookingService} from '../../../services/bookingService';
+import {invalidateQueries} from '../../../services/cache/invalidateQueries';
+import {queryKeys} from '../../../services/cache/queryKeys';
+import {storeBooking} from './bookingCache';
+
+/** Repeating a failed request reuses its client id, so a lost response cannot cause a second hold. */
+export function useCreateHold(
+  turfId: string,
+): UseMutationResult<Booking, Error, RunRequest> {
+  const unansweredRequest = useRef<{key: string; id: string}>(null);
+
+  async function sendHold({
+    sport,
+    start,
+    end,
+    pitchId,
+  }: RunRequest): Promise<Booking> {
+    // The key omits `pitchId`: a lost hold takes its pitch, and the grid then offers another.
+    const key = hashKey([sport, start, end]);
+    if (unansweredRequest.current?.key !== key) {
+      unansweredRequest.current = {key, id: createUuid()};
+    }
+    const {id} = unansweredRequest.current;
+    const booking = await bookingService.createHold({
+      body: {id, turfId, sport, pitchId, ...toIsoRange({start, end})},
+    });
+    unansweredRequest.current = null;
+    return booking;
+  }
+
+  return useMutation({
+    mutationFn: sendHold,
+    onSuccess: storeBooking,
+    onError: () =>
+      invalidateQueries(
+        queryKeys.availability(turfId),
+        queryKeys.turf(turfId),
+        queryKeys.bookingLists,
+      ),
+  });
+}

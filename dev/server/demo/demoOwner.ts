@@ -1,10 +1,14 @@
 import type {OwnerTurf} from '../../../domain/api/ownerTurfs';
 import {addDays, DAY_MS, toIstDate} from '../../../domain/rules/time';
+import {listDueBookings} from '../../../server/payouts/dueQueries';
+import {recordPayout} from '../../../server/payouts/record';
 import {getBody} from '../../../test/support/apiClient';
 import {buildRange, type TestUser} from '../../../test/support/serverActions';
 import {HISTORY_DAYS, RECENT_MS} from './games';
 import {buildPhone} from './people';
 import type {SeedServer, Step} from './timeline';
+
+const PAYOUT_DAYS_AGO = [18, 11, 4];
 
 /** The demo owner's profile, payouts, a weekly counter booking, a block and a mostly read inbox. */
 export function planDemoOwnerSteps(
@@ -20,7 +24,7 @@ export function planDemoOwnerSteps(
   async function fillCalendar(): Promise<void> {
     await getBody(
       owner.post(`${arenaPath}/blocks`, {
-        ...buildRange('13:00', '15:00', tomorrow),
+        ...buildRange('13:30', '15:00', tomorrow),
         pitchId: arena?.pitches[0]?.id,
         reason: 'Turf brushing',
       }),
@@ -36,7 +40,22 @@ export function planDemoOwnerSteps(
     );
   }
 
+  // The operator records payouts from the command line, so they have no route.
+  function payDueBookings(): void {
+    const {db, clock} = server.context;
+    const bookings = listDueBookings(db, owner.id, clock.now());
+    recordPayout(server.context, {
+      payeeId: owner.id,
+      amount: bookings.reduce((total, {amount}) => total + amount, 0),
+      reference: `UTR${toIstDate(clock.now()).replaceAll('-', '')}4417`,
+    });
+  }
+
   return [
+    ...PAYOUT_DAYS_AGO.map(dayCount => ({
+      at: now - dayCount * DAY_MS,
+      run: () => server.context.db.write(payDueBookings),
+    })),
     {
       at: now - HISTORY_DAYS * DAY_MS,
       run: () =>

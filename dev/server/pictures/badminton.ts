@@ -50,7 +50,7 @@ function drawFloor({camera, random}: Scene): Markup {
 /** The walls leave a band of windows open, through which the backdrop shows. */
 function drawWalls({camera, style}: Scene): Markup {
   return listSegments(traceBoundary(HALL)).map(([from, to], index) => {
-    const wall = mixColours(style.court[0], FRAME, index % 2 ? 0.62 : 0.74);
+    const wall = mixColours(style.badmintonMat, FRAME, index % 2 ? 0.62 : 0.74);
     const windows = traceWall(from, to, SILL_HEIGHT, LINTEL_HEIGHT);
     const mullions = listSteps(0, 1, 1 / 8).map(amount =>
       interpolatePoint(from, to, amount),
@@ -139,7 +139,7 @@ function drawCourt(scene: Scene, centreY: number): Markup {
   return [
     scene.camera.drawPolygon(
       traceBox(halfLength + 0.7, halfWidth + 0.45),
-      scene.style.court[0],
+      scene.style.badmintonMat,
     ),
     lines.map(line => drawMarking(scene, line, 0.055)),
   ];

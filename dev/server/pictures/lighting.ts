@@ -67,6 +67,12 @@ export const LIGHTINGS: Lighting[] = [
     silhouette: '#21134a',
     ambient: '#100a2b',
   },
+  {
+    ...DAY,
+    sky: ['#6aa5e8', '#c9c8ee', '#ffdcc2'],
+    silhouette: '#8f93c0',
+    shadowLength: 2,
+  },
 ];
 
 /** The colour of an object outside the floodlights. */

@@ -8,6 +8,7 @@ export interface VenueStyle {
   accent: string;
   grass: string;
   court: [surface: string, surround: string];
+  badmintonMat: string;
   scenery: 'skyline' | 'hills';
   hasPalms: boolean;
 }
@@ -43,9 +44,9 @@ const ACCENTS = [
   '#ffc933',
   '#e8445a',
   '#7a6cf0',
-  '#19bfb0',
 ];
 const GRASS_COLOURS = ['#3fa548', '#4fae3d', '#2f9e57', '#5cb043'];
+const MAT_COLOURS = ['#1f9a5c', '#2577d4', '#139a86', '#5a55c8'];
 const COURT_COLOURS: VenueStyle['court'][] = [
   ['#2577d4', '#ee8046'],
   ['#139a86', '#1d5f7c'],
@@ -63,6 +64,7 @@ export function createVenueStyle(
     grass: random.pickItem(GRASS_COLOURS),
     court: random.pickItem(COURT_COLOURS),
     scenery: random.nextBoolean(0.7) ? 'skyline' : 'hills',
+    badmintonMat: random.pickItem(MAT_COLOURS),
     hasPalms,
   };
 }

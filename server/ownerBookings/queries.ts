@@ -70,10 +70,11 @@ export function listBookingsMovingInto(
   db: Database,
   filter: Interval & {turfId: string; pitchId: string | null; now: number},
 ): BookingRecord[] {
+  // The unary plus makes SQLite start from the few pending moves instead of all the turf's bookings.
   return selectBookings(
     db,
     `${SELECT_BOOKINGS}
-     WHERE b.turf_id = :turfId AND b.id IN (
+     WHERE +b.turf_id = :turfId AND b.id IN (
        SELECT booking_id FROM booking_moves
        WHERE status = 'pending' AND hold_expires_at > :now AND start_at < :end AND end_at > :start
          AND pitch_id = coalesce(:pitchId, pitch_id))`,

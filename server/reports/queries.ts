@@ -28,7 +28,7 @@ export const IS_OWNED =
   'turf_id IN (SELECT id FROM turfs WHERE owner_id = :ownerId)';
 export const IS_IN_RANGE = 'grid_day BETWEEN :firstDay AND :lastDay';
 
-/** Each condition is that of a partial covering index. */
+/** Each condition is that of a partial index with every column that the totals read. */
 export const FROM_SALES = {
   online: `FROM bookings b WHERE status IN ('confirmed', 'completed') AND ${IS_OWNED}`,
   counter: `FROM blocks WHERE customer_name IS NOT NULL AND cancelled_at IS NULL AND ${IS_OWNED}`,

@@ -8,6 +8,8 @@ const BYTES_PER_MEGABYTE = 1_000_000;
 const MAX_BUNDLE_MEGABYTES = 6;
 const NON_RELEASE_DIRECTORIES = ['dev', 'test', 'bench', 'server', 'scripts'];
 const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin'}/hermesc`;
+/** The flags of a Gradle release build. */
+const HERMESC_FLAGS = ['-O', '-w', '-emit-binary', '-output-source-map'];
 
 function getMegabytes(filePath: string): number {
   return statSync(filePath).size / BYTES_PER_MEGABYTE;
@@ -62,9 +64,7 @@ export function checkReleaseBundle(
 
   const bytecodePath = `${bundlePath}.hbc`;
   execFileSync(HERMESC_PATH, [
-    '-O',
-    '-w',
-    '-emit-binary',
+    ...HERMESC_FLAGS,
     '-out',
     bytecodePath,
     bundlePath,

@@ -14,6 +14,19 @@ export interface WebhookSender {
   stop(): void;
 }
 
+export function buildWebhookRequest(secret: string, event: GatewayEvent) {
+  const body = JSON.stringify(event);
+  const signature = createHmac('sha256', secret).update(body).digest('hex');
+  return {
+    method: 'POST',
+    headers: {
+      'content-type': 'application/json',
+      'x-gateway-signature': signature,
+    },
+    body,
+  };
+}
+
 export function createWebhookSender(
   secret: string,
   state: GatewayState,
@@ -26,15 +39,8 @@ export function createWebhookSender(
     if (!webhookUrl) {
       throw new Error('deliverEvent requires setWebhookUrl to be called first');
     }
-    const body = JSON.stringify(event);
-    const signature = createHmac('sha256', secret).update(body).digest('hex');
     const response = await fetch(webhookUrl, {
-      method: 'POST',
-      headers: {
-        'content-type': 'application/json',
-        'x-gateway-signature': signature,
-      },
-      body,
+      ...buildWebhookRequest(secret, event),
       signal: AbortSignal.timeout(DELIVERY_TIMEOUT_MS),
     });
     await response.arrayBuffer();

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import Svg, {Line} from 'react-native-svg';
 import type {Booking} from '../../../domain/api/bookings';
 import {useTheme} from '../../utils/hooks/Theme/useTheme';
@@ -12,6 +12,9 @@ import {BookingDetails} from './BookingDetails';
 import {StatusDisc} from './StatusDisc';
 import {TurfSummary} from './TurfSummary';
 
+/** The narrowest window that fits eight wide letters at the display size. */
+const LARGE_CODE_WIDTH = 360;
+
 interface BookingTicketProps {
   booking: Booking;
   status: {label: string; icon: Glyph; tone: Tint};
@@ -19,11 +22,12 @@ interface BookingTicketProps {
 
 function BookingCode({code}: Pick<Booking, 'code'>): ReactElement {
   const {t} = useTranslation();
+  const {width} = useWindowDimensions();
   return (
     <View className="items-center rounded-2xl bg-lime-tint py-3">
       <AppText
         selectable
-        variant="display"
+        variant={width >= LARGE_CODE_WIDTH ? 'display' : 'title'}
         allowFontScaling={false}
         className="tracking-[2px]">
         {code}

@@ -85,7 +85,7 @@ export function ReminderPicker({
               isSelected={minutes === reminderMinutes}
               isDisabled={!isOnline}
               onPress={() => setReminderMinutes(minutes)}
-              className="grow"
+              className="grow basis-[28%]"
             />
           ))}
         </View>

@@ -15,7 +15,7 @@ export const SLOT_APPEARANCES = {
     captionTone: 'warning',
   },
   booked: {
-    classes: 'border-muted bg-muted',
+    classes: 'border-line bg-line',
     timeTone: 'soft',
     captionTone: 'soft',
   },

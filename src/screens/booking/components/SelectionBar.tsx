@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {Pressable, View} from 'react-native';
 import {
   formatDayTimeRange,
   formatRupees,
@@ -20,6 +20,8 @@ interface SelectionBarProps {
   };
   /** Disables the action, and is shown as the reason. */
   disabledReason: string | null;
+  /** For a screen on which the grid can be out of view. */
+  onShowGrid?(): void;
 }
 
 function PitchChips({picker}: {picker: SlotPickerState}): ReactElement {
@@ -71,20 +73,31 @@ function RunSummary({run}: {run: QuotedRun}): ReactElement {
   );
 }
 
-function SelectionPrompt(): ReactElement {
+function SelectionPrompt({
+  onShowGrid,
+}: Pick<SelectionBarProps, 'onShowGrid'>): ReactElement {
   const {t} = useTranslation();
+  const title = (
+    <AppText variant="cardTitle" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+      {t('booking.selection.prompt')}
+    </AppText>
+  );
+  if (!onShowGrid) {
+    return title;
+  }
   return (
-    <>
-      <AppText variant="cardTitle" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-        {t('booking.selection.prompt')}
-      </AppText>
+    <Pressable
+      role="button"
+      onPress={() => onShowGrid()}
+      className="min-h-11 justify-center active:opacity-70">
+      {title}
       <AppText
         variant="small"
-        tone="soft"
+        tone="violet"
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-        {t('booking.selection.promptHint')}
+        {t('booking.selection.showGrid')}
       </AppText>
-    </>
+    </Pressable>
   );
 }
 
@@ -92,6 +105,7 @@ export function SelectionBar({
   picker,
   action,
   disabledReason,
+  onShowGrid,
 }: SelectionBarProps): ReactElement {
   const {quotedRun} = picker;
   return (
@@ -99,7 +113,11 @@ export function SelectionBar({
       {picker.pitchQuotes.length > 1 && <PitchChips picker={picker} />}
       <View className="flex-row items-center gap-2">
         <View aria-live="polite" className="flex-1">
-          {quotedRun ? <RunSummary run={quotedRun} /> : <SelectionPrompt />}
+          {quotedRun ? (
+            <RunSummary run={quotedRun} />
+          ) : (
+            <SelectionPrompt onShowGrid={onShowGrid} />
+          )}
         </View>
         <Button
           {...action}

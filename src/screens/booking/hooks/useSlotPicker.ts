@@ -86,7 +86,9 @@ export function useSlotPicker(
     setSelection({run: null});
   }, []);
   const toggleSlot = useCallback(
-    (slot: GridSlot) =>
+    (slot: GridSlot) => {
+      // Keeps the grid on its date when the default date changes at midnight.
+      setChosenDate(dates.date);
       setSelection(selection =>
         selectSlot(
           slots ?? [],
@@ -94,8 +96,9 @@ export function useSlotPicker(
           slot,
           movedRun && movedRun.end - movedRun.start,
         ),
-      ),
-    [slots, movedRun],
+      );
+    },
+    [dates.date, slots, movedRun],
   );
 
   return {

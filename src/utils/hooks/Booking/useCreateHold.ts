@@ -19,12 +19,8 @@ export function useCreateHold(
 ): UseMutationResult<Booking, Error, RunRequest> {
   const unansweredRequest = useRef<{key: string; id: string}>(null);
 
-  async function sendHold({
-    sport,
-    start,
-    end,
-    pitchId,
-  }: RunRequest): Promise<Booking> {
+  async function sendHold(request: RunRequest): Promise<Booking> {
+    const {sport, start, end, pitchId} = request;
     // The key omits `pitchId`: a lost hold takes its pitch, and the grid then offers another.
     const key = hashKey([sport, start, end]);
     if (unansweredRequest.current?.key !== key) {
@@ -32,10 +28,13 @@ export function useCreateHold(
     }
     const {id} = unansweredRequest.current;
     const booking = await bookingService.createHold({
-      body: {id, turfId, sport, pitchId, ...toIsoRange({start, end})},
+      body: {id, turfId, sport, pitchId, ...toIsoRange(request)},
     });
     unansweredRequest.current = null;
-    return booking;
+    // A reused id returns the earlier hold even if that has ended since.
+    const hasEnded =
+      booking.status === 'expired' || booking.status === 'cancelled';
+    return hasEnded ? sendHold(request) : booking;
   }
 
   return useMutation({

@@ -44,7 +44,7 @@ function getOutcome({
   if (booking.status === 'cancelled') {
     return 'released';
   }
-  return phase === 'checking' ? 'checking' : 'expired';
+  return phase === 'unpaid' || phase === 'failed' ? 'expired' : 'checking';
 }
 
 export function EndedHold({booking, phase}: EndedHoldProps): ReactElement {

@@ -21,9 +21,15 @@ interface BookBarProps {
   turfId: string;
   picker: SlotPickerState;
   ownHold: Booking | undefined;
+  onShowGrid(): void;
 }
 
-export function BookBar({turfId, picker, ownHold}: BookBarProps): ReactElement {
+export function BookBar({
+  turfId,
+  picker,
+  ownHold,
+  onShowGrid,
+}: BookBarProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
@@ -33,6 +39,7 @@ export function BookBar({turfId, picker, ownHold}: BookBarProps): ReactElement {
 
   function openCheckout(booking: Booking): void {
     picker.clearRun();
+    hold.reset();
     navigation.navigate('Checkout', {bookingId: booking.id});
   }
 
@@ -102,6 +109,7 @@ export function BookBar({turfId, picker, ownHold}: BookBarProps): ReactElement {
       {renderNotice()}
       <SelectionBar
         picker={picker}
+        onShowGrid={onShowGrid}
         disabledReason={getDisabledReason()}
         action={{
           label: t('booking.turf.book'),

@@ -4,7 +4,7 @@ import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {Photo} from '../../../../components/Photo/Photo';
 import {LAYOUT} from '../../../../constants/theme';
 
-const ASPECT_RATIO = 16 / 10;
+const ASPECT_RATIO = 16 / 9;
 const SCROLL_THROTTLE_MS = 100;
 
 interface PhotoGalleryProps {

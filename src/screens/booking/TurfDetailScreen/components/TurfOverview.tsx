@@ -58,7 +58,7 @@ export const TurfOverview = memo(function TurfOverviewContent({
         </View>
       </View>
       {card.facilities.length > 0 && (
-        <View className="flex-row flex-wrap gap-x-4 gap-y-1.5">
+        <View className="flex-row flex-wrap gap-1.5">
           {card.facilities.map(facility => (
             <FacilityLabel key={facility} facility={facility} />
           ))}

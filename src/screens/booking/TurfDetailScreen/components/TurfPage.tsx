@@ -76,6 +76,7 @@ export function TurfPage({
         <BookBar
           turfId={card.id}
           picker={picker}
+          onShowGrid={scroll.scrollToSection}
           ownHold={ownBookings.find(({status}) => status === 'held')}
         />
       }>

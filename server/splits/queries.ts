@@ -17,7 +17,9 @@ interface SplitDefaults {
   upiId: string | null;
 }
 
-const FROM_SPLITS = 'FROM splits JOIN bookings ON bookings.id = booking_id';
+// CROSS JOIN makes SQLite scan the few live splits instead of every booking.
+const FROM_SPLITS =
+  'FROM splits CROSS JOIN bookings ON bookings.id = booking_id';
 const IS_EXPIRED = `end_at <= :now - ${LIMITS.splitLinkDays * DAY_MS}`;
 
 /** An expired split is absent whether or not the job has deleted it. */

@@ -35,10 +35,10 @@ export const splitRoutes = {
     params: idParamsSchema,
     body: z.object({
       players: z.union([
-        z.int().min(2).max(LIMITS.maxSplitPlayers),
+        z.int().min(LIMITS.minSplitPlayers).max(LIMITS.maxSplitPlayers),
         z
           .array(createLineSchema(LIMITS.maxNameLength))
-          .min(2)
+          .min(LIMITS.minSplitPlayers)
           .max(LIMITS.maxSplitPlayers),
       ]),
       upiId: upiIdSchema,

@@ -1,5 +1,5 @@
 import {LIMITS} from './limits';
-import {HOUR_MS, MINUTE_MS} from './time';
+import {HOUR_MS, MINUTE_MS, WEEK_MS} from './time';
 
 export const BOOKING_STATUSES = [
   'held',
@@ -50,4 +50,22 @@ export function getReminderTime(
 
 export function getHoldExpiry(now: number): number {
   return now + LIMITS.holdMinutes * MINUTE_MS;
+}
+
+/** Whether the booking is paid for and not cancelled. */
+export function isBooked(status: BookingStatus): boolean {
+  return status === 'confirmed' || status === 'completed';
+}
+
+/** The first weekly occurrence of `start` that is after `now` and not in `skippedStarts`. */
+export function getRepeatStart(
+  start: number,
+  skippedStarts: number[],
+  now: number,
+): number {
+  let occurrence = start;
+  while (occurrence <= now || skippedStarts.includes(occurrence)) {
+    occurrence += WEEK_MS;
+  }
+  return occurrence;
 }

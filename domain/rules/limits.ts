@@ -8,6 +8,7 @@ export const LIMITS = {
   defaultReminderMinutes: 120,
   maxReminderMinutes: 2880,
   maxSlotAlerts: 10,
+  minSplitPlayers: 2,
   maxSplitPlayers: 30,
   splitLinkDays: 14,
   maxReviewLength: 500,

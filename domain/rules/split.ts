@@ -54,6 +54,29 @@ export function getShareBalance({amount, paidAmount}: Share): number {
   return amount - paidAmount;
 }
 
+export function listFriendShares(shares: Share[]): Share[] {
+  return shares.slice(ORGANISER_SHARE_INDEX + 1);
+}
+
+/** Includes a share that has grown since it was paid. */
+export function listUnpaidShares(shares: Share[]): Share[] {
+  return shares.filter(share => getShareBalance(share) > 0);
+}
+
+/** Totals of the friends' shares. `collected` excludes `overpaid`, which the organiser owes back. */
+export function summariseShares(
+  shares: Share[],
+): Record<'collected' | 'outstanding' | 'overpaid', number> {
+  const totals = {collected: 0, outstanding: 0, overpaid: 0};
+  for (const share of listFriendShares(shares)) {
+    const balance = getShareBalance(share);
+    totals.collected += Math.min(share.paidAmount, share.amount);
+    totals.outstanding += Math.max(balance, 0);
+    totals.overpaid += Math.max(-balance, 0);
+  }
+  return totals;
+}
+
 /** Replaces each blank name with the organiser's name or a numbered placeholder. */
 export function fillBlankNames(
   names: string[],
@@ -87,6 +110,14 @@ export function carryPaidMarks(
     const previous = namesakes[index] ?? claimPlayer(previousPlayers[index]);
     return {name, paidAmount: previous?.paidAmount ?? null};
   });
+}
+
+/** How many paid marks are lost if the players of `shares` are replaced by `names`. */
+export function countDroppedPayments(shares: Share[], names: string[]): number {
+  const countPayments = (players: SplitPlayer[]): number =>
+    players.filter(player => player.paidAmount).length;
+  const keptPlayers = carryPaidMarks(shares, fillBlankNames(names, ''));
+  return countPayments(listFriendShares(shares)) - countPayments(keptPlayers);
 }
 
 /** The instant at which a booking's split and its link end. */

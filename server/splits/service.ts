@@ -1,4 +1,5 @@
 import {randomBytes} from 'node:crypto';
+import {isBooked} from '../../domain/rules/booking';
 import {
   buildShares,
   carryPaidMarks,
@@ -33,7 +34,7 @@ interface SplitRequest {
 }
 
 function assertSplittable(booking: BookingRecord, now: number): void {
-  if (booking.status !== 'confirmed' && booking.status !== 'completed') {
+  if (!isBooked(booking.status)) {
     throw new ApiError(
       'not_confirmed',
       `A booking with status ${booking.status} cannot be split`,

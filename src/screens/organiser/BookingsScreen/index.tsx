@@ -1,2 +1,83 @@
+import Calendar from 'iconsax-react-nativejs/dist/esm/Calendar';
+import Cup from 'iconsax-react-nativejs/dist/esm/Cup';
+import NotificationBing from 'iconsax-react-nativejs/dist/esm/NotificationBing';
+import {useCallback, useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import type {Booking} from '../../../../domain/api/bookings';
+import {Chip} from '../../../components/Chip/Chip';
+import {SegmentedControl} from '../../../components/Control/SegmentedControl';
+import {PagedList} from '../../../components/List/PagedList';
+import {OfflineHint} from '../../../components/Notice/OfflineHint';
 import {Screen} from '../../../components/Screen/Screen';
-export const BookingsScreen = (): React.ReactElement => <Screen title="Bookings">{null}</Screen>;
+import {EmptyState} from '../../../components/State/EmptyState';
+import {SkeletonList} from '../../../components/State/Skeleton';
+import type {TabScreenProps} from '../../../models/navigation';
+import {useBookings} from '../../../utils/hooks/Booking/useBookings';
+import {BookAgainSheet} from './components/BookAgainSheet';
+import {BookingCard} from './components/BookingCard';
+import {useScope} from './hooks/useScope';
+
+const SCOPES = ['upcoming', 'past'] as const;
+
+export function BookingsScreen({
+  navigation,
+}: TabScreenProps<'Bookings'>): ReactElement {
+  const {t} = useTranslation();
+  const [scope, setScope] = useScope();
+  const [repeatedBooking, setRepeatedBooking] = useState<Booking | null>(null);
+  const query = useBookings(scope);
+  const renderCard = useCallback(
+    ({item}: {item: Booking}) => (
+      <BookingCard booking={item} onBookAgain={setRepeatedBooking} />
+    ),
+    [],
+  );
+
+  return (
+    <Screen
+      title={t('common.tabs.Bookings')}
+      isScrollable={false}
+      headerRight={
+        <Chip
+          icon={NotificationBing}
+          label={t('organiser.alerts.title')}
+          onPress={() => navigation.navigate('SlotAlerts')}
+        />
+      }>
+      <View className="gap-2 px-gutter pb-3">
+        <SegmentedControl
+          label={t('organiser.bookings.scopes.label')}
+          options={SCOPES.map(value => ({
+            value,
+            label: t(`organiser.bookings.scopes.${value}`),
+          }))}
+          value={scope}
+          onChange={setScope}
+        />
+        <OfflineHint message={t('organiser.bookings.offline')} />
+      </View>
+      <PagedList
+        query={query}
+        renderItem={renderCard}
+        scrollResetKey={scope}
+        skeleton={<SkeletonList itemClassName="h-48 rounded-card" />}
+        empty={
+          <EmptyState
+            icon={scope === 'upcoming' ? Calendar : Cup}
+            title={t(`organiser.bookings.empty.${scope}.title`)}
+            message={t(`organiser.bookings.empty.${scope}.message`)}
+            action={{
+              label: t('discovery.findTurf'),
+              onPress: () => navigation.navigate('Home'),
+            }}
+          />
+        }
+      />
+      <BookAgainSheet
+        booking={repeatedBooking}
+        onClose={() => setRepeatedBooking(null)}
+      />
+    </Screen>
+  );
+}

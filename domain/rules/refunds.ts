@@ -1,0 +1,33 @@
+import {isBooked, type BookingStatus} from './booking';
+
+type RefundStatus = 'pending' | 'processed' | 'failed';
+
+interface RefundTotal {
+  status: RefundStatus;
+  amount: number;
+}
+
+const STATUSES_BY_URGENCY: RefundStatus[] = ['failed', 'pending', 'processed'];
+
+export function sumRefunds(refunds: RefundTotal[]): number {
+  return refunds.reduce((sum, {amount}) => sum + amount, 0);
+}
+
+/** The total of the refunds in the most urgent status, or null without refunds. */
+export function summariseRefunds(refunds: RefundTotal[]): RefundTotal | null {
+  const totals = STATUSES_BY_URGENCY.map(status => ({
+    status,
+    amount: sumRefunds(refunds.filter(refund => refund.status === status)),
+  }));
+  return totals.find(({amount}) => amount > 0) ?? null;
+}
+
+/** `net` is the cost once every refund has settled. Money that is not kept always has a refund. */
+export function summarisePayments(booking: {
+  status: BookingStatus;
+  amount: number;
+  refunds: RefundTotal[];
+}): {paid: number; net: number} {
+  const net = isBooked(booking.status) ? booking.amount : 0;
+  return {paid: net + sumRefunds(booking.refunds), net};
+}

@@ -1,0 +1,52 @@
+import {t} from 'i18next';
+import type {Booking} from '../../../../domain/api/bookings';
+import type {Split} from '../../../../domain/api/splits';
+import {
+  formatDayTimeRange,
+  formatRupees,
+} from '../../../../domain/rules/format';
+import {
+  getShareBalance,
+  listFriendShares,
+  listUnpaidShares,
+} from '../../../../domain/rules/split';
+import {parseInterval} from '../../../../domain/rules/time';
+
+function describeGame(
+  booking: Booking,
+  {url}: Split,
+): Record<'sport' | 'turf' | 'time' | 'url', string> {
+  return {
+    sport: booking.sportLabel,
+    turf: booking.turf.name,
+    time: formatDayTimeRange(parseInterval(booking)),
+    url,
+  };
+}
+
+/** States an amount only when it is the same for every friend. */
+export function buildInvitation(booking: Booking, split: Split): string {
+  const [amount, otherAmount] = new Set(
+    listFriendShares(split.shares).map(share => share.amount),
+  );
+  const game = describeGame(booking, split);
+  return amount !== undefined && otherAmount === undefined
+    ? t('organiser.split.messages.invitationWithAmount', {
+        ...game,
+        amount: formatRupees(amount),
+      })
+    : t('organiser.split.messages.invitation', game);
+}
+
+export function buildReminder(booking: Booking, split: Split): string {
+  const debts = listUnpaidShares(split.shares).map(share =>
+    t('organiser.split.messages.debt', {
+      name: share.name,
+      amount: formatRupees(getShareBalance(share)),
+    }),
+  );
+  return t('organiser.split.messages.reminder', {
+    ...describeGame(booking, split),
+    debts: debts.join('\n'),
+  });
+}

@@ -1,4 +1,3 @@
-import Shop from 'iconsax-react-nativejs/dist/esm/Shop';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {formatRupees} from '../../../domain/rules/format';
@@ -24,7 +23,6 @@ export function CounterBookingRow({
   ];
   return (
     <ListRow
-      icon={Shop}
       title={customerName}
       description={`${formatPeriod(parseInterval(booking))}\n${details.filter(Boolean).join(' · ')}`}
       trailing={

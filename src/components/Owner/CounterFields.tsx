@@ -62,7 +62,12 @@ function AmountField({form, name, label}: AmountFieldProps): ReactElement {
             ref={field.ref}
             label={label}
             value={field.value}
-            onChange={field.onChange}
+            onChange={paise =>
+              form.setValue(name, paise, {
+                shouldTouch: true,
+                shouldValidate: fieldState.invalid,
+              })
+            }
             error={fieldState.error?.message}
           />
         )}

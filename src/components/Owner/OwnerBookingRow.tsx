@@ -1,10 +1,10 @@
-import Mobile from 'iconsax-react-nativejs/dist/esm/Mobile';
 import type {ReactElement} from 'react';
 import type {OwnerBooking} from '../../../domain/api/ownerCalendar';
 import {formatDayTimeRange, formatRupees} from '../../../domain/rules/format';
 import {parseInterval} from '../../../domain/rules/time';
 import {getPlayerName} from '../../utils/helpers/ownerLabels';
 import {ListRow} from '../List/ListRow';
+import {BookingStatusBadge} from './BookingStatusBadge';
 
 interface OwnerBookingRowProps {
   booking: OwnerBooking;
@@ -17,9 +17,13 @@ export function OwnerBookingRow({
 }: OwnerBookingRowProps): ReactElement {
   return (
     <ListRow
-      icon={Mobile}
       title={getPlayerName(booking)}
       description={`${formatDayTimeRange(parseInterval(booking))}\n${booking.pitchName} · ${formatRupees(booking.amount)}`}
+      trailing={
+        booking.status === 'confirmed' ? undefined : (
+          <BookingStatusBadge status={booking.status} />
+        )
+      }
       onPress={onPress}
     />
   );

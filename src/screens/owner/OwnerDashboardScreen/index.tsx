@@ -34,6 +34,20 @@ function findCounterBooking(
     .find(({id}) => id === blockId);
 }
 
+/** False for an owner who has only unused drafts, whose totals and charts would all be empty. */
+function hasTradingActivity({
+  turfs,
+  upcoming,
+  toCollect,
+  takings,
+}: Dashboard): boolean {
+  return (
+    turfs.some(({status}) => status !== 'draft') ||
+    upcoming.online.count + upcoming.counter.count + toCollect.count > 0 ||
+    takings.some(day => day.online + day.counter > 0)
+  );
+}
+
 export function OwnerDashboardScreen({
   navigation,
 }: TabScreenProps<'OwnerDashboard'>): ReactElement {
@@ -41,6 +55,7 @@ export function OwnerDashboardScreen({
   const query = useDashboard();
   const unreadCount = useUnreadCount();
   const [openBlockId, setOpenBlockId] = useState<string | null>(null);
+  const hasActivity = !!query.data && hasTradingActivity(query.data);
   const addTurf = (): void => navigation.navigate('TurfEditor');
   return (
     <Screen
@@ -58,12 +73,16 @@ export function OwnerDashboardScreen({
             <Welcome onAddTurf={addTurf} />
           ) : (
             <>
-              <TotalsCard
-                {...dashboard}
-                onCounterBookingPress={setOpenBlockId}
-              />
+              {hasActivity && (
+                <TotalsCard
+                  {...dashboard}
+                  onCounterBookingPress={setOpenBlockId}
+                />
+              )}
               <SectionTitle
-                title={t('common.today')}
+                title={t(
+                  hasActivity ? 'common.today' : 'calendar.header.turfs',
+                )}
                 action={
                   <Button
                     label={t('calendar.addTurf')}
@@ -81,8 +100,8 @@ export function OwnerDashboardScreen({
                   onCounterBookingPress={setOpenBlockId}
                 />
               ))}
-              <TakingsCard takings={dashboard.takings} />
-              <OccupancyCard occupancy={dashboard.occupancy} />
+              {hasActivity && <TakingsCard takings={dashboard.takings} />}
+              {hasActivity && <OccupancyCard occupancy={dashboard.occupancy} />}
               <CounterBookingSheet
                 booking={findCounterBooking(dashboard, openBlockId)}
                 onClose={() => setOpenBlockId(null)}

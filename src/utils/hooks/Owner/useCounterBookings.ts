@@ -21,11 +21,16 @@ export function useUpdateCounterBooking(
   return useCalendarMutation(turfId, ownerCalendarService.updateCounterBooking);
 }
 
+interface WeeklyClashOptions {
+  firstWeek: PitchInterval;
+  weekCount: number;
+  isEnabled: boolean;
+}
+
 /** The taken weeks among the first `weekCount`. One request covers every possible `weekCount`. */
 export function useWeeklyClashes(
   turfId: string,
-  firstWeek: PitchInterval,
-  weekCount: number,
+  {firstWeek, weekCount, isEnabled}: WeeklyClashOptions,
 ): UseQueryResult<Interval[]> {
   const body = {...toBlockTarget(firstWeek), weekCount: LIMITS.maxRepeatWeeks};
   return useQuery({
@@ -37,6 +42,6 @@ export function useWeeklyClashes(
         .slice(0, weekCount)
         .filter(week => week.hasClash)
         .map(parseInterval),
-    enabled: weekCount > 1,
+    enabled: isEnabled,
   });
 }

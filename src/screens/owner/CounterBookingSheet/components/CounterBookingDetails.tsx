@@ -1,9 +1,9 @@
-import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {formatRupees} from '../../../../../domain/rules/format';
 import {parseInterval} from '../../../../../domain/rules/time';
+import {Divider} from '../../../../components/List/Divider';
 import {ListRow} from '../../../../components/List/ListRow';
 import {ContactRow} from '../../../../components/Owner/ContactRow';
 import {FigureRow} from '../../../../components/Owner/FigureRow';
@@ -33,8 +33,8 @@ export function CounterBookingDetails({
     <>
       <View>
         <ContactRow name={customerName} phone={customerPhone} />
+        <Divider />
         <ListRow
-          icon={Clock}
           title={formatPeriod(parseInterval(booking))}
           description={details.filter(Boolean).join(' · ')}
         />

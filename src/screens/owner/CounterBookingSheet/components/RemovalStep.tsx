@@ -68,6 +68,12 @@ export function RemovalStep({booking, onDone}: StepProps): ReactElement {
             />
           ),
         )}
+        <Button
+          label={t('calendar.refund.keep')}
+          variant="tonal"
+          isDisabled={removal.isPending}
+          onPress={onDone}
+        />
       </View>
     </>
   );

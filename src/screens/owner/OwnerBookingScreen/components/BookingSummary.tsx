@@ -3,22 +3,14 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {OwnerBooking} from '../../../../../domain/api/ownerCalendar';
 import {formatRupees} from '../../../../../domain/rules/format';
-import {Badge} from '../../../../components/Badge/Badge';
 import {BookingDetails} from '../../../../components/Booking/BookingDetails';
 import {Card} from '../../../../components/Card/Card';
 import {Divider} from '../../../../components/List/Divider';
 import {Notice} from '../../../../components/Notice/Notice';
+import {BookingStatusBadge} from '../../../../components/Owner/BookingStatusBadge';
 import {ContactRow} from '../../../../components/Owner/ContactRow';
 import {AppText} from '../../../../components/Text/AppText';
 import {getPlayerName} from '../../../../utils/helpers/ownerLabels';
-
-const STATUS_TONES = {
-  held: 'warning',
-  confirmed: 'success',
-  completed: 'neutral',
-  cancelled: 'danger',
-  expired: 'neutral',
-} as const;
 
 export function BookingSummary({
   booking,
@@ -46,10 +38,7 @@ export function BookingSummary({
               {booking.code}
             </AppText>
           </View>
-          <Badge
-            label={t(`calendar.booking.status.${status}`)}
-            tone={STATUS_TONES[status]}
-          />
+          <BookingStatusBadge status={status} />
         </View>
         <Divider />
         <AppText variant="cardTitle">{booking.turfName}</AppText>

@@ -5,6 +5,7 @@ import {formatRupees} from '../../../../../domain/rules/format';
 import {ReasonField} from '../../../../components/Owner/ReasonField';
 import {ConfirmSheet} from '../../../../components/Sheet/ConfirmSheet';
 import {getPlayerName} from '../../../../utils/helpers/ownerLabels';
+import {showToast} from '../../../../utils/helpers/toast';
 import {useCancelBooking} from '../../../../utils/hooks/Booking/useCancelBooking';
 import {useReasonForm} from '../../../../utils/hooks/Owner/useReasonForm';
 
@@ -14,7 +15,6 @@ interface RefundSheetProps {
   onClose(): void;
 }
 
-/** Stays busy after a success, until the refetched booking makes the screen close it. */
 export function RefundSheet({
   booking,
   isOpen,
@@ -24,6 +24,19 @@ export function RefundSheet({
   const form = useReasonForm();
   const cancellation = useCancelBooking();
   const amount = formatRupees(booking.amount);
+
+  const cancelBooking = form.handleSubmit(({reason}) =>
+    cancellation.mutate(
+      {bookingId: booking.id, reason},
+      {
+        onSuccess: () => {
+          onClose();
+          showToast('success', t('calendar.refund.done', {amount}));
+        },
+      },
+    ),
+  );
+
   return (
     <ConfirmSheet
       isOpen={isOpen}
@@ -35,11 +48,9 @@ export function RefundSheet({
       })}
       confirmLabel={t('calendar.refund.confirm', {amount})}
       cancelLabel={t('calendar.refund.keep')}
-      isLoading={cancellation.isPending || cancellation.isSuccess}
+      isLoading={cancellation.isPending}
       error={cancellation.error}
-      onConfirm={form.handleSubmit(({reason}) =>
-        cancellation.mutate({bookingId: booking.id, reason}),
-      )}
+      onConfirm={cancelBooking}
       onClose={onClose}>
       <ReasonField
         control={form.control}

@@ -1,11 +1,11 @@
-import {useMemo, type ReactElement} from 'react';
+import {useMemo, type ReactElement, type RefObject} from 'react';
 import {ScrollView, useWindowDimensions, View} from 'react-native';
 import Animated, {
   useAnimatedScrollHandler,
   useSharedValue,
 } from 'react-native-reanimated';
 import type {OwnerCalendar} from '../../../../../domain/api/ownerCalendar';
-import {parseInterval} from '../../../../../domain/rules/time';
+import {parseDayStart, parseInterval} from '../../../../../domain/rules/time';
 import {useBottomClearance} from '../../../../components/Screen/useBottomClearance';
 import {useRefreshControl} from '../../../../components/Screen/useRefreshControl';
 import {LAYOUT} from '../../../../constants/theme';
@@ -23,12 +23,15 @@ import {PitchHeaders} from './PitchHeaders';
 import {TimeAxis} from './TimeAxis';
 
 const END_PADDING = LAYOUT.gutter - CELL_MARGIN;
+const INITIAL_COLUMN_COUNT = 4;
 
 interface CalendarGridProps {
   calendar: OwnerCalendar;
   entries: CalendarEntry[];
   now: number;
   selection: PitchInterval | null;
+  /** The time at the top edge, in milliseconds after the day's start. It outlives a change of date. */
+  scrollTimeRef: RefObject<number>;
   onSlotPress(slot: PitchInterval): void;
   onEntryPress(entry: CalendarEntry): void;
   onRefresh(): Promise<unknown>;
@@ -38,6 +41,7 @@ interface CalendarGridProps {
 export function CalendarGrid({
   calendar,
   selection,
+  scrollTimeRef,
   onRefresh,
   ...columnProps
 }: CalendarGridProps): ReactElement {
@@ -53,7 +57,12 @@ export function CalendarGrid({
   );
   const paddingBottom = useBottomClearance();
   const refreshControl = useRefreshControl(onRefresh);
-  const scrollProps = useGridScroll(rows, now, selection);
+  const scrollProps = useGridScroll(
+    rows,
+    parseDayStart(calendar.date),
+    scrollTimeRef,
+    selection,
+  );
   const scrollX = useSharedValue(0);
   const handleHorizontalScroll = useAnimatedScrollHandler(event => {
     scrollX.set(event.contentOffset.x);
@@ -70,26 +79,27 @@ export function CalendarGrid({
         {...scrollProps}
         refreshControl={refreshControl}
         contentContainerStyle={{paddingBottom}}>
-        <View className="mt-1 flex-row">
+        <View className="mt-3 flex-row">
           <TimeAxis rows={rows} />
-          <Animated.ScrollView
+          <NowMarker rows={rows} now={now} />
+          <Animated.FlatList
             horizontal
+            data={calendar.pitches}
+            initialNumToRender={INITIAL_COLUMN_COUNT}
             bounces={false}
             showsHorizontalScrollIndicator={false}
             onScroll={handleHorizontalScroll}
-            contentContainerStyle={{paddingRight: END_PADDING}}>
-            {calendar.pitches.map(pitch => (
+            contentContainerStyle={{paddingRight: END_PADDING}}
+            renderItem={({item: pitch}) => (
               <PitchColumn
-                key={pitch.id}
                 {...columnProps}
                 pitch={pitch}
                 rows={rows}
                 width={columnWidth}
                 selection={selection?.pitchId === pitch.id ? selection : null}
               />
-            ))}
-          </Animated.ScrollView>
-          <NowMarker rows={rows} now={now} />
+            )}
+          />
         </View>
       </ScrollView>
     </>

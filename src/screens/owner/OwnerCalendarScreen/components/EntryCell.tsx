@@ -1,5 +1,5 @@
 import Lock1 from 'iconsax-react-nativejs/dist/esm/Lock1';
-import Mobile from 'iconsax-react-nativejs/dist/esm/Mobile';
+import Global from 'iconsax-react-nativejs/dist/esm/Global';
 import Repeat from 'iconsax-react-nativejs/dist/esm/Repeat';
 import Shop from 'iconsax-react-nativejs/dist/esm/Shop';
 import Timer1 from 'iconsax-react-nativejs/dist/esm/Timer1';
@@ -10,6 +10,7 @@ import {formatTimeRange} from '../../../../../domain/rules/format';
 import {DAY_MS} from '../../../../../domain/rules/time';
 import {Icon} from '../../../../components/Icon/Icon';
 import {AppText, COMPACT_FONT_SCALE} from '../../../../components/Text/AppText';
+import {getAmountDue} from '../../../../utils/helpers/blocks';
 import {
   formatPaymentStatus,
   formatPeriod,
@@ -20,7 +21,7 @@ import {ROW_HEIGHT} from '../utils/gridLayout';
 
 const KIND_STYLES = {
   online: {
-    icon: Mobile,
+    icon: Global,
     tone: 'violet',
     classes: 'border-violet/30 bg-violet-tint',
   },
@@ -36,6 +37,10 @@ const KIND_STYLES = {
   },
   block: {icon: Lock1, tone: 'soft', classes: 'border-outline bg-muted'},
 } as const;
+
+const NARROW_COLUMN_WIDTH = 130;
+/** A tall entry repeats its caption, so that one is in view at any scroll position. */
+const MAX_CAPTION_SPACING = 7 * ROW_HEIGHT;
 
 const LINE_PROPS = {
   numberOfLines: 1,
@@ -68,6 +73,7 @@ function getEntryText(entry: CalendarEntry): {title: string; status: string} {
 interface EntryCellProps {
   entry: CalendarEntry;
   pitchName: string;
+  columnWidth: number;
   top: number;
   height: number;
   onPress(entry: CalendarEntry): void;
@@ -76,6 +82,7 @@ interface EntryCellProps {
 export const EntryCell = memo(function EntryCellContent({
   entry,
   pitchName,
+  columnWidth,
   top,
   height,
   onPress,
@@ -88,6 +95,9 @@ export const EntryCell = memo(function EntryCellContent({
       : formatPeriod(entry);
   const isWeekly =
     entry.kind === 'counter' && entry.block.counter.seriesId !== null;
+  const isUnpaid = entry.kind === 'counter' && getAmountDue(entry.block) > 0;
+  const isNarrow = columnWidth < NARROW_COLUMN_WIDTH;
+  const captionCount = Math.ceil(height / MAX_CAPTION_SPACING);
   return (
     <Pressable
       role="button"
@@ -96,26 +106,30 @@ export const EntryCell = memo(function EntryCellContent({
       onPress={() => onPress(entry)}
       className={`absolute inset-x-0.5 overflow-hidden rounded-xl border px-2 py-1 active:opacity-70 ${classes}`}
       style={{top, height}}>
-      <View className="flex-row items-center justify-between gap-1">
-        <AppText variant="label" {...LINE_PROPS}>
-          {title}
-        </AppText>
-        {isWeekly && <Icon glyph={Repeat} size={14} color={tone} />}
-      </View>
-      <View className="flex-row items-center gap-1">
-        <Icon glyph={icon} size={14} color={tone} variant="Bold" />
-        <AppText variant="small" tone={tone} {...LINE_PROPS}>
-          {status}
-        </AppText>
-      </View>
-      {height > ROW_HEIGHT && (
-        <AppText
-          variant="small"
-          tone="soft"
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-          {time}
-        </AppText>
-      )}
+      {Array.from({length: captionCount}, (_, index) => (
+        <View key={index} className="flex-1">
+          <View className="flex-row items-center justify-between gap-1">
+            <AppText variant={isNarrow ? 'small' : 'label'} {...LINE_PROPS}>
+              {title}
+            </AppText>
+            <Icon glyph={isWeekly ? Repeat : icon} size={16} color={tone} />
+          </View>
+          <AppText
+            variant="small"
+            tone={isUnpaid ? 'warning' : tone}
+            {...LINE_PROPS}>
+            {status}
+          </AppText>
+          {height > ROW_HEIGHT && (
+            <AppText
+              variant="small"
+              tone="soft"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+              {time}
+            </AppText>
+          )}
+        </View>
+      ))}
     </Pressable>
   );
 });

@@ -22,6 +22,7 @@ import {
 import {useSportLabel} from '../../../../utils/hooks/Turf/useSports';
 import type {CounterDraft} from '../hooks/useCounterDraft';
 import type {SelectionSheetProps} from '../types';
+import {ClashNotice} from './ClashNotice';
 import {WeeklyRepeatFields} from './WeeklyRepeatFields';
 
 export function NewCounterBookingSheet({
@@ -36,14 +37,19 @@ export function NewCounterBookingSheet({
   const {t} = useTranslation();
   const getSportLabel = useSportLabel();
   const [weekCount, setWeekCount] = useState(1);
-  const clashes = useWeeklyClashes(turf.id, selection, weekCount);
+  const isWeekly = weekCount > 1;
   const creation = useCreateCounterBooking(turf.id);
+  // Paused while saving, because a refetch would report the new weeks as clashes.
+  const clashes = useWeeklyClashes(turf.id, {
+    firstWeek: selection,
+    weekCount,
+    isEnabled: isWeekly && !creation.isPending,
+  });
   // One id per selection, so that a retry after a lost response returns the same booking.
   const target = useMemo(
     () => ({id: createUuid(), ...toBlockTarget(selection)}),
     [selection],
   );
-  const isWeekly = weekCount > 1;
   const clashCount = isWeekly ? (clashes.data?.length ?? 0) : 0;
 
   const saveBooking = form.handleSubmit(fields =>
@@ -80,6 +86,7 @@ export function NewCounterBookingSheet({
       title={t('calendar.counter.newTitle')}
       footer={
         <>
+          {isWeekly && <ClashNotice clashes={clashes} />}
           <ErrorNotice error={creation.error} />
           <Button
             label={
@@ -114,7 +121,7 @@ export function NewCounterBookingSheet({
       <WeeklyRepeatFields
         firstWeek={selection}
         weekCount={weekCount}
-        clashes={clashes}
+
         onChange={setWeekCount}
       />
     </Sheet>

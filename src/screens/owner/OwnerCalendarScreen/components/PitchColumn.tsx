@@ -50,6 +50,7 @@ export const PitchColumn = memo(function PitchColumnContent({
             {...getCellFrame(rows, cell)}
             entry={cell}
             pitchName={pitch.name}
+            columnWidth={width}
             onPress={onEntryPress}
           />
         ) : (

@@ -16,13 +16,13 @@ export const TimeAxis = memo(function TimeAxisContent({
   rows: Interval[];
 }): ReactElement {
   return (
-    <View aria-hidden style={{width: TIME_AXIS_WIDTH}}>
+    <View aria-hidden className="-mt-2.5" style={{width: TIME_AXIS_WIDTH}}>
       {rows.map(({start}) => {
         const isWholeHour = toIstClock(start).endsWith(':00');
         return (
           <View
             key={start}
-            className="items-end pr-1.5 pt-0.5"
+            className="items-end pr-2 pt-px"
             style={{height: ROW_HEIGHT}}>
             <AppText
               variant="small"

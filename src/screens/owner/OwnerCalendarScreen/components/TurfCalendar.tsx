@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useCallback, useMemo, useState, type ReactElement} from 'react';
+import {useCallback, useMemo, useRef, useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import type {OwnerTurf} from '../../../../../domain/api/ownerTurfs';
 import {getGridDayStart} from '../../../../../domain/rules/slots';
@@ -39,7 +39,11 @@ export function TurfCalendar({
 }: TurfCalendarProps): ReactElement {
   const navigation = useNavigation();
   const now = useServerNow(MINUTE_MS);
-  const currentDate = toIstDate(getGridDayStart(turf, now));
+  const currentDayStart = getGridDayStart(turf, now);
+  const currentDate = toIstDate(currentDayStart);
+  const scrollTimeRef = useRef(
+    now - currentDayStart - turf.slotMinutes * MINUTE_MS,
+  );
   const date = requestedDate ?? currentDate;
   const query = useCalendar(turf.id, date);
   const calendar = query.data;
@@ -104,6 +108,7 @@ export function TurfCalendar({
           entries={entries}
           now={now}
           selection={selection}
+          scrollTimeRef={scrollTimeRef}
           onSlotPress={pressSlot}
           onEntryPress={openEntry}
           onRefresh={query.refetch}

@@ -1,6 +1,4 @@
-import type {UseQueryResult} from '@tanstack/react-query';
 import Repeat from 'iconsax-react-nativejs/dist/esm/Repeat';
-import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -10,8 +8,6 @@ import {WEEK_MS, type Interval} from '../../../../../domain/rules/time';
 import {Stepper} from '../../../../components/Control/Stepper';
 import {SwitchRow} from '../../../../components/Control/SwitchRow';
 import {Chip} from '../../../../components/Chip/Chip';
-import {ErrorNotice} from '../../../../components/Notice/ErrorNotice';
-import {Notice} from '../../../../components/Notice/Notice';
 
 const DEFAULT_WEEK_COUNT = 4;
 const QUICK_WEEK_COUNTS = [DEFAULT_WEEK_COUNT, 8, 12, LIMITS.maxRepeatWeeks];
@@ -20,43 +16,12 @@ interface WeeklyRepeatFieldsProps {
   firstWeek: Interval;
   /** 1 means that the booking does not repeat. */
   weekCount: number;
-  clashes: UseQueryResult<Interval[]>;
   onChange(weekCount: number): void;
-}
-
-function ClashNotice({
-  clashes,
-}: Pick<WeeklyRepeatFieldsProps, 'clashes'>): ReactElement {
-  const {t} = useTranslation();
-  if (!clashes.data) {
-    return clashes.error ? (
-      <ErrorNotice error={clashes.error} onRetry={clashes.refetch} />
-    ) : (
-      <Notice message={t('calendar.repeat.checking')} />
-    );
-  }
-  if (clashes.data.length === 0) {
-    return (
-      <Notice
-        tone="success"
-        icon={TickCircle}
-        message={t('calendar.repeat.allFree')}
-      />
-    );
-  }
-  return (
-    <Notice
-      tone="warning"
-      title={t('calendar.repeat.clashes', {count: clashes.data.length})}
-      message={clashes.data.map(({start}) => formatDay(start)).join(', ')}
-    />
-  );
 }
 
 export function WeeklyRepeatFields({
   firstWeek,
   weekCount,
-  clashes,
   onChange,
 }: WeeklyRepeatFieldsProps): ReactElement {
   const {t} = useTranslation();
@@ -94,7 +59,6 @@ export function WeeklyRepeatFields({
               />
             ))}
           </View>
-          <ClashNotice clashes={clashes} />
         </>
       )}
     </View>

@@ -1,5 +1,5 @@
 import {useEffect, useState} from 'react';
-import {useForm} from 'react-hook-form';
+import {useForm, useWatch} from 'react-hook-form';
 import type {OwnerTurf} from '../../../../../domain/api/ownerTurfs';
 import {calculateListedPrice} from '../../../../../domain/rules/counter';
 import {listPitchesForSport} from '../../../../../domain/rules/schedule';
@@ -41,7 +41,16 @@ export function useCounterDraft(
       paidMethod: null,
     },
   });
-  const {setValue} = form;
+  const {control, getFieldState, getValues, setValue} = form;
   useEffect(() => setValue('amount', listedPrice), [setValue, listedPrice]);
+
+  // A payment is for the full price until the owner types another amount.
+  const amount = useWatch({control, name: 'amount'});
+  useEffect(() => {
+    if (getValues('paidMethod') && !getFieldState('paidAmount').isTouched) {
+      setValue('paidAmount', amount);
+    }
+  }, [amount, getFieldState, getValues, setValue]);
+
   return {form, sports, sport, listedPrice, selectSport};
 }

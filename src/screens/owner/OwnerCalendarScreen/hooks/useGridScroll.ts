@@ -1,7 +1,7 @@
 import {useRef, type RefObject} from 'react';
 import type {ScrollView, ScrollViewProps} from 'react-native';
 import type {Interval} from '../../../../../domain/rules/time';
-import {getOffset, isWithinRows, ROW_HEIGHT} from '../utils/gridLayout';
+import {getInstant, getOffset, ROW_HEIGHT} from '../utils/gridLayout';
 
 const SCROLL_THROTTLE_MS = 50;
 
@@ -9,35 +9,30 @@ interface GridScrollProps extends ScrollViewProps {
   ref: RefObject<ScrollView | null>;
 }
 
-/** Opens the grid at `now`, and keeps a new selection above the bar that appears for it. */
+/** Opens the grid at `scrollTimeRef`, and keeps a new selection above the bar that appears for it. */
 export function useGridScroll(
   rows: Interval[],
-  now: number,
+  dayStart: number,
+  scrollTimeRef: RefObject<number>,
   selection: Interval | null,
 ): GridScrollProps {
   const ref = useRef<ScrollView>(null);
-  const scrollY = useRef(0);
-  const isPositioned = useRef(false);
+  const getScrollY = (): number =>
+    getOffset(rows, dayStart + scrollTimeRef.current);
   return {
     ref,
     scrollEventThrottle: SCROLL_THROTTLE_MS,
-    onScroll: event => {
-      scrollY.current = event.nativeEvent.contentOffset.y;
+    onScroll: ({nativeEvent: {contentOffset}}) => {
+      scrollTimeRef.current = getInstant(rows, contentOffset.y) - dayStart;
     },
-    onContentSizeChange: () => {
-      if (!isPositioned.current && isWithinRows(rows, now)) {
-        ref.current?.scrollTo({
-          y: Math.max(0, getOffset(rows, now) - ROW_HEIGHT),
-          animated: false,
-        });
-      }
-      isPositioned.current = true;
-    },
+    onContentSizeChange: () =>
+      ref.current?.scrollTo({y: getScrollY(), animated: false}),
     onLayout: ({nativeEvent: {layout}}) => {
       const minScrollY = selection
         ? getOffset(rows, selection.end) + ROW_HEIGHT - layout.height
         : 0;
-      if (minScrollY > scrollY.current) {
+      // A screen that another one covers has no height.
+      if (layout.height > 0 && minScrollY > getScrollY()) {
         ref.current?.scrollTo({y: minScrollY});
       }
     },

@@ -30,14 +30,17 @@ export function getOffset(rows: Interval[], instant: number): number {
   return elapsedRowCount * ROW_HEIGHT;
 }
 
+/** The inverse of `getOffset`. Rows are contiguous and of equal length. */
+export function getInstant([firstRow]: Interval[], offset: number): number {
+  return firstRow
+    ? firstRow.start + (offset / ROW_HEIGHT) * (firstRow.end - firstRow.start)
+    : 0;
+}
+
 export function getCellFrame(
   rows: Interval[],
   {start, end}: Interval,
 ): {top: number; height: number} {
   const top = getOffset(rows, start) + CELL_MARGIN;
   return {top, height: getOffset(rows, end) - CELL_MARGIN - top};
-}
-
-export function isWithinRows(rows: Interval[], instant: number): boolean {
-  return rows.some(({start, end}) => start <= instant && instant < end);
 }

@@ -32,7 +32,7 @@ export function TurfDayCard({
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">
-        <Photo uri={turf.coverPhotoUrl} className="h-14 w-14 rounded-2xl" />
+        <Photo uri={turf.coverPhotoUrl} className="h-12 w-12 rounded-2xl" />
         <View className="flex-1 gap-0.5">
           <AppText role="heading" variant="cardTitle" numberOfLines={2}>
             {name}

@@ -1,0 +1,173 @@
+import {FRIDAY, SATURDAY, toIstInstant} from '../support/clock';
+import {bookAtCounter} from '../support/ownerActions';
+import {
+  bookSlots,
+  buildDailyHours,
+  buildRange,
+  reloadBooking,
+  requestHold,
+} from '../support/serverActions';
+import {expect} from './support/fixtures';
+import {getButton, getSlot, test} from './support/ownerCalendar';
+
+const EVENING_GAME = {...buildRange('19:00', '20:30'), pitchId: 'north'};
+
+test('an owner blocks every pitch with a reason and unblocks them', async ({
+  openCalendar,
+}) => {
+  const page = await openCalendar();
+  await getSlot(page, '7:00 – 7:30 pm').click();
+  await getButton(page, 'Block').click();
+  await page.getByRole('radio', {name: 'Maintenance'}).click();
+  await page.getByRole('switch', {name: 'Block every pitch'}).click();
+  await getButton(page, 'Block time').click();
+  await expect(getButton(page, /Maintenance, Blocked/)).toHaveCount(2);
+
+  await getButton(page, /South, Maintenance/).click();
+  await getButton(page, 'Unblock').click();
+  await expect(getSlot(page, '7:00 – 7:30 pm')).toBeVisible();
+});
+
+test("a player's hold appears without a refresh and invalidates the selection", async ({
+  openCalendar,
+  player,
+  turf,
+}) => {
+  const page = await openCalendar();
+  await getSlot(page, '7:00 – 7:30 pm').click();
+  await requestHold(player, turf, EVENING_GAME);
+
+  await expect(getButton(page, /7:00 – 8:30 pm, North, Held/)).toBeVisible();
+  await expect(page.getByText('Slot just taken')).toBeVisible();
+  await expect(getButton(page, 'Add booking')).toBeDisabled();
+});
+
+test('an owner finds a booking by its code and cancels it with a full refund', async ({
+  openCalendar,
+  server,
+  player,
+  turf,
+}) => {
+  const booking = await bookSlots(server, player, turf, EVENING_GAME);
+  const page = await openCalendar(SATURDAY);
+  await getButton(page, 'Find a booking').click();
+  await page.getByLabel('Booking code').fill(booking.code.toLowerCase());
+  await getButton(page, /Test Player/).click();
+  await expect(getButton(page, 'Call Test Player')).toBeVisible();
+  await getButton(page, 'Cancel booking').click();
+  await page.getByRole('radio', {name: 'Power cut'}).click();
+  await getButton(page, 'Cancel and refund ₹1,800').click();
+
+  await expect(page.getByText('You cancelled this booking')).toBeVisible();
+  expect(await reloadBooking(player, booking)).toMatchObject({
+    status: 'cancelled',
+    cancelReason: 'Power cut',
+    refunds: [{amount: 180_000}],
+  });
+});
+
+test('after midnight the calendar opens on the day that is still running', async ({
+  openApp,
+  server,
+  owner,
+  turf,
+}) => {
+  server.clock.set(toIstInstant(SATURDAY, '00:40'));
+  const page = await openApp({user: owner, role: 'owner', path: 'owner'});
+  await getButton(page, `Open calendar of ${turf.name}`).click();
+
+  await expect(page.getByRole('radio', {name: 'Fri 15 Jan'})).toBeChecked();
+  await expect(page.getByRole('img', {name: /^Now, 12:4/})).toBeInViewport();
+});
+
+test('a change of date keeps the time of day in view', async ({
+  openCalendar,
+  server,
+}) => {
+  server.clock.set(toIstInstant(FRIDAY, '19:10'));
+  const page = await openCalendar();
+  const nowMarker = page.getByRole('img', {name: /^Now/});
+  await expect(nowMarker).toBeInViewport();
+  await page.getByRole('radio', {name: 'Sat 16 Jan'}).click();
+
+  await expect(nowMarker).toBeHidden();
+  await expect(getSlot(page, '7:00 – 7:30 pm')).toBeInViewport();
+});
+
+test('a booking outside shortened opening hours still opens from the calendar', async ({
+  openCalendar,
+  server,
+  owner,
+  player,
+  turf,
+}) => {
+  const booking = await bookSlots(
+    server,
+    player,
+    turf,
+    buildRange('23:00', '00:00'),
+  );
+  await owner.patch(`/owner/turfs/${turf.id}`, {
+    openingHours: buildDailyHours('05:00', '22:00'),
+  });
+  const page = await openCalendar();
+  await expect(getSlot(page, '10:00 – 10:30 pm')).toHaveText('Closed');
+  await getButton(page, /Test Player, Paid online/).click();
+
+  await expect(page.getByText(booking.code, {exact: true})).toBeVisible();
+});
+
+test('a rain closure shows its effect first, refunds players and lists the customers to call', async ({
+  openCalendar,
+  server,
+  owner,
+  player,
+  turf,
+}) => {
+  const booking = await bookSlots(server, player, turf, EVENING_GAME);
+  await bookAtCounter(owner, turf, {
+    ...buildRange('00:30', '01:30', SATURDAY),
+    customerPhone: '9876543210',
+  });
+  server.clock.set(toIstInstant(FRIDAY, '18:10'));
+  const page = await openCalendar();
+  await getButton(page, 'Close for rain or repairs').click();
+  await expect(
+    page.getByText('Cancels 2 bookings, refunds ₹1,800'),
+  ).toBeVisible();
+
+  await getButton(page, 'Continue').click();
+  await getButton(page, 'Close and refund ₹1,800').click();
+  await expect(
+    page.getByRole('heading', {name: 'Customers to call'}),
+  ).toBeVisible();
+  expect(await reloadBooking(player, booking)).toMatchObject({
+    cancelReason: 'Rain',
+    refunds: [{amount: 180_000}],
+  });
+
+  await getButton(page, 'Done').click();
+  await expect(getButton(page, /6:00 pm – 2:00 am, \w+, Rain/)).toHaveCount(2);
+  await getButton(page, 'View').click();
+  await expect(getButton(page, 'Call Imran')).toBeVisible();
+});
+
+test('a closure can cover one pitch for several days', async ({
+  openCalendar,
+}) => {
+  const page = await openCalendar();
+  await getButton(page, 'Close for rain or repairs').click();
+  await getButton(page, 'Until: Sat 16 Jan').click();
+  await page
+    .getByRole('dialog')
+    .getByRole('radio', {name: 'Mon 18 Jan'})
+    .click();
+  await page.getByRole('radio', {name: 'South'}).click();
+  await getButton(page, 'Continue').click();
+  await getButton(page, 'Close this time').click();
+  await getButton(page, 'Done').click();
+
+  await expect(getButton(page, /Rain, Blocked/)).toHaveAccessibleName(
+    'Fri 15 Jan, 5:00 am – Mon 18 Jan, 2:00 am, South, Rain, Blocked',
+  );
+});

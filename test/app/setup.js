@@ -17,4 +17,11 @@ const {
 configureReanimatedLogger({level: ReanimatedLogLevel.error});
 // Metro compiles the stylesheet for phones. Jest cannot parse it.
 jest.mock('../../global.css', () => ({}));
+// The bottom sheet warns about a native view handle, which does not exist under Jest.
+const logWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (message !== "Couldn't find the scrollable node handle id!") {
+    logWarning(message, ...details);
+  }
+};
 require('@testing-library/react-native').configure({asyncUtilTimeout: 20000});

@@ -1,3 +1,4 @@
+import {notifyUser} from '../../server/notifications/notify';
 import {getBody} from '../support/apiClient';
 import {FRIDAY} from '../support/clock';
 import {
@@ -60,6 +61,32 @@ test("an owner's notification opens the owner's view of the booking", async ({
   await page.getByRole('button', {name: notification.title}).click();
 
   await expect(page).toHaveURL(`./owner/bookings/${booking.id}`);
+});
+
+test('a payout notification switches to the owner role and opens Payouts', async ({
+  server,
+  owner,
+  openApp,
+}) => {
+  await server.db.write(() =>
+    notifyUser(server.context, owner.id, {
+      type: 'update',
+      audience: 'owner',
+      title: '₹1,800 paid out',
+      body: 'For 1 booking.',
+    }),
+  );
+  const page = await openApp({
+    user: owner,
+    role: 'player',
+    path: 'notifications',
+  });
+
+  await page.getByRole('button', {name: 'paid out'}).click();
+
+  await expect(
+    page.getByRole('tab', {name: 'Payouts', selected: true}),
+  ).toBeVisible();
 });
 
 test('a slot alert opens the turf at the freed run', async ({

@@ -1,5 +1,7 @@
 import type {Notification} from '../../../domain/api/notifications';
 
+export const PAYOUTS_PATH = '/owner/payouts';
+
 export function getBookingPath(bookingId: string): string {
   return `/bookings/${bookingId}`;
 }
@@ -16,7 +18,7 @@ export function getNotificationPath({
     return `/turfs/${turfId}?${query}`;
   }
   if (bookingId === null) {
-    return null;
+    return audience === 'owner' ? PAYOUTS_PATH : null;
   }
   return audience === 'owner'
     ? `/owner/bookings/${bookingId}`

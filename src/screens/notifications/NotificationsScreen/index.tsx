@@ -1,4 +1,3 @@
-import {useLinkTo} from '@react-navigation/native';
 import NotificationIcon from 'iconsax-react-nativejs/dist/esm/Notification';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -11,6 +10,7 @@ import {useSessionStore} from '../../../store/sessionStore';
 import {getNotificationPath} from '../../../utils/helpers/notificationPath';
 import {useMarkRead} from '../../../utils/hooks/Notification/useMarkRead';
 import {useNotifications} from '../../../utils/hooks/Notification/useNotifications';
+import {useOpenNotificationPath} from '../../../utils/hooks/Notification/useOpenNotificationPath';
 import {NotificationCard} from './components/NotificationCard';
 import {UnreadBar} from './components/UnreadBar';
 
@@ -20,7 +20,7 @@ export function NotificationsScreen({
   navigation,
 }: StackScreenProps<'Notifications'>): ReactElement {
   const {t} = useTranslation();
-  const linkTo = useLinkTo();
+  const openPath = useOpenNotificationPath();
   const role = useSessionStore(state => state.role);
   const notificationsQuery = useNotifications();
   const {mutate: markRead} = useMarkRead();
@@ -31,7 +31,7 @@ export function NotificationsScreen({
     }
     const path = getNotificationPath(notification);
     if (path !== null) {
-      linkTo(path);
+      openPath(path);
     }
   }
 

@@ -4,10 +4,11 @@ import {useMe} from './useMe';
 
 /** Keeps the session's status and role in step with the account. */
 export function useSessionSync(): void {
-  const {data: user} = useMe();
+  const {data: user, isStale} = useMe();
   useEffect(() => {
-    if (user) {
+    // The restored cache can be older than the stored role.
+    if (user && !isStale) {
       syncSession(user);
     }
-  }, [user]);
+  }, [isStale, user]);
 }

@@ -1,10 +1,10 @@
-import {useLinkTo} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {useAdapters} from '../useAdapters';
+import {useOpenNotificationPath} from './useOpenNotificationPath';
 
 /** Opens the screen of a pressed device notification. */
 export function useNotificationPresses(): void {
   const {notifier} = useAdapters();
-  const linkTo = useLinkTo();
-  useEffect(() => notifier?.onPress(linkTo), [linkTo, notifier]);
+  const openPath = useOpenNotificationPath();
+  useEffect(() => notifier?.onPress(openPath), [openPath, notifier]);
 }

@@ -109,3 +109,15 @@ export function quoteCheapestPitch(
   }
   return cheapest;
 }
+
+/** The hourly price of `sport` outside any band. Without `sport`, the lowest among the turf's sports. */
+export function getBasePrice(
+  turf: {
+    sports: readonly string[];
+    pricePerHourBySport: Record<string, number>;
+  },
+  sport?: string,
+): number {
+  const sports = sport ? [sport] : turf.sports;
+  return Math.min(...sports.map(code => turf.pricePerHourBySport[code] ?? 0));
+}

@@ -1,4 +1,5 @@
 import type {SearchFilters} from '../../domain/api/search';
+import {getBasePrice} from '../../domain/rules/price';
 import {getGridInterval} from '../../domain/rules/slots';
 import {
   DAY_MS,
@@ -106,13 +107,10 @@ export function findOffer(
   turf: PublishedTurf,
   maxAmount?: number,
 ): Offer | undefined {
-  const search = createRunSearch(filter, turf);
   if (filter.dayStart === undefined) {
-    const prices = search.sports.map(
-      sport => turf.pricePerHourBySport[sport] ?? 0,
-    );
-    return {amount: Math.min(...prices)};
+    return {amount: getBasePrice(turf, filter.sport)};
   }
+  const search = createRunSearch(filter, turf);
   const run =
     filter.start === undefined
       ? findRunOnDay(search, filter.dayStart)

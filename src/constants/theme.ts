@@ -43,7 +43,7 @@ const DARK_COLORS: Palette = {
   ground: '#131714',
   surface: '#212722',
   muted: '#2E362F',
-  line: '#323A33',
+  line: '#384139',
   outline: '#566057',
   ink: '#F5F7F3',
   onInk: '#151A16',

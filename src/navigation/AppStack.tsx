@@ -18,10 +18,10 @@ import {WriteReviewScreen} from '../screens/organiser/WriteReviewScreen';
 import {
   ClosureScreen,
   OwnerBookingScreen,
-  renderWithSuspense,
   TurfEditorScreen,
   TurfMapScreen,
 } from './lazyScreens';
+import {renderScreenLayout} from './renderScreenLayout';
 import {RoleTabs} from './RoleTabs';
 
 const Stack = createNativeStackNavigator<StackParams>();
@@ -32,7 +32,7 @@ export function AppStack({isSignedIn}: {isSignedIn: boolean}): ReactElement {
     <Stack.Navigator
       // After sign-in, opens the link that led to the sign-in screen.
       UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
-      screenLayout={renderWithSuspense}
+      screenLayout={renderScreenLayout}
       screenOptions={{headerShown: false}}>
       {isSignedIn ? (
         <>

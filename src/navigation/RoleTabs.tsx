@@ -14,8 +14,8 @@ import {
   OwnerCalendarScreen,
   OwnerDashboardScreen,
   OwnerPayoutsScreen,
-  renderWithSuspense,
 } from './lazyScreens';
+import {renderScreenLayout} from './renderScreenLayout';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -47,7 +47,7 @@ export function RoleTabs(): ReactElement {
   return (
     <Tab.Navigator
       tabBar={renderTabBar}
-      screenLayout={renderWithSuspense}
+      screenLayout={renderScreenLayout}
       screenOptions={{headerShown: false}}>
       {TABS_BY_ROLE[role]}
     </Tab.Navigator>

@@ -46,7 +46,7 @@ test('a typed place is still chosen after a reload', async ({
   await page.reload();
 
   await expect(
-    page.getByRole('button', {name: 'Change place: Koramangala'}),
+    page.getByRole('button', {name: 'Playing near Koramangala'}),
   ).toBeVisible();
   await expect(page.getByRole('dialog')).toBeHidden();
 });

@@ -107,7 +107,7 @@ test('a typed place offers to search there', async ({openApp, player}) => {
   await page.getByRole('button', {name: 'Turfs near Mumbai'}).click();
 
   await expect(
-    page.getByRole('button', {name: 'Change place: Mumbai'}),
+    page.getByRole('button', {name: 'Playing near Mumbai'}),
   ).toBeVisible();
 });
 

@@ -8,11 +8,16 @@ import {IconButton} from '../Button/IconButton';
 export function BackButton(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  // A link received during sign-in opens with no screen under it.
+  const leaveScreen = (): void =>
+    navigation.canGoBack()
+      ? navigation.goBack()
+      : navigation.reset({routes: [{name: 'Tabs'}]});
   return (
     <IconButton
       icon={ArrowLeft2}
       label={t('common.back')}
-      onPress={navigation.goBack}
+      onPress={leaveScreen}
     />
   );
 }

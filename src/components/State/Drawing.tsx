@@ -19,15 +19,16 @@ interface DrawingProps {
   subject: Glyph;
   /** The floodlight is off in an error state. */
   isLit: boolean;
+  scale: number;
 }
 
 /** A floodlit pitch with `subject` above its centre circle. */
-export function Drawing({subject, isLit}: DrawingProps): ReactElement {
+export function Drawing({subject, isLit, scale}: DrawingProps): ReactElement {
   const {colors} = useTheme();
   const beamId = useId();
   return (
-    <View aria-hidden className="h-[140px] w-[200px]">
-      <Svg width={200} height={140}>
+    <View aria-hidden>
+      <Svg width={200 * scale} height={140 * scale} viewBox="0 0 200 140">
         <Defs>
           <LinearGradient id={beamId} x1="0" y1="0" x2="0.7" y2="1">
             <Stop offset="0" stopColor={colors.lime} stopOpacity={0.7} />
@@ -75,8 +76,10 @@ export function Drawing({subject, isLit}: DrawingProps): ReactElement {
           <Ellipse cx={100} cy={114} rx={19} ry={7} />
         </G>
       </Svg>
-      <View className="absolute left-[70px] top-[38px] h-[60px] w-[60px] -rotate-6 items-center justify-center rounded-[20px] bg-ink">
-        <Icon glyph={subject} size={30} color="onInk" />
+      <View
+        className="absolute left-[35%] top-[27%] h-[43%] w-[30%] -rotate-6 items-center justify-center bg-ink"
+        style={{borderRadius: 20 * scale}}>
+        <Icon glyph={subject} size={30 * scale} color="onInk" />
       </View>
     </View>
   );

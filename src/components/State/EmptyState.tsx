@@ -1,9 +1,12 @@
 import type {ReactElement, ReactNode} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {Button, type ButtonProps} from '../Button/Button';
 import type {Glyph} from '../Icon/Icon';
 import {AppText} from '../Text/AppText';
 import {Drawing} from './Drawing';
+
+/** In a shorter window the drawing shrinks, so that the action stays in view. */
+const MIN_FULL_SIZE_HEIGHT = 680;
 
 interface EmptyStateProps {
   /** The subject of the drawing. */
@@ -23,9 +26,14 @@ export function EmptyState({
   isError = false,
   children,
 }: EmptyStateProps): ReactElement {
+  const isShortWindow = useWindowDimensions().height < MIN_FULL_SIZE_HEIGHT;
   return (
-    <View className="items-center gap-4 py-8">
-      <Drawing subject={icon} isLit={!isError} />
+    <View className={`items-center gap-4 ${isShortWindow ? 'py-2' : 'py-8'}`}>
+      <Drawing
+        subject={icon}
+        isLit={!isError}
+        scale={isShortWindow ? 0.6 : 1}
+      />
       <View
         role={isError ? 'alert' : undefined}
         className="w-full max-w-[300px] gap-1">

@@ -11,6 +11,8 @@ const VARIANT_CLASSES = {
   bodyLarge: 'font-regular text-[16px] leading-[24px]',
   body: 'font-regular text-[14px] leading-[22px]',
   small: 'font-medium text-[12px] leading-[18px]',
+  /** For a span inside larger text, whose line height it keeps. */
+  smallInline: 'font-medium text-[12px]',
 };
 
 const TONE_CLASSES = {

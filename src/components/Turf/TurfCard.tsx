@@ -1,5 +1,4 @@
 import {memo, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import type {
   FreeTime,
@@ -8,14 +7,13 @@ import type {
 import {formatTurfLocation} from '../../utils/helpers/turfLabels';
 import {FavouriteButton} from '../Button/FavouriteButton';
 import {Card} from '../Card/Card';
-import {Chip} from '../Chip/Chip';
-import {CheckGlyph} from '../Icon/glyphs';
 import {Icon} from '../Icon/Icon';
 import {getSportGlyph} from '../Icon/sportGlyphs';
 import {Photo} from '../Photo/Photo';
 import {RatingSummary} from '../Rating/RatingSummary';
 import {SkeletonList} from '../State/Skeleton';
 import {AppText} from '../Text/AppText';
+import {CompareToggle} from './CompareToggle';
 import {FreeTimeChips} from './FreeTimeChips';
 import {TurfPrice} from './TurfPrice';
 
@@ -47,7 +45,6 @@ export const TurfCard = memo(function TurfCardContent({
   onToggleFavourite,
   onToggleCompare,
 }: TurfCardProps): ReactElement {
-  const {t} = useTranslation();
   const matches = turf.match ? [turf.match] : [];
   const freeTimes = turf.freeTimes?.length ? turf.freeTimes : matches;
   return (
@@ -64,7 +61,7 @@ export const TurfCard = memo(function TurfCardContent({
                 key={code}
                 glyph={getSportGlyph(code)}
                 size={18}
-                color="white"
+                color={code === freeTimes[0]?.sport ? 'lime' : 'white'}
               />
             ))}
           </View>
@@ -95,19 +92,16 @@ export const TurfCard = memo(function TurfCardContent({
           onSelect={freeTime => onOpen(turf, freeTime)}
         />
       )}
-      <View className="absolute right-4 top-4 flex-row gap-2">
-        {onToggleCompare && (
-          <Chip
-            isMultiSelect
-            label={t('common.turf.compare')}
-            accessibilityLabel={t('common.turf.compareNamed', {
-              name: turf.name,
-            })}
-            icon={isCompared ? CheckGlyph : undefined}
+      {onToggleCompare && (
+        <View className="absolute right-2 top-[106px]">
+          <CompareToggle
+            turfName={turf.name}
             isSelected={isCompared}
             onPress={() => onToggleCompare(turf)}
           />
-        )}
+        </View>
+      )}
+      <View className="absolute right-4 top-4">
         <FavouriteButton
           turfName={turf.name}
           isFavourite={isFavourite}

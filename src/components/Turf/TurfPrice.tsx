@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {TurfCard} from '../../../domain/api/turfs';
+import type {FreeTime, TurfCard} from '../../../domain/api/turfs';
 import {formatRupees} from '../../../domain/rules/format';
+import {getBasePrice} from '../../../domain/rules/price';
 import {MINUTE_MS, parseInterval} from '../../../domain/rules/time';
-import {getBasePrice} from '../../utils/helpers/turfLabels';
 import {AppText} from '../Text/AppText';
 
 interface TurfPriceProps {
@@ -11,18 +11,40 @@ interface TurfPriceProps {
   sport?: string;
 }
 
+function getMinutes(freeTime: FreeTime): number {
+  const {start, end} = parseInterval(freeTime);
+  return (end - start) / MINUTE_MS;
+}
+
+/** The hourly prices that the card leads to: those of its free times, and of each sport unless one is chosen. */
+function listHourlyPrices({turf, sport}: TurfPriceProps): number[] {
+  return [
+    ...(sport ? [] : turf.sports.map(code => getBasePrice(turf, code))),
+    ...(turf.freeTimes ?? []).map(
+      freeTime => (freeTime.amount * 60) / getMinutes(freeTime),
+    ),
+  ];
+}
+
 /** The price of the searched time, or else the hourly price. */
 export function TurfPrice({turf, sport}: TurfPriceProps): ReactElement {
   const {t} = useTranslation();
-  const run = turf.match && parseInterval(turf.match);
+  const {match, freeTimes = []} = turf;
+  const amount = match?.amount ?? getBasePrice(turf, sport);
+  const otherAmounts = match
+    ? freeTimes.map(freeTime => freeTime.amount)
+    : listHourlyPrices({turf, sport});
   return (
     <AppText variant="cardTitle" tone="violet">
-      {formatRupees(turf.match?.amount ?? getBasePrice(turf, sport))}
-      <AppText variant="small" tone="soft">
-        {run
-          ? t('common.turf.perMinutes', {
-              minutes: (run.end - run.start) / MINUTE_MS,
-            })
+      {otherAmounts.some(otherAmount => otherAmount > amount) && (
+        <AppText variant="smallInline" tone="soft">
+          {t('common.turf.from')}
+        </AppText>
+      )}
+      {formatRupees(amount)}
+      <AppText variant="smallInline" tone="soft">
+        {match
+          ? t('common.turf.perMinutes', {minutes: getMinutes(match)})
           : t('common.turf.perHour')}
       </AppText>
     </AppText>

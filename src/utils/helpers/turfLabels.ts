@@ -18,14 +18,3 @@ export function formatTurfLocation(turf: TurfCard): string {
   }
   return area === turf.city ? area : `${area}, ${turf.city}`;
 }
-
-/** The base hourly price of `sport` in paise, or without one the lowest among the turf's sports. */
-export function getBasePrice(
-  turf: Pick<TurfCard, 'sports' | 'pricePerHourBySport'>,
-  sport?: string,
-): number {
-  const sports = sport && turf.sports.includes(sport) ? [sport] : turf.sports;
-  return Math.min(
-    ...sports.flatMap(code => turf.pricePerHourBySport[code] ?? []),
-  );
-}

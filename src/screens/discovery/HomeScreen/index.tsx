@@ -82,18 +82,19 @@ export function HomeScreen({navigation}: TabScreenProps<'Home'>): ReactElement {
         <PlaceRequired onChoosePlace={placePicker.openPicker} />
       ) : (
         <>
-          <NearbyTurfs
-            query={nearbyQuery}
-            sport={sport}
-            empty={
-              <NoTurfsNearby
-                radiusKm={radiusKm}
-                isFiltered={!!sport}
-                onChangePlace={placePicker.openPicker}
-              />
-            }
-            onSeeAll={() => openSearch({sort: 'distance'})}
-          />
+          {nearbyQuery.data?.length === 0 ? (
+            <NoTurfsNearby
+              radiusKm={radiusKm}
+              isFiltered={!!sport}
+              onChangePlace={placePicker.openPicker}
+            />
+          ) : (
+            <NearbyTurfs
+              query={nearbyQuery}
+              sport={sport}
+              onSeeAll={() => openSearch({sort: 'distance'})}
+            />
+          )}
           {!nearbyQuery.isLoadingError && (
             <TopRatedTurfs
               query={topRatedQuery}

@@ -8,14 +8,13 @@ import type {RouteInput} from '../../../../domain/api/route';
 import type {searchRoutes} from '../../../../domain/api/search';
 import type {TurfCard} from '../../../../domain/api/turfs';
 import type {Coordinates} from '../../../../domain/rules/geo';
-import {SECOND_MS} from '../../../../domain/rules/time';
+import {AVAILABILITY_REFRESH_MS} from '../../../constants/polling';
 import {queryKeys} from '../../../services/cache/queryKeys';
 import {searchService} from '../../../services/searchService';
 import {cursorPaging, flattenPages} from '../../helpers/paging';
 import {useOrigin} from '../Place/useOrigin';
 
 export const FREE_TIMES_PER_CARD = 3;
-const REFRESH_INTERVAL_MS = 30 * SECOND_MS;
 
 type SearchQuery = Omit<
   RouteInput<typeof searchRoutes.searchTurfs>['query'],
@@ -41,6 +40,6 @@ export function useTurfSearch(
     enabled: isFocused && !!query,
     // A refresh requests every loaded page, so a longer list refreshes less often.
     refetchInterval: ({state}) =>
-      REFRESH_INTERVAL_MS * (state.data?.pages.length ?? 1),
+      AVAILABILITY_REFRESH_MS * (state.data?.pages.length ?? 1),
   });
 }

@@ -18,9 +18,8 @@ const CARD_INSET = 24;
 export function NearbyTurfs({
   query,
   sport,
-  empty,
   onSeeAll,
-}: TurfListProps & {empty: ReactElement}): ReactElement {
+}: TurfListProps): ReactElement {
   const {t} = useTranslation();
   const openTurf = useOpenTurf(sport);
   const {favouriteIds, toggleFavourite} = useFavouriteToggle();
@@ -32,33 +31,29 @@ export function NearbyTurfs({
   return (
     <TurfSection title={t('discovery.home.nearYou')} onSeeAll={onSeeAll}>
       <QueryView query={query} skeleton={<TurfCardSkeletons count={1} />}>
-        {turfs =>
-          turfs.length === 0 ? (
-            empty
-          ) : (
-            // The key returns the row to its start when the nearest turf changes.
-            <ScrollView
-              key={turfs[0]?.id}
-              horizontal
-              showsHorizontalScrollIndicator={false}
-              snapToInterval={cardWidth + CARD_GAP}
-              decelerationRate="fast"
-              className="-mx-gutter"
-              contentContainerClassName="gap-3 px-gutter">
-              {turfs.map(turf => (
-                <View key={turf.id} style={{width: cardWidth}}>
-                  <TurfCard
-                    turf={turf}
-                    sport={sport}
-                    isFavourite={favouriteIds.has(turf.id)}
-                    onOpen={openTurf}
-                    onToggleFavourite={toggleFavourite}
-                  />
-                </View>
-              ))}
-            </ScrollView>
-          )
-        }
+        {turfs => (
+          // The key returns the row to its start when the nearest turf changes.
+          <ScrollView
+            key={turfs[0]?.id}
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            snapToInterval={cardWidth + CARD_GAP}
+            decelerationRate="fast"
+            className="-mx-gutter"
+            contentContainerClassName="gap-3 px-gutter">
+            {turfs.map(turf => (
+              <View key={turf.id} style={{width: cardWidth}}>
+                <TurfCard
+                  turf={turf}
+                  sport={sport}
+                  isFavourite={favouriteIds.has(turf.id)}
+                  onOpen={openTurf}
+                  onToggleFavourite={toggleFavourite}
+                />
+              </View>
+            ))}
+          </ScrollView>
+        )}
       </QueryView>
     </TurfSection>
   );

@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import ArrowRight2 from 'iconsax-react-nativejs/dist/esm/ArrowRight2';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
@@ -81,7 +80,6 @@ export function NextGameCard({
           {`${formatRelativeDate(toIstDate(interval.start), toIstDate(now))}, ${formatTimeRange(interval)}`}
         </AppText>
       </View>
-      <Icon glyph={ArrowRight2} size={18} color={textTone} />
     </Pressable>
   );
 }

@@ -18,9 +18,9 @@ export const useSessionStore = create<SessionState>(() => ({
   role: 'player',
 }));
 
-export function selectRole(role: Role): void {
+export async function selectRole(role: Role): Promise<void> {
+  await userStorage.setItem(ROLE_KEY, role);
   useSessionStore.setState({role});
-  void userStorage.setItem(ROLE_KEY, role);
 }
 
 export async function readStoredRole(): Promise<Role> {

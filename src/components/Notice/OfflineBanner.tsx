@@ -2,6 +2,7 @@ import CloudCross from 'iconsax-react-nativejs/dist/esm/CloudCross';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useSessionStore} from '../../store/sessionStore';
 import {useIsOnline} from '../../utils/hooks/useIsOnline';
 import {Icon} from '../Icon/Icon';
 import {AppText} from '../Text/AppText';
@@ -9,6 +10,7 @@ import {AppText} from '../Text/AppText';
 export function OfflineBanner(): ReactNode {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
+  const isSignedIn = useSessionStore(state => state.status === 'signedIn');
   return (
     !isOnline && (
       <View
@@ -20,7 +22,7 @@ export function OfflineBanner(): ReactNode {
           {t('common.offline.title')}
         </AppText>
         <AppText variant="small" tone="warning" className="flex-1 text-right">
-          {t('common.offline.message')}
+          {isSignedIn && t('common.offline.message')}
         </AppText>
       </View>
     )

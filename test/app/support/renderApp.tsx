@@ -41,7 +41,7 @@ export async function renderApp(
   const adapters = {...fakeAdapters, ...overrides};
   if (user) {
     await adapters.secrets.writeSecret(await createStoredSession(server, user));
-    selectRole(role);
+    await selectRole(role);
   }
   launchApp(adapters, path);
   return {

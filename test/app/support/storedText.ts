@@ -8,7 +8,7 @@ export async function readStoredText() {
       storage.getMany(await storage.getAllKeys()),
     ),
   );
-  return JSON.stringify(entries);
+  return entries.flatMap(Object.values).join('\n');
 }
 
 export function waitUntilStored(text: string) {

@@ -7,16 +7,36 @@ import {queryKeys} from '../../../services/cache/queryKeys';
 import {replaceQueryData} from '../../../services/cache/replaceQueryData';
 import {flattenPages} from '../../helpers/paging';
 
+type BookingPages = InfiniteData<Page<Booking>>;
+
 export function findListedBooking(bookingId: string): Booking | undefined {
   return queryClient
-    .getQueriesData<InfiniteData<Page<Booking>>>({
+    .getQueriesData<BookingPages>({
       queryKey: queryKeys.bookingLists,
     })
     .flatMap(([, data]) => (data ? flattenPages(data) : []))
     .find(booking => booking.id === bookingId);
 }
 
-export function invalidateBookingDependents(booking: Booking): void {
+function replaceListedBooking(booking: Booking): void {
+  queryClient.setQueriesData<BookingPages>(
+    {queryKey: queryKeys.bookingLists},
+    data =>
+      data && {
+        ...data,
+        pages: data.pages.map(page => ({
+          ...page,
+          items: page.items.map(item =>
+            item.id === booking.id ? booking : item,
+          ),
+        })),
+      },
+  );
+}
+
+export function refreshBookingDependents(booking: Booking): void {
+  // The lists are the offline copy, which must be right even if their refetch fails.
+  replaceListedBooking(booking);
   invalidateQueries(
     queryKeys.bookingLists,
     queryKeys.split(booking.id),
@@ -29,5 +49,5 @@ export function invalidateBookingDependents(booking: Booking): void {
 /** Caches the booking that a mutation returned and refetches what depends on it. */
 export function storeBooking(booking: Booking): void {
   replaceQueryData(queryKeys.booking(booking.id), booking);
-  invalidateBookingDependents(booking);
+  refreshBookingDependents(booking);
 }

@@ -7,7 +7,7 @@ import type {Booking} from '../../../../domain/api/bookings';
 import {bookingService} from '../../../services/bookingService';
 import {queryClient} from '../../../services/cache/queryClient';
 import {queryKeys} from '../../../services/cache/queryKeys';
-import {findListedBooking, invalidateBookingDependents} from './bookingCache';
+import {findListedBooking, refreshBookingDependents} from './bookingCache';
 
 async function fetchBooking(id: string): Promise<Booking> {
   const booking = await bookingService.getBooking({params: {id}});
@@ -18,7 +18,7 @@ async function fetchBooking(id: string): Promise<Booking> {
     cached.start !== booking.start ||
     cached.amount !== booking.amount
   ) {
-    invalidateBookingDependents(booking);
+    refreshBookingDependents(booking);
   }
   return booking;
 }

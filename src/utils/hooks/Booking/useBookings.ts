@@ -1,8 +1,11 @@
 import {
   useInfiniteQuery,
+  type QueryKey,
+  type UseInfiniteQueryOptions,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import type {Booking} from '../../../../domain/api/bookings';
+import type {Page} from '../../../../domain/api/fields';
 import {LIMITS} from '../../../../domain/rules/limits';
 import {bookingService} from '../../../services/bookingService';
 import {queryKeys, type BookingScope} from '../../../services/cache/queryKeys';
@@ -13,8 +16,19 @@ const PAGE_SIZES = {upcoming: LIMITS.maxPageSize, past: LIMITS.defaultPageSize};
 
 export function useBookings(
   scope: BookingScope,
+  options?: Pick<
+    UseInfiniteQueryOptions<
+      Page<Booking>,
+      Error,
+      Booking[],
+      QueryKey,
+      string | undefined
+    >,
+    'refetchInterval'
+  >,
 ): UseInfiniteQueryResult<Booking[]> {
   return useInfiniteQuery({
+    ...options,
     queryKey: queryKeys.bookingList(scope),
     queryFn: ({pageParam}) =>
       bookingService.listBookings({

@@ -1,5 +1,6 @@
+import {NavigationContainerRefContext} from '@react-navigation/native';
 import {useInfiniteQuery} from '@tanstack/react-query';
-import {useCallback, useEffect} from 'react';
+import {useCallback, useContext, useEffect} from 'react';
 import type {User} from '../../../../domain/api/account';
 import type {Notification} from '../../../../domain/api/notifications';
 import type {Notifier} from '../../../platform/types';
@@ -31,15 +32,19 @@ function shouldAlert({read, type, slot}: Notification): boolean {
 async function showNotification(
   notification: Notification,
   notifier: Notifier | null,
+  openBookingId: string | undefined,
 ): Promise<void> {
-  const {id, userId, type, title, body} = notification;
+  const {id, userId, type, title, body, bookingId} = notification;
   const isPermitted =
     notifier !== null && (await requestNotificationPermission(notifier));
   if (userId !== useSessionStore.getState().userId) {
     return;
   }
   if (!isPermitted) {
-    showToast('info', title, body);
+    // A toast would cover the screen that already shows the change.
+    if (bookingId !== openBookingId) {
+      showToast('info', title, body);
+    }
     return;
   }
   // The device shows its own scheduled reminder, which works offline.
@@ -52,6 +57,7 @@ async function showNotification(
 /** Shows each new notification once, whether the push channel or the inbox has it first. */
 export function useNotificationDelivery(): void {
   const {notifier, pushChannel} = useAdapters();
+  const navigation = useContext(NavigationContainerRefContext);
   const {data: latestNotifications} = useInfiniteQuery({
     ...inboxQuery,
     select: data => data.pages[0]?.items,
@@ -70,12 +76,14 @@ export function useNotificationDelivery(): void {
           queryKeys.ownerActivity,
         );
       }
+      const routeParams: {bookingId?: string} =
+        navigation?.getCurrentRoute()?.params ?? {};
       const alerts = newNotifications.filter(shouldAlert);
       for (const notification of alerts.slice(0, MAX_SHOWN_COUNT).reverse()) {
-        await showNotification(notification, notifier);
+        await showNotification(notification, notifier, routeParams.bookingId);
       }
     },
-    [notifier],
+    [navigation, notifier],
   );
 
   useEffect(() => {

@@ -6,10 +6,10 @@ import {PAYOUTS_PATH} from '../../helpers/notificationPath';
 export function useOpenNotificationPath(): (path: string) => void {
   const linkTo = useLinkTo();
   return useCallback(
-    path => {
+    async path => {
       // Payouts is a tab of the owner role. The other screens open in either role.
       if (path === PAYOUTS_PATH) {
-        selectRole('owner');
+        await selectRole('owner');
       }
       linkTo(path);
     },

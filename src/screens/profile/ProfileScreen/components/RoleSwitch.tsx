@@ -24,7 +24,7 @@ export function RoleSwitch({
 
   function switchRole(role: Role): void {
     if (accountRoles.includes(role)) {
-      selectRole(role);
+      void selectRole(role);
       return;
     }
     update.mutate(

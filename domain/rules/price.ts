@@ -52,7 +52,27 @@ function findNextBandBoundary(bands: PriceBand[], minute: number): number {
   return minute + distance;
 }
 
-/** Sums the hourly price over every minute of `segment`. A pitch's own band takes precedence. */
+export function listPitchBands(
+  bands: PriceBand[],
+  sport: string,
+  pitchId: string | null,
+): PriceBand[] {
+  return bands.filter(
+    band => band.sport === sport && (!band.pitchId || band.pitchId === pitchId),
+  );
+}
+
+/** The one of a pitch's `bands` that sets the price at `minute`. The pitch's own takes precedence. */
+export function findAppliedBand(
+  bands: PriceBand[],
+  weekday: number,
+  minute: number,
+): PriceBand | undefined {
+  const activeBands = bands.filter(band => isBandActive(band, weekday, minute));
+  return activeBands.find(band => band.pitchId) ?? activeBands[0];
+}
+
+/** Sums the hourly price over every minute of `segment`. */
 function sumPriceMinutes(
   basePrice: number,
   bands: PriceBand[],
@@ -63,11 +83,7 @@ function sumPriceMinutes(
   let minute = (segment.start - segment.dayStart) / MINUTE_MS;
   let total = 0;
   while (minute < endMinute) {
-    const activeBands = bands.filter(band =>
-      isBandActive(band, weekday, minute),
-    );
-    const appliedBand =
-      activeBands.find(band => band.pitchId) ?? activeBands[0];
+    const appliedBand = findAppliedBand(bands, weekday, minute);
     const nextMinute = Math.min(endMinute, findNextBandBoundary(bands, minute));
     total += (appliedBand?.pricePerHour ?? basePrice) * (nextMinute - minute);
     minute = nextMinute;
@@ -83,9 +99,7 @@ export function calculatePrice(
   segments: GridSegment[],
 ): number {
   const basePrice = turf.pricePerHourBySport[sport] ?? 0;
-  const bands = turf.priceBands.filter(
-    band => band.sport === sport && (!band.pitchId || band.pitchId === pitchId),
-  );
+  const bands = listPitchBands(turf.priceBands, sport, pitchId);
   let priceMinutes = 0;
   for (const segment of segments) {
     priceMinutes += sumPriceMinutes(basePrice, bands, segment);

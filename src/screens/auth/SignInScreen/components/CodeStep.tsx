@@ -14,7 +14,7 @@ import {
   type SentCode,
 } from '../../../../utils/hooks/Account/useSignIn';
 import {useSecondsUntil} from '../../../../utils/hooks/Time/useSecondsUntil';
-import {useAndroidBack} from '../hooks/useAndroidBack';
+import {useAndroidBack} from '../../../../utils/hooks/useAndroidBack';
 import {useAttemptError} from '../hooks/useAttemptError';
 import {SignInLayout} from './SignInLayout';
 

@@ -10,7 +10,10 @@ import {Card} from '../../../../components/Card/Card';
 import {ListRow} from '../../../../components/List/ListRow';
 import {SectionTitle} from '../../../../components/Text/SectionTitle';
 import {useSportLabel} from '../../../../utils/hooks/Turf/useSports';
-import {formatOpeningHours, formatPriceRange} from '../factLabels';
+import {
+  formatOpeningHours,
+  formatPriceRange,
+} from '../../../../utils/helpers/scheduleLabels';
 
 export const TurfFacts = memo(function TurfFactsContent({
   turf,

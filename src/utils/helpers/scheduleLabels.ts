@@ -1,17 +1,19 @@
 import {t} from 'i18next';
 import moment from 'moment';
-import type {Turf} from '../../../../domain/api/turfs';
-import {formatRupees} from '../../../../domain/rules/format';
-import type {DayHours, OpeningHours} from '../../../../domain/rules/schedule';
+import type {Turf} from '../../../domain/api/turfs';
+import {formatRupees} from '../../../domain/rules/format';
+import type {DayHours, OpeningHours} from '../../../domain/rules/schedule';
 import {
   DAY_MINUTES,
   parseClockRange,
   shiftWeekday,
   WEEKDAYS,
-} from '../../../../domain/rules/time';
-import {formatClock} from '../../../utils/helpers/dateLabels';
+} from '../../../domain/rules/time';
+import {formatClock} from './dateLabels';
 
-const MONDAY_FIRST_WEEKDAYS = WEEKDAYS.map(weekday => shiftWeekday(weekday, 1));
+export const MONDAY_FIRST_WEEKDAYS = WEEKDAYS.map(weekday =>
+  shiftWeekday(weekday, 1),
+);
 
 function formatDayHours(hours: DayHours | null | undefined): string {
   if (!hours) {

@@ -16,7 +16,7 @@ import {reviewHandlers} from './reviews/routes';
 import {searchHandlers} from './search/routes';
 import {slotAlertHandlers} from './slotAlerts/routes';
 
-export const handlers: Partial<Handlers<Routes>> = {
+export const handlers: Handlers<Routes> = {
   getHealth: ({db}) => {
     db.get('SELECT 1 FROM sports');
     return {status: 'ok'};

@@ -75,7 +75,7 @@ function createResponder(
 /** Mounts every row of the routes table with its access rule, limits and validation. */
 export function createApiRouter(
   context: ServerContext,
-  handlers: Partial<Handlers<Routes>>,
+  handlers: Handlers<Routes>,
 ): Router {
   const {rateLimits} = context;
   const userGuards = createUserGuards(context);

@@ -15,14 +15,15 @@ export function createMaps(accessToken: string | undefined): MapViews | null {
     default: (await loadViews()).DraggablePinMap,
   }));
 
+  // A style change discards a map's sources and layers, so a theme change remounts the view.
   return {
     ClusterMap: props => (
-      <Suspense>
+      <Suspense key={String(props.isDark)}>
         <LazyClusterMap {...props} />
       </Suspense>
     ),
     DraggablePinMap: props => (
-      <Suspense>
+      <Suspense key={String(props.isDark)}>
         <LazyDraggablePinMap {...props} />
       </Suspense>
     ),

@@ -22,23 +22,21 @@ export function useMapboxMap({center: {lat, lng}, zoom, isDark}: MapOptions): {
   map: mapboxgl.Map | null;
   container: ReactElement;
 } {
-  const {styleUrl} = getMapTheme(isDark);
   const containerRef = useRef<HTMLDivElement>(null);
-  const [initialCamera] = useState({
+  const [initialOptions] = useState({
     center: {lat, lng},
     zoom: zoom ?? STREET_ZOOM,
+    style: getMapTheme(isDark).styleUrl,
   });
   const [map, setMap] = useState<mapboxgl.Map | null>(null);
 
-  // A style change discards sources and layers, so it creates a new map.
   useEffect(() => {
     if (!containerRef.current) {
       return;
     }
     const createdMap = new mapboxgl.Map({
-      ...initialCamera,
+      ...initialOptions,
       container: containerRef.current,
-      style: styleUrl,
       projection: 'mercator',
       minZoom: MIN_ZOOM,
       dragRotate: false,
@@ -52,7 +50,7 @@ export function useMapboxMap({center: {lat, lng}, zoom, isDark}: MapOptions): {
     );
     setMap(createdMap);
     return () => createdMap.remove();
-  }, [initialCamera, styleUrl]);
+  }, [initialOptions]);
 
   useEffect(() => {
     map?.easeTo({

@@ -64,6 +64,11 @@ module.exports = (_env, {mode}) => ({
       favicon: 'public/favicon.svg',
     }),
     new MiniCssExtractPlugin({filename: 'assets/[name].[contenthash].css'}),
+    // moment otherwise bundles every locale.
+    new webpack.IgnorePlugin({
+      resourceRegExp: /^\.\/locale$/,
+      contextRegExp: /moment$/,
+    }),
     new webpack.DefinePlugin({
       __DEV__: JSON.stringify(mode !== 'production'),
       global: 'globalThis',

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import Calendar from 'iconsax-react-nativejs/dist/esm/Calendar';
 import Cup from 'iconsax-react-nativejs/dist/esm/Cup';
 import NotificationBing from 'iconsax-react-nativejs/dist/esm/NotificationBing';
@@ -13,7 +14,9 @@ import {Screen} from '../../../components/Screen/Screen';
 import {EmptyState} from '../../../components/State/EmptyState';
 import {SkeletonList} from '../../../components/State/Skeleton';
 import type {TabScreenProps} from '../../../models/navigation';
+import {flattenPages} from '../../../utils/helpers/paging';
 import {useBookings} from '../../../utils/hooks/Booking/useBookings';
+import {getPollInterval} from '../getPollInterval';
 import {BookAgainSheet} from './components/BookAgainSheet';
 import {BookingCard} from './components/BookingCard';
 import {useScope} from './hooks/useScope';
@@ -24,9 +27,13 @@ export function BookingsScreen({
   navigation,
 }: TabScreenProps<'Bookings'>): ReactElement {
   const {t} = useTranslation();
+  const isFocused = useIsFocused();
   const [scope, setScope] = useScope();
   const [repeatedBooking, setRepeatedBooking] = useState<Booking | null>(null);
-  const query = useBookings(scope);
+  const query = useBookings(scope, {
+    refetchInterval: ({state: {data}}) =>
+      isFocused && data && getPollInterval(flattenPages(data)),
+  });
   const renderCard = useCallback(
     ({item}: {item: Booking}) => (
       <BookingCard booking={item} onBookAgain={setRepeatedBooking} />
@@ -45,7 +52,7 @@ export function BookingsScreen({
           onPress={() => navigation.navigate('SlotAlerts')}
         />
       }>
-      <View className="gap-2 px-gutter pb-3">
+      <View className="px-gutter pb-3">
         <SegmentedControl
           label={t('organiser.bookings.scopes.label')}
           options={SCOPES.map(value => ({
@@ -55,12 +62,17 @@ export function BookingsScreen({
           value={scope}
           onChange={setScope}
         />
-        <OfflineHint message={t('organiser.bookings.offline')} />
       </View>
       <PagedList
         query={query}
         renderItem={renderCard}
         scrollResetKey={scope}
+        header={
+          <OfflineHint
+            message={t('organiser.bookings.offline')}
+            className="pb-3"
+          />
+        }
         skeleton={<SkeletonList itemClassName="h-48 rounded-card" />}
         empty={
           <EmptyState

@@ -1,11 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
 import CloudCross from 'iconsax-react-nativejs/dist/esm/CloudCross';
+import Timer1 from 'iconsax-react-nativejs/dist/esm/Timer1';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {Booking} from '../../../../domain/api/bookings';
 import type {FreeTime} from '../../../../domain/api/turfs';
-import {formatDayTime} from '../../../../domain/rules/format';
+import {
+  formatDayTime,
+  formatDayTimeRange,
+} from '../../../../domain/rules/format';
 import {parseInterval, toIstDate} from '../../../../domain/rules/time';
 import {Button} from '../../../components/Button/Button';
 import {ErrorNotice} from '../../../components/Notice/ErrorNotice';
@@ -34,18 +38,18 @@ export function RepeatTimes({
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const {turfId, sport, pitchId} = booking;
-  const {preferredStart, query} = useRepeatTimes(booking);
+  const {preferredStart, ownHold, query} = useRepeatTimes(booking);
   const hold = useCreateHold(turfId);
+
+  function openCheckout({id}: Booking): void {
+    onNavigate?.();
+    navigation.navigate('Checkout', {bookingId: id});
+  }
 
   function holdTime(freeTime: FreeTime): void {
     hold.mutate(
       {...parseInterval(freeTime), sport, pitchId},
-      {
-        onSuccess: ({id}) => {
-          onNavigate?.();
-          navigation.navigate('Checkout', {bookingId: id});
-        },
-      },
+      {onSuccess: openCheckout},
     );
   }
 
@@ -101,6 +105,21 @@ export function RepeatTimes({
         tone="warning"
         icon={CloudCross}
         message={t('booking.turf.offline')}
+      />
+    );
+  }
+  if (ownHold) {
+    return (
+      <Notice
+        tone="violet"
+        icon={Timer1}
+        message={t('booking.turf.ownHold', {
+          time: formatDayTimeRange(parseInterval(ownHold)),
+        })}
+        action={{
+          label: t('booking.turf.resume'),
+          onPress: () => openCheckout(ownHold),
+        }}
       />
     );
   }

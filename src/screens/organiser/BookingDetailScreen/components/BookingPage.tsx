@@ -3,6 +3,7 @@ import {useEffect, useRef, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ScrollView} from 'react-native';
 import type {Booking} from '../../../../../domain/api/bookings';
+import {isBooked} from '../../../../../domain/rules/booking';
 import {BookingTicket} from '../../../../components/Booking/BookingTicket';
 import {HoldCountdown} from '../../../../components/Booking/HoldCountdown';
 import {ReminderPicker} from '../../../../components/Booking/ReminderPicker';
@@ -36,11 +37,14 @@ export function BookingPage({booking}: {booking: Booking}): ReactElement {
   const reminderSetting = useSetReminder(booking);
   const hasStarted = useHasPassed(Date.parse(booking.start));
   const isHold = isHoldState(state);
+  const isRefundFirst = !isBooked(booking.status);
   const bookingId = booking.id;
 
   const scrollRef = useRef<ScrollView>(null);
   // The ticket and its notice announce a new state.
-  useEffect(() => scrollRef.current?.scrollTo({y: 0}), [state, booking.start]);
+  useEffect(() => {
+    scrollRef.current?.scrollTo({y: 0});
+  }, [state, booking.start]);
 
   function renderMainAction(): ReactNode {
     if (isHold) {
@@ -82,18 +86,22 @@ export function BookingPage({booking}: {booking: Booking}): ReactElement {
           ...STATE_APPEARANCES[state],
         }}
       />
+      {isRefundFirst && <PaymentCard booking={booking} />}
       {booking.review && <OwnReview review={booking.review} />}
       {booking.confirmedAt !== null && <SplitCard booking={booking} />}
+      <ChangeOptions booking={booking} state={state} />
       {state === 'confirmed' && !hasStarted && (
         <ReminderPicker setting={reminderSetting} />
       )}
-      <ChangeOptions booking={booking} state={state} />
-      <PaymentCard booking={booking} />
       {!isHold && booking.turf.status === 'published' && (
         <Card isPadded={false} className="gap-1 px-4 pb-2 pt-4">
           <SectionTitle title={t('organiser.again.title')} />
           <RepeatTimes booking={booking} />
         </Card>
+      )}
+      {!isRefundFirst && <PaymentCard booking={booking} />}
+      {(state === 'completed' || state === 'cancelled') && (
+        <ContactButtons turf={booking.turf} />
       )}
     </Screen>
   );

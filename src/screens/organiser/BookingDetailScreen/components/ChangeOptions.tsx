@@ -47,11 +47,14 @@ export function ChangeOptions({
             tone="danger"
             icon={CalendarRemove}
             title={t('organiser.detail.cancel')}
-            description={t('booking.cancellation.open.message', {time})}
+            description={t('organiser.detail.cancelHint', {time})}
             isDisabled={!isOnline}
             onPress={() => setIsCancelRequested(true)}
           />
-          <OfflineHint message={t('organiser.detail.offline')} />
+          <OfflineHint
+            message={t('organiser.detail.offline')}
+            className="pb-2"
+          />
         </Card>
       )}
       {state === 'confirmed' && isPastDeadline && (

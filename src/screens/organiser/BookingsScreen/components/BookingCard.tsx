@@ -6,20 +6,15 @@ import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import type {Booking} from '../../../../../domain/api/bookings';
 import {isBooked} from '../../../../../domain/rules/booking';
-import {
-  formatRupees,
-  formatTimeRange,
-} from '../../../../../domain/rules/format';
+import {formatRupees} from '../../../../../domain/rules/format';
 import {summariseRefunds} from '../../../../../domain/rules/refunds';
-import {parseInterval, toIstDate} from '../../../../../domain/rules/time';
 import {Badge} from '../../../../components/Badge/Badge';
 import {Card} from '../../../../components/Card/Card';
 import {Photo} from '../../../../components/Photo/Photo';
 import {Stars} from '../../../../components/Rating/Stars';
 import {AppText} from '../../../../components/Text/AppText';
-import {formatRelativeDate} from '../../../../utils/helpers/dateLabels';
-import {useToday} from '../../../../utils/hooks/Time/useToday';
 import {isHoldState, STATE_APPEARANCES} from '../../bookingStates';
+import {GameTime} from '../../components/GameTime';
 import {ResumeHoldButton} from '../../components/ResumeHoldButton';
 import {useBookingState} from '../../hooks/useBookingState';
 import {BookingCardActions} from './BookingCardActions';
@@ -37,8 +32,6 @@ interface BookingCardProps {
 }
 
 function GameRow({booking}: {booking: Booking}): ReactElement {
-  const today = useToday();
-  const run = parseInterval(booking);
   return (
     <View className="flex-row items-center gap-3">
       <Photo
@@ -49,9 +42,7 @@ function GameRow({booking}: {booking: Booking}): ReactElement {
         <AppText variant="cardTitle" numberOfLines={1}>
           {booking.turf.name}
         </AppText>
-        <AppText variant="label">
-          {`${formatRelativeDate(toIstDate(run.start), today)}, ${formatTimeRange(run)}`}
-        </AppText>
+        <GameTime range={booking} />
         <View className="flex-row gap-2">
           <AppText
             variant="small"

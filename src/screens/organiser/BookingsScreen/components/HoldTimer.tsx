@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {AppText} from '../../../../components/Text/AppText';
 import {useHoldCountdown} from '../../../../utils/hooks/Time/useHoldCountdown';
 
@@ -7,13 +8,11 @@ export function HoldTimer({
 }: {
   holdExpiresAt: string;
 }): ReactElement {
+  const {t} = useTranslation();
   const {text, isUrgent} = useHoldCountdown(holdExpiresAt);
   return (
-    <AppText
-      role="timer"
-      variant="subheading"
-      tone={isUrgent ? 'danger' : 'ink'}>
-      {text}
+    <AppText role="timer" variant="label" tone={isUrgent ? 'danger' : 'ink'}>
+      {t('organiser.hold.timeLeft', {time: text})}
     </AppText>
   );
 }

@@ -2,15 +2,17 @@ import {useNavigation} from '@react-navigation/native';
 import Trash from 'iconsax-react-nativejs/dist/esm/Trash';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable} from 'react-native';
+import {Pressable, View} from 'react-native';
 import type {SlotAlert} from '../../../../../domain/api/slotAlerts';
 import {formatDayTimeRange} from '../../../../../domain/rules/format';
 import {parseInterval} from '../../../../../domain/rules/time';
 import {IconButton} from '../../../../components/Button/IconButton';
 import {Card} from '../../../../components/Card/Card';
+import {Icon} from '../../../../components/Icon/Icon';
 import {getSportGlyph} from '../../../../components/Icon/sportGlyphs';
-import {RowContent} from '../../../../components/List/RowContent';
+import {AppText} from '../../../../components/Text/AppText';
 import {useSportLabel} from '../../../../utils/hooks/Turf/useSports';
+import {GameTime} from '../../components/GameTime';
 
 interface SlotAlertCardProps {
   alert: SlotAlert;
@@ -36,11 +38,18 @@ export function SlotAlertCard({
           navigation.navigate('TurfDetail', {turfId, sport, start, end})
         }
         className="flex-1 flex-row items-center gap-3 py-4 pl-4 active:opacity-70">
-        <RowContent
-          icon={getSportGlyph(sport)}
-          title={time}
-          description={`${turfName} · ${getSportLabel(sport)}`}
-        />
+        <View className="h-12 w-12 items-center justify-center rounded-2xl bg-lime-tint">
+          <Icon glyph={getSportGlyph(sport)} />
+        </View>
+        <View className="flex-1">
+          <AppText variant="cardTitle" numberOfLines={1}>
+            {turfName}
+          </AppText>
+          <GameTime range={alert} />
+          <AppText variant="small" tone="soft">
+            {getSportLabel(sport)}
+          </AppText>
+        </View>
       </Pressable>
       <IconButton
         icon={Trash}

@@ -1,4 +1,5 @@
 import Profile2User from 'iconsax-react-nativejs/dist/esm/Profile2User';
+import UserMinus from 'iconsax-react-nativejs/dist/esm/UserMinus';
 import {useState, type ReactElement} from 'react';
 import {useWatch, type UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -12,7 +13,6 @@ import {
 import {Button} from '../../../../components/Button/Button';
 import {IconButton} from '../../../../components/Button/IconButton';
 import {Card} from '../../../../components/Card/Card';
-import {CloseGlyph} from '../../../../components/Icon/glyphs';
 import {FormTextField} from '../../../../components/Input/FormTextField';
 import {Notice} from '../../../../components/Notice/Notice';
 import {SectionTitle} from '../../../../components/Text/SectionTitle';
@@ -83,7 +83,7 @@ export function NameFields({form, savedShares}: NameFieldsProps): ReactElement {
           canRemovePlayer(name, index) && (
             <View className="-mr-3">
               <IconButton
-                icon={CloseGlyph}
+                icon={UserMinus}
                 variant="plain"
                 iconColor="soft"
                 label={t('organiser.split.form.remove', {name})}

@@ -1,5 +1,5 @@
 import type {PriceBand, TurfSchedule} from './schedule';
-import type {GridSegment} from './slots';
+import {getOpenMinutes, type GridSegment} from './slots';
 import {
   DAY_MINUTES,
   MINUTE_MS,
@@ -7,6 +7,8 @@ import {
   parseClockMinutes,
   parseClockRange,
   shiftWeekday,
+  type Interval,
+  type Weekday,
 } from './time';
 
 type PriceSettings = Pick<TurfSchedule, 'pricePerHourBySport' | 'priceBands'>;
@@ -16,6 +18,11 @@ export const PAISE_PER_RUPEE = 100;
 export interface PitchQuote {
   pitchId: string;
   amount: number;
+}
+
+/** `start` and `end` are minutes after the midnight of the grid's day. */
+export interface PricePeriod extends Interval {
+  pricePerHour: number;
 }
 
 /** `minute` counts from the midnight of the grid's `weekday`, so night slots are 1440 or more. */
@@ -52,7 +59,7 @@ function findNextBandBoundary(bands: PriceBand[], minute: number): number {
   return minute + distance;
 }
 
-export function listPitchBands(
+function listPitchBands(
   bands: PriceBand[],
   sport: string,
   pitchId: string | null,
@@ -63,7 +70,7 @@ export function listPitchBands(
 }
 
 /** The one of a pitch's `bands` that sets the price at `minute`. The pitch's own takes precedence. */
-export function findAppliedBand(
+function findAppliedBand(
   bands: PriceBand[],
   weekday: number,
   minute: number,
@@ -134,4 +141,34 @@ export function getBasePrice(
 ): number {
   const sports = sport ? [sport] : turf.sports;
   return Math.min(...sports.map(code => turf.pricePerHourBySport[code] ?? 0));
+}
+
+/** The opening hours of `weekday`, split wherever the hourly price changes. */
+export function listPricePeriods(
+  turf: PriceSettings & Pick<TurfSchedule, 'openingHours'>,
+  sport: string,
+  pitchId: string | null,
+  weekday: Weekday,
+): PricePeriod[] {
+  const open = getOpenMinutes(turf.openingHours, weekday);
+  if (!open) {
+    return [];
+  }
+  const basePrice = turf.pricePerHourBySport[sport] ?? 0;
+  const bands = listPitchBands(turf.priceBands, sport, pitchId);
+  const periods: PricePeriod[] = [];
+  let start = open.start;
+  while (start < open.end) {
+    const end = Math.min(open.end, findNextBandBoundary(bands, start));
+    const pricePerHour =
+      findAppliedBand(bands, weekday, start)?.pricePerHour ?? basePrice;
+    const lastPeriod = periods[periods.length - 1];
+    if (lastPeriod?.pricePerHour === pricePerHour) {
+      lastPeriod.end = end;
+    } else {
+      periods.push({start, end, pricePerHour});
+    }
+    start = end;
+  }
+  return periods;
 }

@@ -8,6 +8,7 @@ import discovery from '../../translations/en/discovery.json';
 import editor from '../../translations/en/editor.json';
 import errors from '../../translations/en/errors.json';
 import organiser from '../../translations/en/organiser.json';
+import payouts from '../../translations/en/payouts.json';
 import platform from '../../translations/en/platform.json';
 
 const translation = {
@@ -19,6 +20,7 @@ const translation = {
   editor,
   errors,
   organiser,
+  payouts,
   platform,
 };
 

@@ -7,6 +7,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type {EditorStep} from './turfEditor';
 
 /** The first four tabs are the player's and the rest are the owner's. */
 export type TabParams = {
@@ -44,7 +45,7 @@ export type StackParams = {
   SplitCost: {bookingId: string};
   WriteReview: {bookingId: string};
   SlotAlerts: undefined;
-  TurfEditor: {turfId?: string} | undefined;
+  TurfEditor: {turfId?: string; step?: EditorStep} | undefined;
   OwnerBooking: {bookingId: string};
   /** `start` and `end` are ISO instants that preselect the period. */
   Closure: {turfId: string; date?: string; start?: string; end?: string};

@@ -1,2 +1,61 @@
+import Flag from 'iconsax-react-nativejs/dist/esm/Flag';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {Screen} from '../../../components/Screen/Screen';
-export const TurfEditorScreen = (): React.ReactElement => <Screen title="TurfEditor">{null}</Screen>;
+import {EmptyState} from '../../../components/State/EmptyState';
+import {ErrorState} from '../../../components/State/ErrorState';
+import {SkeletonList} from '../../../components/State/Skeleton';
+import type {StackScreenProps} from '../../../models/navigation';
+import {EDITOR_STEPS} from '../../../models/turfEditor';
+import {useOwnerTurfs} from '../../../utils/hooks/Owner/useOwnerTurfs';
+import {useSports} from '../../../utils/hooks/Turf/useSports';
+import {EditorPages} from './components/EditorPages';
+import {useEditorSession} from './hooks/useEditorSession';
+
+export function TurfEditorScreen({
+  route,
+  navigation,
+}: StackScreenProps<'TurfEditor'>): ReactElement {
+  const {t} = useTranslation();
+  const {turfId: requestedId, step} = route.params ?? {};
+  const session = useEditorSession(requestedId);
+  const turfsQuery = useOwnerTurfs();
+  const sportsQuery = useSports();
+  const turf = turfsQuery.data?.find(
+    ({id}) => id === (requestedId ?? session?.turfId),
+  );
+  const isMissing = requestedId !== undefined && !turf;
+
+  if (session && turfsQuery.data && sportsQuery.data && !isMissing) {
+    return (
+      <EditorPages
+        key={session.turfId}
+        {...session}
+        turf={turf}
+        sports={sportsQuery.data}
+        requestedStep={EDITOR_STEPS.find(name => name === step)}
+      />
+    );
+  }
+
+  const failedQuery = [turfsQuery, sportsQuery].find(query => query.isError);
+  return (
+    <Screen title={t(requestedId ? 'editor.editTitle' : 'editor.newTitle')}>
+      {failedQuery ? (
+        <ErrorState error={failedQuery.error} onRetry={failedQuery.refetch} />
+      ) : isMissing && !turfsQuery.isFetching ? (
+        <EmptyState
+          icon={Flag}
+          title={t('editor.missing.title')}
+          message={t('editor.missing.message')}
+          action={{
+            label: t('editor.missing.action'),
+            onPress: () => navigation.popTo('Tabs'),
+          }}
+        />
+      ) : (
+        <SkeletonList />
+      )}
+    </Screen>
+  );
+}

@@ -23,7 +23,8 @@ export function ClosedDay({turfId, date}: ClosedDayProps): ReactElement {
       message={t('calendar.closedDay.message')}
       action={{
         label: t('calendar.closedDay.action'),
-        onPress: () => navigation.navigate('TurfEditor', {turfId}),
+        onPress: () =>
+          navigation.navigate('TurfEditor', {turfId, step: 'hours'}),
       }}
     />
   );

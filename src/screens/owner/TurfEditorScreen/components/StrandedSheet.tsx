@@ -1,0 +1,58 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Button} from '../../../../components/Button/Button';
+import {CounterBookingRow} from '../../../../components/Owner/CounterBookingRow';
+import {OwnerBookingRow} from '../../../../components/Owner/OwnerBookingRow';
+import {Sheet} from '../../../../components/Sheet/Sheet';
+import {AppText} from '../../../../components/Text/AppText';
+import {isCounterBooking} from '../../../../utils/helpers/blocks';
+import type {TurfSaver} from '../hooks/useSaveTurf';
+
+/** Lists the upcoming bookings that the saved turf no longer provides for. */
+export function StrandedSheet({
+  saver: {report, dismissReport},
+}: {
+  saver: TurfSaver;
+}): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const turf = report?.type === 'stranded' ? report.turf : null;
+  const bookings = turf?.strandedBookings ?? [];
+  const counterBookings =
+    turf?.strandedCounterBookings.filter(isCounterBooking) ?? [];
+  const count = bookings.length + counterBookings.length;
+  return (
+    <Sheet
+      isOpen={turf !== null}
+      title={t('editor.stranded.title', {count})}
+      onClose={dismissReport}
+      footer={
+        <Button label={t('editor.stranded.dismiss')} onPress={dismissReport} />
+      }>
+      <AppText tone="soft">
+        {t(
+          turf?.status === 'published'
+            ? 'editor.stranded.edited'
+            : 'editor.stranded.unpublished',
+          {count},
+        )}
+      </AppText>
+      <View>
+        {bookings.map(booking => (
+          <OwnerBookingRow
+            key={booking.id}
+            booking={booking}
+            onPress={() =>
+              navigation.navigate('OwnerBooking', {bookingId: booking.id})
+            }
+          />
+        ))}
+        {counterBookings.map(booking => (
+          <CounterBookingRow key={booking.id} booking={booking} />
+        ))}
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,35 @@
+import {useEffect, useState} from 'react';
+import {
+  readTurfEdit,
+  reserveNewTurfId,
+  type StoredTurfEdit,
+} from '../../../../store/turfEdits';
+
+export interface EditorSession {
+  turfId: string;
+  /** What was left unsaved when the editor last closed. */
+  storedEdit: StoredTurfEdit | null;
+}
+
+async function readSession(
+  requestedId: string | undefined,
+): Promise<EditorSession> {
+  const turfId = requestedId ?? (await reserveNewTurfId());
+  return {turfId, storedEdit: await readTurfEdit(turfId)};
+}
+
+/** Null while loading. Without `requestedId`, the session is for a new turf. */
+export function useEditorSession(
+  requestedId: string | undefined,
+): EditorSession | null {
+  const [session, setSession] = useState<EditorSession | null>(null);
+  const isLoaded =
+    session !== null &&
+    (requestedId === undefined || requestedId === session.turfId);
+  useEffect(() => {
+    if (!isLoaded) {
+      void readSession(requestedId).then(setSession);
+    }
+  }, [isLoaded, requestedId]);
+  return isLoaded ? session : null;
+}

@@ -1,0 +1,55 @@
+import Tag from 'iconsax-react-nativejs/dist/esm/Tag';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {EmptyState} from '../../../../../components/State/EmptyState';
+import {EDITOR_STEPS} from '../../../../../models/turfEditor';
+import type {TurfEditor} from '../../hooks/useTurfEditor';
+import {BandSheet} from './BandSheet';
+import {SportPricesCard} from './SportPricesCard';
+import {useBandForm} from './useBandForm';
+
+export function PricesStep({form, steps}: TurfEditor): ReactElement {
+  const {t} = useTranslation();
+  const bandForm = useBandForm(form);
+  // After a merge, a band can name a sport that another device removed. It must stay removable.
+  const sports = new Set([
+    ...form.values.sports,
+    ...form.values.priceBands.map(band => band.sport),
+  ]);
+
+  function openSportsStep(): void {
+    if (steps.isGuided) {
+      steps.openGuidedStep(EDITOR_STEPS.indexOf('sports'));
+    } else {
+      steps.openStep('sports');
+    }
+  }
+
+  if (sports.size === 0) {
+    return (
+      <EmptyState
+        icon={Tag}
+        title={t('editor.prices.noSports.title')}
+        message={t('editor.prices.noSports.message')}
+        action={{
+          label: t('editor.prices.noSports.action'),
+          variant: 'outlined',
+          onPress: openSportsStep,
+        }}
+      />
+    );
+  }
+  return (
+    <>
+      {[...sports].map(sport => (
+        <SportPricesCard
+          key={sport}
+          form={form}
+          sport={sport}
+          onBandOpen={bandForm.openBand}
+        />
+      ))}
+      <BandSheet bandForm={bandForm} turf={form.values} />
+    </>
+  );
+}

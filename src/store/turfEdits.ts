@@ -1,0 +1,44 @@
+// Unsaved turf edits, which survive a reload or a killed app.
+import {v4 as createUuid} from 'uuid';
+import type {EditorStep, TurfEdit} from '../models/turfEditor';
+import {userStorage} from './storage';
+
+const NEW_TURF_ID_KEY = 'newTurfId';
+
+export interface StoredTurfEdit extends TurfEdit {
+  /** The step reached in a new turf's first pass, or null once the pass is over. */
+  guidedStep: EditorStep | null;
+}
+
+const getEditKey = (turfId: string): string => `turfEdit:${turfId}`;
+
+/** The id of the turf being added. It is stable until released, so creation is safe to retry. */
+export async function reserveNewTurfId(): Promise<string> {
+  const turfId = (await userStorage.getItem(NEW_TURF_ID_KEY)) ?? createUuid();
+  await userStorage.setItem(NEW_TURF_ID_KEY, turfId);
+  return turfId;
+}
+
+export async function releaseNewTurfId(turfId: string): Promise<void> {
+  if ((await userStorage.getItem(NEW_TURF_ID_KEY)) === turfId) {
+    await userStorage.removeItem(NEW_TURF_ID_KEY);
+  }
+}
+
+export async function readTurfEdit(
+  turfId: string,
+): Promise<StoredTurfEdit | null> {
+  const json = await userStorage.getItem(getEditKey(turfId));
+  return json === null ? null : JSON.parse(json);
+}
+
+export function writeTurfEdit(
+  turfId: string,
+  edit: StoredTurfEdit,
+): Promise<void> {
+  return userStorage.setItem(getEditKey(turfId), JSON.stringify(edit));
+}
+
+export function deleteTurfEdit(turfId: string): Promise<void> {
+  return userStorage.removeItem(getEditKey(turfId));
+}

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 import Svg, {Line} from 'react-native-svg';
 import type {Booking} from '../../../domain/api/bookings';
+import {isBooked} from '../../../domain/rules/booking';
 import {useTheme} from '../../utils/hooks/Theme/useTheme';
 import type {Tint} from '../Badge/tints';
 import {Card} from '../Card/Card';
@@ -20,7 +21,7 @@ interface BookingTicketProps {
   status: {label: string; icon: Glyph; tone: Tint};
 }
 
-function BookingCode({code}: Pick<Booking, 'code'>): ReactElement {
+function BookingCode({booking}: {booking: Booking}): ReactElement {
   const {t} = useTranslation();
   const {width} = useWindowDimensions();
   return (
@@ -30,10 +31,14 @@ function BookingCode({code}: Pick<Booking, 'code'>): ReactElement {
         variant={width >= LARGE_CODE_WIDTH ? 'display' : 'title'}
         allowFontScaling={false}
         className="tracking-[2px]">
-        {code}
+        {booking.code}
       </AppText>
       <AppText variant="small" tone="soft" className="text-center">
-        {t('booking.ticket.codeHint')}
+        {t(
+          booking.status === 'confirmed'
+            ? 'booking.ticket.codeHint'
+            : 'booking.ticket.code',
+        )}
       </AppText>
     </View>
   );
@@ -65,8 +70,6 @@ export function BookingTicket({
   booking,
   status,
 }: BookingTicketProps): ReactElement {
-  const hasValidCode =
-    booking.status === 'confirmed' || booking.status === 'completed';
   return (
     <View className="pt-14">
       <Card isPadded={false}>
@@ -74,7 +77,7 @@ export function BookingTicket({
           <AppText role="heading" variant="heading" className="text-center">
             {status.label}
           </AppText>
-          {hasValidCode && <BookingCode code={booking.code} />}
+          {isBooked(booking.status) && <BookingCode booking={booking} />}
         </View>
         <Perforation />
         <View className="gap-4 px-4 pb-4 pt-2">

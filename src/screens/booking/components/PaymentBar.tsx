@@ -6,7 +6,7 @@ import {formatRupees} from '../../../../domain/rules/format';
 import {Button} from '../../../components/Button/Button';
 import {ErrorNotice} from '../../../components/Notice/ErrorNotice';
 import {Notice} from '../../../components/Notice/Notice';
-import {AppText} from '../../../components/Text/AppText';
+import {OfflineHint} from '../../../components/Notice/OfflineHint';
 import type {PaymentFlow} from '../../../utils/hooks/Payment/usePaymentFlow';
 import {useIsOnline} from '../../../utils/hooks/useIsOnline';
 
@@ -60,11 +60,7 @@ export function PaymentBar({flow, amount}: PaymentBarProps): ReactElement {
         isDisabled={!isOnline}
         onPress={flow.openGateway}
       />
-      {!isOnline && (
-        <AppText variant="small" tone="warning" className="text-center">
-          {t('booking.payment.offline')}
-        </AppText>
-      )}
+      <OfflineHint message={t('booking.payment.offline')} />
     </>
   );
 }

@@ -10,6 +10,7 @@ import {
   formatDayTimeRange,
   formatRupees,
 } from '../../../../../domain/rules/format';
+import {sumRefunds} from '../../../../../domain/rules/refunds';
 import {parseInterval} from '../../../../../domain/rules/time';
 import {TurfSummary} from '../../../../components/Booking/TurfSummary';
 import {Button} from '../../../../components/Button/Button';
@@ -52,10 +53,6 @@ export function EndedHold({booking, phase}: EndedHoldProps): ReactElement {
   const navigation = useNavigation<StackNavigation>();
   const outcome = getOutcome({booking, phase});
   const {turfId, sport, gridDate: date, start, end} = booking;
-  const refundAmount = booking.refunds.reduce(
-    (sum, {amount}) => sum + amount,
-    0,
-  );
   return (
     <Screen
       title={t('booking.checkout.title')}
@@ -75,7 +72,7 @@ export function EndedHold({booking, phase}: EndedHoldProps): ReactElement {
       <EmptyState
         icon={OUTCOME_GLYPHS[outcome]}
         title={t(`booking.checkout.outcomes.${outcome}.title`, {
-          amount: formatRupees(refundAmount),
+          amount: formatRupees(sumRefunds(booking.refunds)),
         })}
         message={t(`booking.checkout.outcomes.${outcome}.message`)}
       />

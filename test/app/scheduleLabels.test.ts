@@ -2,7 +2,7 @@ import '../../src/constants/i18n';
 import {
   formatOpeningHours,
   formatPriceRange,
-} from '../../src/screens/booking/TurfDetailScreen/factLabels';
+} from '../../src/utils/helpers/scheduleLabels';
 import {buildDailyHours} from '../support/serverActions';
 
 test('hours that are the same all week take one line', () => {

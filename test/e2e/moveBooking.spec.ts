@@ -1,0 +1,125 @@
+import {MINUTE_MS} from '../../domain/rules/time';
+import {getBody} from '../support/apiClient';
+import {buildRange, reloadBooking} from '../support/serverActions';
+import {getButton, getSlot, submitGatewayPage} from './support/booking';
+import {expect} from './support/fixtures';
+import {openMoveSheet, test} from './support/move';
+
+const PEAK_RANGE = buildRange('21:00', '22:00');
+
+test('a move at the same price can overlap the old time', async ({
+  openApp,
+  player,
+  booking,
+}) => {
+  const page = await openApp({
+    user: player,
+    path: `bookings/${booking.id}/move`,
+  });
+  const sheet = await openMoveSheet(page, '7:30 pm');
+  await expect(sheet).toContainText('nothing to pay');
+  await expect(sheet).toContainText('Until Thu 14 Jan, 7:30 pm');
+
+  await getButton(page, 'Move booking').click();
+
+  await expect(page).toHaveURL(`./bookings/${booking.id}`);
+  await expect(page.getByRole('main')).toContainText('7:30 – 8:30 pm');
+});
+
+test('a move to a lower price refunds the difference', async ({
+  server,
+  openApp,
+  player,
+  booking,
+}) => {
+  const page = await openApp({
+    user: player,
+    path: `bookings/${booking.id}/move`,
+  });
+  const sheet = await openMoveSheet(page, '7:00 am');
+  await expect(sheet).toContainText('we’ll refund ₹400');
+
+  await getButton(page, 'Move booking').click();
+
+  await expect(page).toHaveURL(`./bookings/${booking.id}`);
+  await expect.poll(server.gateway.getNetAmount).toBe(80_000);
+});
+
+test('a move to a higher price completes once the difference is paid', async ({
+  server,
+  openApp,
+  player,
+  booking,
+}) => {
+  const page = await openApp({
+    user: player,
+    path: `bookings/${booking.id}/move`,
+  });
+  await openMoveSheet(page, '9:00 pm');
+
+  await getButton(page, 'Pay ₹300 and move').click();
+  await submitGatewayPage(page, 'Pay ₹300');
+
+  await expect(page).toHaveURL(`./bookings/${booking.id}`);
+  await expect(page.getByRole('main')).toContainText('9:00 – 10:00 pm');
+  expect(server.gateway.getNetAmount()).toBe(150_000);
+});
+
+test('the sheet warns when the new time cannot be cancelled', async ({
+  openApp,
+  player,
+  booking,
+}) => {
+  const page = await openApp({
+    user: player,
+    path: `bookings/${booking.id}/move`,
+  });
+  await page.getByRole('radio', {name: 'Fri 8 Jan'}).click();
+
+  const sheet = await openMoveSheet(page, '7:00 pm', 'Fri 8 Jan');
+
+  await expect(sheet).toContainText('Can’t be cancelled');
+});
+
+test('discarding a pending move keeps the old time', async ({
+  openApp,
+  player,
+  booking,
+}) => {
+  await getBody(player.post(`/bookings/${booking.id}/move`, PEAK_RANGE));
+  const page = await openApp({
+    user: player,
+    path: `bookings/${booking.id}/move`,
+  });
+
+  await getButton(page, 'Discard move').click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', {name: 'Discard move'})
+    .click();
+
+  await expect(
+    page.getByText('You still have Fri 15 Jan, 7:00 – 8:00 pm'),
+  ).toBeVisible();
+  expect((await reloadBooking(player, booking)).pendingMove).toBeNull();
+});
+
+test('a pending move that lapses leads back to the grid', async ({
+  server,
+  openApp,
+  player,
+  booking,
+}) => {
+  await getBody(player.post(`/bookings/${booking.id}/move`, PEAK_RANGE));
+  const page = await openApp({
+    user: player,
+    path: `bookings/${booking.id}/move`,
+  });
+  await expect(page.getByRole('timer')).toBeVisible();
+
+  server.clock.advance(10 * MINUTE_MS);
+
+  await getButton(page, 'Choose another time').click();
+  await expect(getSlot(page, '7:00 pm')).toContainText('Yours');
+  await expect(getSlot(page, '9:00 pm')).toContainText('₹750');
+});

@@ -9,15 +9,15 @@ import {queryClient} from '../../../services/cache/queryClient';
 import {queryKeys} from '../../../services/cache/queryKeys';
 import {findListedBooking, refreshBookingDependents} from './bookingCache';
 
-async function fetchBooking(id: string): Promise<Booking> {
+async function fetchBooking(id: string, signal: AbortSignal): Promise<Booking> {
   const booking = await bookingService.getBooking({params: {id}});
   const cached = queryClient.getQueryData<Booking>(queryKeys.booking(id));
   // A webhook or an expiry changes a booking without a mutation from this app.
-  if (
+  const hasChanged =
     cached?.status !== booking.status ||
     cached.start !== booking.start ||
-    cached.amount !== booking.amount
-  ) {
+    cached.amount !== booking.amount;
+  if (hasChanged && !signal.aborted) {
     refreshBookingDependents(booking);
   }
   return booking;
@@ -31,7 +31,7 @@ export function useBooking(
   return useQuery<Booking>({
     ...options,
     queryKey: queryKeys.booking(bookingId),
-    queryFn: () => fetchBooking(bookingId),
+    queryFn: ({signal}) => fetchBooking(bookingId, signal),
     initialData: () => findListedBooking(bookingId),
     initialDataUpdatedAt: 0,
   });

@@ -48,7 +48,6 @@ interface Fixtures {
 }
 
 export const test = base.extend<Fixtures>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
   server: async ({}, provide) => {
     const server = await startTestServer({webDirectory: WEB_DIRECTORY});
     server.frontRouter.use(createDevRouter(server.smsRelay));
@@ -59,7 +58,6 @@ export const test = base.extend<Fixtures>({
   player: async ({server}, provide) => provide(await signInUser(server)),
   turf: async ({owner}, provide) => provide(await createTurf(owner)),
 
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
   consoleProblems: async ({}, provide) => {
     const problems: string[] = [];
     await provide(problems);

@@ -85,17 +85,3 @@ export function listFailedRefunds(db: Database): FailedRefund[] {
      WHERE r.status = 'failed' ORDER BY r.created_at`,
   );
 }
-
-/** Returns whether the refund had failed. The key stays, because a definite failure has already replaced it. */
-export function requeueFailedRefund(
-  db: Database,
-  refundId: string,
-  now: number,
-): boolean {
-  const changedRowCount = db.run(
-    `UPDATE refunds SET status = 'pending', request_count = 0, next_request_at = :now, updated_at = :now
-     WHERE id = :refundId AND status = 'failed'`,
-    {refundId, now},
-  );
-  return changedRowCount > 0;
-}

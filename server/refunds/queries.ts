@@ -118,3 +118,16 @@ export function saveRefundFailure(
     refundId,
   );
 }
+
+/** The key stays, so the gateway returns the same refund if it already has one. */
+export function requeueRefund(
+  db: Database,
+  refundId: string,
+  now: number,
+): void {
+  db.run(
+    `UPDATE refunds SET status = 'pending', request_count = 0, next_request_at = :now, updated_at = :now
+     WHERE id = :refundId`,
+    {refundId, now},
+  );
+}

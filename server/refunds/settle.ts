@@ -8,6 +8,7 @@ import type {RefundOutcome} from '../vendors/gateway';
 import {
   findRefundByKey,
   listDueRefunds,
+  requeueRefund,
   saveRefundFailure,
   saveRefundStatus,
   scheduleRefundRequest,
@@ -39,7 +40,7 @@ function escalateRefund(context: DataContext, refund: RefundRecord): void {
   });
 }
 
-/** An outcome for a superseded `idempotencyKey` or a refund that is not pending changes nothing. */
+/** A repeated outcome, or one for a superseded `idempotencyKey`, changes nothing. */
 export function recordRefundOutcome(
   context: DataContext,
   idempotencyKey: string,
@@ -47,10 +48,15 @@ export function recordRefundOutcome(
 ): void {
   const {db, clock} = context;
   const refund = findRefundByKey(db, idempotencyKey);
-  if (refund?.status !== 'pending') {
+  if (!refund) {
     return;
   }
-  if (outcome === 'processed') {
+  if (refund.status !== 'pending') {
+    // A bank can return a processed refund. Events have no order, so the gateway is asked again.
+    if (outcome === (refund.status === 'processed' ? 'failed' : 'processed')) {
+      requeueRefund(db, refund.id, clock.now());
+    }
+  } else if (outcome === 'processed') {
     completeRefund(context, refund);
   } else if (outcome === 'rejected') {
     escalateRefund(context, refund);

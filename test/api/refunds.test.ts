@@ -67,6 +67,37 @@ describe('a refund that the gateway has accepted as pending', () => {
   });
 });
 
+describe('a failure event for a processed refund', () => {
+  async function setUpFailureEvent() {
+    const refund = await setUpRefund();
+    await refund.runJobsAnHourLater();
+    const refundId = refund.gateway.ledger.refunds[0].id;
+    return {
+      ...refund,
+      refundId,
+      failure: refund.gateway.settleRefund(refundId, 'failed'),
+    };
+  }
+
+  test('sends the money again when the bank has returned it', async () => {
+    const {gateway, failure, runJobsAnHourLater} = await setUpFailureEvent();
+    await gateway.deliverEvent(failure);
+    await runJobsAnHourLater();
+    await runJobsAnHourLater();
+    expect(gateway.getNetAmount()).toBe(0);
+  });
+
+  test('makes no second refund when the event is stale', async () => {
+    const {gateway, refundId, failure, runJobsAnHourLater, getRefundStatus} =
+      await setUpFailureEvent();
+    gateway.settleRefund(refundId, 'processed');
+    await gateway.deliverEvent(failure);
+    await runJobsAnHourLater();
+    expect(await getRefundStatus()).toBe('processed');
+    expect(gateway.ledger.refunds).toHaveLength(1);
+  });
+});
+
 test('a refund that fails three times waits for the operator', async () => {
   const {gateway, runJobsAnHourLater, getRefundStatus} = await setUpRefund();
   gateway.setRefundOutcome('failed');

@@ -2,9 +2,10 @@ import type {Command} from 'commander';
 import {formatRupees} from '../../../domain/rules/format';
 import {toIstDate} from '../../../domain/rules/time';
 import {createNotFoundError} from '../../http/apiError';
+import {requeueRefund} from '../../refunds/queries';
 import type {ActionRunner, AdminContext} from '../action';
 import {formatTable} from '../output';
-import {listFailedRefunds, requeueFailedRefund} from '../queries';
+import {listFailedRefunds} from '../queries';
 
 function listFailures({db}: AdminContext): string[] {
   const rows = listFailedRefunds(db).map(refund => ({
@@ -22,9 +23,12 @@ async function retryRefund(
   {db, clock}: AdminContext,
   refundId: string,
 ): Promise<string[]> {
-  if (!(await db.write(() => requeueFailedRefund(db, refundId, clock.now())))) {
-    throw createNotFoundError('Failed refund', refundId);
-  }
+  await db.write(() => {
+    if (!listFailedRefunds(db).some(({id}) => id === refundId)) {
+      throw createNotFoundError('Failed refund', refundId);
+    }
+    requeueRefund(db, refundId, clock.now());
+  });
   return [`Refund ${refundId} is queued for the server to send.`];
 }
 

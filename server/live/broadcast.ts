@@ -5,7 +5,12 @@ import type {Database} from '../db/database';
 import type {Job} from '../jobs/job';
 import {findTurf} from '../turfs/queries';
 import {getLastSequence, listLiveEvents, type LiveEvent} from './queries';
-import {getTurfRoom, getUserRoom, type SocketServer} from './socketServer';
+import {
+  getSessionRoom,
+  getTurfRoom,
+  getUserRoom,
+  type SocketServer,
+} from './socketServer';
 
 /** The delay for changes that another process commits. */
 const POLL_INTERVAL_MS = 200;
@@ -41,6 +46,11 @@ function broadcastEvents(
   socketServer: SocketServer,
   events: LiveEvent[],
 ): void {
+  for (const {endedSessionId} of events) {
+    if (endedSessionId) {
+      socketServer.in(getSessionRoom(endedSessionId)).disconnectSockets(true);
+    }
+  }
   const {rooms} = socketServer.sockets.adapter;
   const watchedEvents = events.filter(
     ({turfId}) => turfId && rooms.has(getTurfRoom(turfId)),

@@ -8,6 +8,7 @@ export interface LiveEvent extends Interval {
   sequence: number;
   turfId: string | null;
   userId: string | null;
+  endedSessionId: string | null;
 }
 
 export function getLastSequence(db: Database): number {
@@ -19,7 +20,8 @@ export function listLiveEvents(
   afterSequence: number,
 ): LiveEvent[] {
   return db.all(
-    `SELECT sequence, turf_id AS turfId, start_at AS start, end_at AS end, user_id AS userId
+    `SELECT sequence, turf_id AS turfId, start_at AS start, end_at AS end, user_id AS userId,
+       ended_session_id AS endedSessionId
      FROM live_events WHERE sequence > ? ORDER BY sequence LIMIT 1000`,
     afterSequence,
   );

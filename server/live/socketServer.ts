@@ -4,19 +4,17 @@ import {idSchema} from '../../domain/api/fields';
 import type {ClientEvents, ServerEvents} from '../../domain/api/live';
 import {authenticateCaller} from '../auth/sessions';
 import type {ServerContext} from '../context';
+import type {Caller} from '../http/handler';
 
 const MAX_ROOMS_PER_SOCKET = 50;
 const MAX_MESSAGE_BYTES = 4096;
 
-export type SocketServer = Server<
-  ClientEvents,
-  ServerEvents,
-  object,
-  {userId: string}
->;
+export type SocketServer = Server<ClientEvents, ServerEvents, object, Caller>;
 
 export const getTurfRoom = (turfId: string): string => `turf:${turfId}`;
 export const getUserRoom = (userId: string): string => `user:${userId}`;
+export const getSessionRoom = (sessionId: string): string =>
+  `session:${sessionId}`;
 
 export function createSocketServer(
   context: ServerContext,
@@ -30,10 +28,7 @@ export function createSocketServer(
 
   socketServer.use((socket, next) => {
     try {
-      socket.data.userId = authenticateCaller(
-        context,
-        socket.handshake.auth.token,
-      ).id;
+      socket.data = authenticateCaller(context, socket.handshake.auth.token);
     } catch {
       return next(new Error('unauthenticated'));
     }
@@ -41,7 +36,10 @@ export function createSocketServer(
   });
 
   socketServer.on('connection', socket => {
-    socket.join(getUserRoom(socket.data.userId));
+    socket.join([
+      getUserRoom(socket.data.id),
+      getSessionRoom(socket.data.sessionId),
+    ]);
     socket.on('watchTurf', turfId => {
       if (
         idSchema.safeParse(turfId).success &&

@@ -23,7 +23,7 @@ function createId(prefix: string): string {
   return `${prefix}_${randomBytes(9).toString('hex')}`;
 }
 
-function sumAmounts(rows: {amount: number}[]): number {
+export function sumAmounts(rows: {amount: number}[]): number {
   return rows.reduce((total, row) => total + row.amount, 0);
 }
 

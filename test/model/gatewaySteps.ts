@@ -1,0 +1,209 @@
+import assert from 'node:assert/strict';
+import fc from 'fast-check';
+import {DAY_MS} from '../../domain/rules/time';
+import type {GatewayEvent, PaymentOptions} from '../standIns/gateway';
+import {getById} from '../standIns/gateway/ledger';
+import {buildWebhookRequest} from '../standIns/gateway/webhooks';
+import {anyRecentIndex, defineStep, pickRecent} from './step';
+import type {World} from './world';
+
+const MAX_PAYMENT_DELAY_MS = 3 * DAY_MS;
+
+const ATTEMPTS = {
+  succeeded: {},
+  failed: {status: 'failed'},
+  wrongAmount: {amount: 12_345},
+  // The gateway refuses to refund less than 100 paise.
+  unrefundableAmount: {amount: 50},
+} satisfies Record<string, PaymentOptions>;
+
+type Delivery = 'once' | 'twice' | 'late' | 'never';
+
+const anyDelivery = fc.constantFrom<Delivery>('once', 'twice', 'late', 'never');
+
+export async function sendEvent(
+  world: World,
+  event: GatewayEvent,
+  delivery: Delivery = 'once',
+) {
+  if (delivery === 'once') {
+    world.deliveredEvents.push(event);
+    assert.equal(await world.server.gateway.deliverEvent(event), 200);
+  } else if (delivery === 'twice') {
+    await Promise.all([sendEvent(world, event), sendEvent(world, event)]);
+  } else if (delivery === 'late') {
+    world.delayedEvents.push(event);
+  }
+}
+
+function listPayableOrderIds({orders, server}: World) {
+  return orders
+    .filter(
+      order => server.clock.now() - order.createdAt <= MAX_PAYMENT_DELAY_MS,
+    )
+    .map(order => order.id);
+}
+
+/** In payment order, because concurrent refund requests reach the ledger in any order. */
+function listGatewayRefunds({server}: World, status: string) {
+  const {payments, refunds} = server.gateway.ledger;
+  return payments.flatMap(({id}) =>
+    refunds
+      .filter(refund => refund.paymentId === id && refund.status === status)
+      .sort((first, second) => first.amount - second.amount),
+  );
+}
+
+export const gatewaySteps = [
+  defineStep(
+    'attemptPayment',
+    12,
+    {
+      recentIndex: fc.nat(1),
+      attempt: fc.constantFrom<keyof typeof ATTEMPTS>(
+        'succeeded',
+        'succeeded',
+        'succeeded',
+        'failed',
+        'failed',
+        'wrongAmount',
+        'unrefundableAmount',
+      ),
+      delivery: anyDelivery,
+    },
+    async (world, {recentIndex, attempt, delivery}) => {
+      const orderId = pickRecent(listPayableOrderIds(world), recentIndex);
+      if (!orderId) {
+        return undefined;
+      }
+      const event = world.server.gateway.recordPayment(
+        orderId,
+        ATTEMPTS[attempt],
+      );
+      await sendEvent(world, event, delivery);
+      return `delivered ${delivery}`;
+    },
+  ),
+
+  defineStep(
+    'succeedFailedAttempt',
+    2,
+    {recentIndex: anyRecentIndex, delivery: anyDelivery},
+    async (world, {recentIndex, delivery}) => {
+      const {gateway} = world.server;
+      const orderIds = listPayableOrderIds(world);
+      const failures = gateway.ledger.payments.filter(
+        ({status, orderId}) =>
+          status === 'failed' && orderIds.includes(orderId),
+      );
+      const failure = pickRecent(failures, recentIndex);
+      if (!failure) {
+        return undefined;
+      }
+      const event = gateway.recordPayment(failure.orderId, {
+        paymentId: failure.id,
+      });
+      await sendEvent(world, event, delivery);
+      return 'done';
+    },
+  ),
+
+  defineStep(
+    'deliverOldEvent',
+    5,
+    {recentIndex: anyRecentIndex, isRepeat: fc.boolean()},
+    async (world, {recentIndex, isRepeat}) => {
+      const event = pickRecent(
+        isRepeat ? world.deliveredEvents : world.delayedEvents,
+        recentIndex,
+      );
+      if (!event) {
+        return undefined;
+      }
+      world.delayedEvents = world.delayedEvents.filter(
+        other => other !== event,
+      );
+      await sendEvent(world, event);
+      return isRepeat ? 'repeated' : 'late';
+    },
+  ),
+
+  defineStep('sendBadSignature', 2, {}, async ({server, orders}) => {
+    const orderId = orders.at(-1)?.id;
+    if (!orderId) {
+      return undefined;
+    }
+    const {reference, amount} = getById(server.gateway.ledger.orders, orderId);
+    const response = await fetch(
+      `${server.url}/webhooks/payments`,
+      buildWebhookRequest('wrong-secret', {
+        id: 'evt_unsigned',
+        type: 'payment.succeeded',
+        orderId,
+        paymentId: `pay_unsigned_${orderId}`,
+        reference,
+        amount,
+      }),
+    );
+    await response.arrayBuffer();
+    return String(response.status);
+  }),
+
+  defineStep(
+    'settleRefund',
+    4,
+    {
+      recentIndex: anyRecentIndex,
+      status: fc.constantFrom('processed', 'failed'),
+      delivery: anyDelivery,
+    },
+    async (world, {recentIndex, status, delivery}) => {
+      const refund = pickRecent(
+        listGatewayRefunds(world, 'pending'),
+        recentIndex,
+      );
+      if (!refund) {
+        return undefined;
+      }
+      const event = world.server.gateway.settleRefund(refund.id, status);
+      await sendEvent(world, event, delivery);
+      return status;
+    },
+  ),
+
+  // Only the webhook reports this, so it is never dropped.
+  defineStep(
+    'failProcessedRefund',
+    1,
+    {
+      recentIndex: anyRecentIndex,
+      delivery: fc.constantFrom<Delivery>('once', 'twice', 'late'),
+    },
+    async (world, {recentIndex, delivery}) => {
+      const refund = pickRecent(
+        listGatewayRefunds(world, 'processed'),
+        recentIndex,
+      );
+      if (!refund) {
+        return undefined;
+      }
+      const event = world.server.gateway.settleRefund(refund.id, 'failed');
+      await sendEvent(world, event, delivery);
+      return 'done';
+    },
+  ),
+
+  defineStep(
+    'setGatewayBehaviour',
+    5,
+    {
+      mode: fc.constantFrom('ok', 'ok', 'ok', 'ok', 'ok', 'fail', 'dropReply'),
+      refundOutcome: fc.constantFrom('processed', 'pending', 'failed'),
+    },
+    async ({server}, {mode, refundOutcome}) => {
+      server.gateway.setMode(mode);
+      server.gateway.setRefundOutcome(refundOutcome);
+      return mode;
+    },
+  ),
+];

@@ -1,0 +1,74 @@
+import assert from 'node:assert/strict';
+import type {Slot} from '../../domain/api/turfs';
+import {isOverlapping, parseInterval} from '../../domain/rules/time';
+import {findTurf} from '../../server/turfs/queries';
+import {getById} from '../standIns/gateway/ledger';
+import {assertNoOverlap, listLiveRows} from '../support/liveRows';
+import type {World} from './world';
+
+export function assertGridIsCurrent(
+  {server: {db, clock}}: World,
+  turfId: string,
+  slots: Slot[],
+) {
+  const rows = listLiveRows(db, turfId, clock.now());
+  const pitchIds = findTurf(db, turfId)!.pitches.map(({id}) => id);
+  for (const slot of slots) {
+    const takenPitchIds = rows
+      .filter(row => isOverlapping(row, parseInterval(slot)))
+      .flatMap(row => row.pitchId ?? pitchIds);
+    assert.equal(
+      slot.freePitchIds.join(),
+      pitchIds.filter(id => !takenPitchIds.includes(id)).join(),
+      `The grid is wrong at ${slot.start}`,
+    );
+  }
+}
+
+/** For each booking, the total of its orders that had a signed success for their exact amount. */
+function sumSignedAmounts({server, orders, deliveredEvents}: World) {
+  const amountByBookingId = new Map<string, number>();
+  for (const {id, bookingId} of orders) {
+    const {amount} = getById(server.gateway.ledger.orders, id);
+    const isSigned = deliveredEvents.some(
+      event =>
+        event.orderId === id &&
+        event.type === 'payment.succeeded' &&
+        event.amount === amount,
+    );
+    if (isSigned) {
+      amountByBookingId.set(
+        bookingId,
+        (amountByBookingId.get(bookingId) ?? 0) + amount,
+      );
+    }
+  }
+  return amountByBookingId;
+}
+
+function assertConfirmedByWebhook(world: World) {
+  const signedAmounts = sumSignedAmounts(world);
+  const bookings = world.server.db.all<{id: string; amount: number}>(
+    'SELECT id, amount FROM bookings WHERE confirmed_at IS NOT NULL',
+  );
+  for (const {id, amount} of bookings) {
+    assert.ok(
+      amount <= (signedAmounts.get(id) ?? 0),
+      `Booking ${id} is confirmed for ${amount} paise without a signed webhook`,
+    );
+  }
+}
+
+/** A 500 and a failed job step both log a stack. */
+function assertNoLoggedError({server}: World) {
+  const errorLine = server.logLines
+    .splice(0)
+    .find(line => line.includes('"stack"'));
+  assert.ok(!errorLine, `The server logged an error: ${errorLine}`);
+}
+
+export function assertInvariants(world: World) {
+  assertNoLoggedError(world);
+  assertNoOverlap(world.server.db, world.server.clock.now());
+  assertConfirmedByWebhook(world);
+}

@@ -62,7 +62,7 @@ function isSelectable(slots: GridSlot[], run: Interval): boolean {
 }
 
 /** A slot at either end is removed. A slot in the middle becomes the last one. */
-function shortenRun(run: Interval, slot: Interval): Interval | null {
+export function shortenRun(run: Interval, slot: Interval): Interval | null {
   if (slot.start === run.start) {
     return slot.end === run.end ? null : {start: slot.end, end: run.end};
   }

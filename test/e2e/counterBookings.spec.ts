@@ -32,7 +32,7 @@ test('a counter booking needs only slots and a name', async ({
   await getButton(page, 'Save booking').click();
 
   await expect(
-    getButton(page, '7:00 – 8:00 pm, North, Imran, ₹1,200 due'),
+    getButton(page, 'Imran, ₹1,200 due, 7:00 – 8:00 pm, North'),
   ).toBeVisible();
 });
 
@@ -177,5 +177,5 @@ test('an edit is saved once its invalid phone number is corrected', async ({
 
   await page.getByLabel('Phone').fill('98765 43210');
   await getButton(page, 'Save changes').click();
-  await expect(getButton(page, /North, Imran Sheikh/)).toBeVisible();
+  await expect(getButton(page, /^Imran Sheikh, /)).toBeVisible();
 });

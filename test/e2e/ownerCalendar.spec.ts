@@ -23,7 +23,7 @@ test('an owner blocks every pitch with a reason and unblocks them', async ({
   await getButton(page, 'Block time').click();
   await expect(getButton(page, /Maintenance, Blocked/)).toHaveCount(2);
 
-  await getButton(page, /South, Maintenance/).click();
+  await getButton(page, /^Maintenance.*South$/).click();
   await getButton(page, 'Unblock').click();
   await expect(getSlot(page, '7:00 – 7:30 pm')).toBeVisible();
 });
@@ -37,7 +37,9 @@ test("a player's hold appears without a refresh and invalidates the selection", 
   await getSlot(page, '7:00 – 7:30 pm').click();
   await requestHold(player, turf, EVENING_GAME);
 
-  await expect(getButton(page, /7:00 – 8:30 pm, North, Held/)).toBeVisible();
+  await expect(
+    getButton(page, 'Held, Paying now, 7:00 – 8:30 pm, North'),
+  ).toBeVisible();
   await expect(page.getByText('Slot just taken')).toBeVisible();
   await expect(getButton(page, 'Add booking')).toBeDisabled();
 });
@@ -147,7 +149,9 @@ test('a rain closure shows its effect first, refunds players and lists the custo
   });
 
   await getButton(page, 'Done').click();
-  await expect(getButton(page, /6:00 pm – 2:00 am, \w+, Rain/)).toHaveCount(2);
+  await expect(getButton(page, /Rain, Blocked, 6:00 pm – 2:00 am/)).toHaveCount(
+    2,
+  );
   await getButton(page, 'View').click();
   await expect(getButton(page, 'Call Imran')).toBeVisible();
 });
@@ -168,6 +172,6 @@ test('a closure can cover one pitch for several days', async ({
   await getButton(page, 'Done').click();
 
   await expect(getButton(page, /Rain, Blocked/)).toHaveAccessibleName(
-    'Fri 15 Jan, 5:00 am – Mon 18 Jan, 2:00 am, South, Rain, Blocked',
+    'Rain, Blocked, Fri 15 Jan, 5:00 am – Mon 18 Jan, 2:00 am, South',
   );
 });

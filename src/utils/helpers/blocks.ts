@@ -5,10 +5,6 @@ export interface CounterBooking extends Block {
   counter: NonNullable<Block['counter']>;
 }
 
-export interface PitchInterval extends Interval {
-  pitchId: string;
-}
-
 /** The time that a request blocks. Without `pitchId` it covers every pitch. */
 export interface BlockTarget {
   start: string;

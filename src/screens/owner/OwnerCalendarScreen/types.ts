@@ -1,11 +1,11 @@
 import type {OwnerTurf} from '../../../../domain/api/ownerTurfs';
-import type {PitchInterval} from '../../../utils/helpers/blocks';
+import type {PitchRun} from '../../../../domain/rules/selection';
 
 /** The props of a sheet that stores something for the selected slots. */
 export interface SelectionSheetProps {
   isOpen: boolean;
   turf: OwnerTurf;
-  selection: PitchInterval;
+  selection: PitchRun;
   pitchName: string;
   onClose(): void;
   onDone(): void;

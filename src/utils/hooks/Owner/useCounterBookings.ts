@@ -1,9 +1,10 @@
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {LIMITS} from '../../../../domain/rules/limits';
+import type {PitchRun} from '../../../../domain/rules/selection';
 import {parseInterval, type Interval} from '../../../../domain/rules/time';
 import {queryKeys} from '../../../services/cache/queryKeys';
 import {ownerCalendarService} from '../../../services/ownerCalendarService';
-import {toBlockTarget, type PitchInterval} from '../../helpers/blocks';
+import {toBlockTarget} from '../../helpers/blocks';
 import {
   useCalendarMutation,
   type CalendarMutation,
@@ -22,7 +23,7 @@ export function useUpdateCounterBooking(
 }
 
 interface WeeklyClashOptions {
-  firstWeek: PitchInterval;
+  firstWeek: PitchRun;
   weekCount: number;
   isEnabled: boolean;
 }

@@ -5,11 +5,11 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import type {OwnerCalendar} from '../../../../../domain/api/ownerCalendar';
+import type {PitchRun} from '../../../../../domain/rules/selection';
 import {parseDayStart, parseInterval} from '../../../../../domain/rules/time';
 import {useBottomClearance} from '../../../../components/Screen/useBottomClearance';
 import {useRefreshControl} from '../../../../components/Screen/useRefreshControl';
 import {LAYOUT} from '../../../../constants/theme';
-import type {PitchInterval} from '../../../../utils/helpers/blocks';
 import {useGridScroll} from '../hooks/useGridScroll';
 import type {CalendarEntry} from '../utils/entries';
 import {
@@ -29,10 +29,10 @@ interface CalendarGridProps {
   calendar: OwnerCalendar;
   entries: CalendarEntry[];
   now: number;
-  selection: PitchInterval | null;
+  selection: PitchRun | null;
   /** The time at the top edge, in milliseconds after the day's start. It outlives a change of date. */
   scrollTimeRef: RefObject<number>;
-  onSlotPress(slot: PitchInterval): void;
+  onSlotPress(slot: PitchRun): void;
   onEntryPress(entry: CalendarEntry): void;
   onRefresh(): Promise<unknown>;
 }

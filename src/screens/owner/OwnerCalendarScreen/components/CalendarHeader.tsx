@@ -66,7 +66,7 @@ export function CalendarHeader({
       {hasOtherTurfs ? (
         <Pressable
           role="button"
-          aria-label={t('calendar.header.changeTurf', {name: turf.name})}
+          accessibilityHint={t('calendar.header.changeTurf')}
           onPress={() => setIsPickerOpen(true)}
           className="min-h-11 flex-1 justify-center active:opacity-70">
           {title}

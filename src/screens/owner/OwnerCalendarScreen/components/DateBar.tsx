@@ -33,6 +33,7 @@ export function DateBar({
     setFirstDate(addDays(date, -PAST_DAY_COUNT));
   }
 
+  const month = formatIst(parseDayStart(date), 'MMM');
   const selectDate = (value: string): void => {
     setIsMonthOpen(false);
     onChange(value);
@@ -42,7 +43,7 @@ export function DateBar({
     <View className="flex-row gap-2 pl-gutter">
       <Pressable
         role="button"
-        aria-label={t('calendar.header.chooseDate')}
+        aria-label={`${t('calendar.header.chooseDate')}: ${month}`}
         onPress={() => setIsMonthOpen(true)}
         className="w-12 items-center justify-center gap-0.5 rounded-[20px] bg-ink active:opacity-70">
         <Icon glyph={Calendar} size={20} color="onInk" />
@@ -50,7 +51,7 @@ export function DateBar({
           variant="small"
           tone="onInk"
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-          {formatIst(parseDayStart(date), 'MMM')}
+          {month}
         </AppText>
       </Pressable>
       <View className="flex-1 overflow-hidden rounded-l-[20px] pr-gutter">

@@ -101,7 +101,7 @@ export const EntryCell = memo(function EntryCellContent({
   return (
     <Pressable
       role="button"
-      aria-label={[time, pitchName, title, status].join(', ')}
+      aria-label={[title, status, time, pitchName].join(', ')}
       disabled={entry.kind === 'hold'}
       onPress={() => onPress(entry)}
       className={`absolute inset-x-0.5 overflow-hidden rounded-xl border px-2 py-1 active:opacity-70 ${classes}`}

@@ -2,8 +2,8 @@ import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import type {OwnerCalendar} from '../../../../../domain/api/ownerCalendar';
 import type {CalendarRow} from '../../../../../domain/rules/calendar';
+import type {PitchRun} from '../../../../../domain/rules/selection';
 import {isOverlapping} from '../../../../../domain/rules/time';
-import type {PitchInterval} from '../../../../utils/helpers/blocks';
 import {isTaken, type CalendarEntry} from '../utils/entries';
 import {getCellFrame, ROW_HEIGHT} from '../utils/gridLayout';
 import {EntryCell} from './EntryCell';
@@ -15,8 +15,8 @@ interface PitchColumnProps {
   entries: CalendarEntry[];
   now: number;
   width: number;
-  selection: PitchInterval | null;
-  onSlotPress(slot: PitchInterval): void;
+  selection: PitchRun | null;
+  onSlotPress(slot: PitchRun): void;
   onEntryPress(entry: CalendarEntry): void;
 }
 

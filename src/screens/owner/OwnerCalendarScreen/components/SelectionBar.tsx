@@ -6,11 +6,11 @@ import {
   formatRupees,
   formatTimeRange,
 } from '../../../../../domain/rules/format';
+import type {PitchRun} from '../../../../../domain/rules/selection';
 import {Button} from '../../../../components/Button/Button';
 import {IconButton} from '../../../../components/Button/IconButton';
 import {CloseGlyph} from '../../../../components/Icon/glyphs';
 import {AppText} from '../../../../components/Text/AppText';
-import type {PitchInterval} from '../../../../utils/helpers/blocks';
 import {useIsOnline} from '../../../../utils/hooks/useIsOnline';
 import {useCounterDraft} from '../hooks/useCounterDraft';
 import {isTaken, type CalendarEntry} from '../utils/entries';
@@ -19,7 +19,7 @@ import {NewCounterBookingSheet} from './NewCounterBookingSheet';
 
 interface SelectionBarProps {
   turf: OwnerTurf;
-  selection: PitchInterval;
+  selection: PitchRun;
   entries: CalendarEntry[];
   onClear(): void;
 }

@@ -3,10 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {Pressable} from 'react-native';
 import type {CalendarRow} from '../../../../../domain/rules/calendar';
 import {formatTime, formatTimeRange} from '../../../../../domain/rules/format';
+import type {PitchRun} from '../../../../../domain/rules/selection';
 import {CheckGlyph} from '../../../../components/Icon/glyphs';
 import {Icon} from '../../../../components/Icon/Icon';
 import {AppText, COMPACT_FONT_SCALE} from '../../../../components/Text/AppText';
-import type {PitchInterval} from '../../../../utils/helpers/blocks';
 
 interface SlotCellProps {
   row: CalendarRow;
@@ -15,7 +15,7 @@ interface SlotCellProps {
   height: number;
   isPast: boolean;
   isSelected: boolean;
-  onPress(slot: PitchInterval): void;
+  onPress(slot: PitchRun): void;
 }
 
 /** A free slot. Past and closed slots stay selectable, so that a walk-in can be recorded afterwards. */
@@ -37,6 +37,7 @@ export const SlotCell = memo(function SlotCellContent({
       role="checkbox"
       aria-checked={isSelected}
       aria-label={`${formatTimeRange(row)}, ${pitch.name}`}
+      accessibilityHint={isOpen ? undefined : t('calendar.grid.closed')}
       onPress={() => onPress({start, end, pitchId: pitch.id})}
       className={`absolute inset-x-0.5 flex-row items-center justify-center gap-1 rounded-xl border active:opacity-60 ${isSelected ? 'border-lime bg-lime' : freeClasses}`}
       style={{top, height}}>

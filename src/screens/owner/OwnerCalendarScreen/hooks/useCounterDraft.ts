@@ -3,7 +3,7 @@ import {useForm, useWatch} from 'react-hook-form';
 import type {OwnerTurf} from '../../../../../domain/api/ownerTurfs';
 import {calculateListedPrice} from '../../../../../domain/rules/counter';
 import {listPitchesForSport} from '../../../../../domain/rules/schedule';
-import type {PitchInterval} from '../../../../utils/helpers/blocks';
+import type {PitchRun} from '../../../../../domain/rules/selection';
 import {
   counterFormResolver,
   type CounterForm,
@@ -21,7 +21,7 @@ export interface CounterDraft {
 /** The form of a new counter booking. Its price follows the selection and the sport. */
 export function useCounterDraft(
   turf: OwnerTurf,
-  selection: PitchInterval,
+  selection: PitchRun,
 ): CounterDraft {
   const [selectedSport, selectSport] = useState<string>();
   const sports = turf.sports.filter(code =>

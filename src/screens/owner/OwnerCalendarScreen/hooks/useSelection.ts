@@ -1,26 +1,26 @@
 import {useCallback, useState} from 'react';
-import type {PitchInterval} from '../../../../utils/helpers/blocks';
+import type {PitchRun} from '../../../../../domain/rules/selection';
 import {toggleSlot} from '../utils/selection';
 
 interface SelectionState {
-  selection: PitchInterval | null;
-  pressSlot(slot: PitchInterval): void;
+  selection: PitchRun | null;
+  pressSlot(slot: PitchRun): void;
   clearSelection(): void;
 }
 
 /** The selected slots. A change of `date` clears them. */
 export function useSelection(
   date: string,
-  entries: PitchInterval[],
+  entries: PitchRun[],
 ): SelectionState {
-  const [selection, setSelection] = useState<PitchInterval | null>(null);
+  const [selection, setSelection] = useState<PitchRun | null>(null);
   const [selectionDate, setSelectionDate] = useState(date);
   if (selectionDate !== date) {
     setSelectionDate(date);
     setSelection(null);
   }
   const pressSlot = useCallback(
-    (slot: PitchInterval) =>
+    (slot: PitchRun) =>
       setSelection(current => toggleSlot(current, slot, entries)),
     [entries],
   );

@@ -3,15 +3,18 @@ import type {
   OwnerBooking,
   OwnerCalendar,
 } from '../../../../../domain/api/ownerCalendar';
+import {
+  parsePitchRun,
+  type PitchRun,
+} from '../../../../../domain/rules/selection';
 import {isOverlapping, parseInterval} from '../../../../../domain/rules/time';
 import {
   isCounterBooking,
   type CounterBooking,
-  type PitchInterval,
 } from '../../../../utils/helpers/blocks';
 
 /** Whatever takes time on one pitch. A block of every pitch has one entry per pitch. */
-export type CalendarEntry = PitchInterval &
+export type CalendarEntry = PitchRun &
   (
     | {kind: 'online'; booking: OwnerBooking}
     | {kind: 'counter'; block: CounterBooking}
@@ -47,22 +50,17 @@ export function listEntries({
     ...bookings.map((booking): CalendarEntry => ({
       kind: 'online',
       booking,
-      pitchId: booking.pitchId,
-      ...parseInterval(booking),
+      ...parsePitchRun(booking),
     })),
     ...holds.map((hold): CalendarEntry => ({
       kind: 'hold',
-      pitchId: hold.pitchId,
-      ...parseInterval(hold),
+      ...parsePitchRun(hold),
     })),
     ...blocks.flatMap(block => listBlockEntries(block, activePitchIds)),
   ];
 }
 
-export function isTaken(
-  target: PitchInterval,
-  entries: PitchInterval[],
-): boolean {
+export function isTaken(target: PitchRun, entries: PitchRun[]): boolean {
   return entries.some(
     entry => entry.pitchId === target.pitchId && isOverlapping(entry, target),
   );

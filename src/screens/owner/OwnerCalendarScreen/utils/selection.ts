@@ -1,36 +1,34 @@
+import {shortenRun, type PitchRun} from '../../../../../domain/rules/selection';
 import {isOverlapping} from '../../../../../domain/rules/time';
-import type {PitchInterval} from '../../../../utils/helpers/blocks';
 import {isTaken} from './entries';
 
-function shrinkSelection(
-  selection: PitchInterval,
-  slot: PitchInterval,
-): PitchInterval | null {
-  if (slot.start > selection.start) {
-    return {...selection, end: slot.start};
-  }
-  return slot.end < selection.end ? {...selection, start: slot.end} : null;
-}
-
 /**
- * The selection after a press on `slot`. A selected slot is removed. Any other slot extends the
- * selection if the time between is free on the same pitch, and otherwise replaces it.
+ * The selection after a press on `slot`. A selected slot shortens it, an adjacent slot extends it,
+ * and the second slot pressed ends a range of free time. Any other slot starts a new selection.
  */
 export function toggleSlot(
-  selection: PitchInterval | null,
-  slot: PitchInterval,
-  entries: PitchInterval[],
-): PitchInterval | null {
-  if (selection?.pitchId !== slot.pitchId) {
+  selection: PitchRun | null,
+  slot: PitchRun,
+  entries: PitchRun[],
+): PitchRun | null {
+  const {pitchId} = slot;
+  if (selection?.pitchId !== pitchId) {
     return slot;
   }
   if (isOverlapping(selection, slot)) {
-    return shrinkSelection(selection, slot);
+    const shortened = shortenRun(selection, slot);
+    return shortened && {...shortened, pitchId};
   }
   const extended = {
-    pitchId: slot.pitchId,
+    pitchId,
     start: Math.min(selection.start, slot.start),
     end: Math.max(selection.end, slot.end),
   };
-  return isTaken(extended, entries) ? slot : extended;
+  const isAdjacent =
+    slot.start === selection.end || slot.end === selection.start;
+  const isSecondSlot =
+    selection.end - selection.start === slot.end - slot.start;
+  return (isAdjacent || isSecondSlot) && !isTaken(extended, entries)
+    ? extended
+    : slot;
 }

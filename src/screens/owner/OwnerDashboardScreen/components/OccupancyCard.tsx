@@ -6,6 +6,7 @@ import type {Dashboard} from '../../../../../domain/api/ownerReports';
 import {Card} from '../../../../components/Card/Card';
 import {AppText} from '../../../../components/Text/AppText';
 import {SectionTitle} from '../../../../components/Text/SectionTitle';
+import {MONDAY_FIRST_WEEKDAYS} from '../../../../utils/helpers/scheduleLabels';
 import {
   describeWeekday,
   findBusiestCell,
@@ -14,7 +15,6 @@ import {
   type OccupancyCell,
 } from '../utils/occupancy';
 
-const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 /** The first level is for an hour without bookings. */
 const LEVEL_CLASSES = [
   'bg-muted',
@@ -64,7 +64,7 @@ function Heatmap({occupancy}: Pick<Dashboard, 'occupancy'>): ReactElement {
   const hours = listHours(occupancy);
   return (
     <View className="gap-0.5">
-      {WEEKDAYS_FROM_MONDAY.map(weekday => {
+      {MONDAY_FIRST_WEEKDAYS.map(weekday => {
         const cells = occupancy.filter(cell => cell.weekday === weekday);
         return (
           <View

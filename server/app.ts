@@ -6,7 +6,10 @@ import {createApiRouter} from './http/apiRouter';
 import {createErrorHandler} from './http/errorHandler';
 import {parseQueryString} from './http/queryString';
 import {createRequestLog} from './http/requestLog';
-import {setSecurityHeaders} from './http/securityHeaders';
+import {
+  apiSecurityHeaders,
+  setPageSecurityHeaders,
+} from './http/securityHeaders';
 import {createWebAppRouter} from './http/webApp';
 import {createPageRouter} from './pages/router';
 import {createPhotoFileHandler} from './photos/files';
@@ -18,8 +21,9 @@ export function createApp(context: ServerContext): Express {
   app.set('trust proxy', context.trustProxy);
   app.set('query parser', parseQueryString);
 
-  app.use(createRequestLog(context), setSecurityHeaders);
+  app.use(createRequestLog(context), apiSecurityHeaders);
   app.use(createApiRouter(context, handlers));
+  app.use(setPageSecurityHeaders);
   app.use('/photos', createPhotoFileHandler(context.photoDirectory));
   app.use('/app', createWebAppRouter(context.webDirectory));
   app.use(createPageRouter(context));

@@ -9,6 +9,9 @@ import type {ServerSettings} from './settings';
 import {createHttpGateway} from './vendors/httpGateway';
 import {createHttpSmsSender} from './vendors/httpSms';
 
+const LOG_BUFFER_BYTES = 8192;
+const LOG_FLUSH_INTERVAL_MS = 200;
+
 /** Builds the real dependencies from `settings`. */
 export function createContext(settings: ServerSettings): ServerContext {
   const {databaseFile, photoDirectory} = getDataPaths(settings.DATA_DIR);
@@ -22,7 +25,14 @@ export function createContext(settings: ServerSettings): ServerContext {
       key: settings.GATEWAY_KEY,
       webhookSecret: settings.GATEWAY_WEBHOOK_SECRET,
     }),
-    logger: pino({base: undefined}, pino.destination({sync: false})),
+    logger: pino(
+      {base: undefined},
+      pino.destination({
+        sync: false,
+        minLength: LOG_BUFFER_BYTES,
+        periodicFlush: LOG_FLUSH_INTERVAL_MS,
+      }),
+    ),
     publicUrl: settings.PUBLIC_URL,
     tokenCodec: createTokenCodec(settings.TOKEN_SECRET),
     trustProxy: settings.TRUST_PROXY,

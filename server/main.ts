@@ -1,6 +1,7 @@
 import {once} from 'node:events';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {createContext} from './createContext';
+import {getGazetteer} from './places/gazetteer';
 import {createServer} from './server';
 import {parseSettings, serverSettingsSchema} from './settings';
 
@@ -11,6 +12,8 @@ async function runServer(): Promise<void> {
   const settings = parseSettings(serverSettingsSchema, process.env);
   const context = createContext(settings);
   const {httpServer, jobRunner, close} = createServer(context);
+  // Built now, so that no request waits for it.
+  getGazetteer();
 
   // A vendor that hangs must not keep the server from listening.
   await Promise.race([

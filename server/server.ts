@@ -1,11 +1,12 @@
-import http from 'node:http';
+import type http from 'node:http';
 import {createApp} from './app';
 import type {ServerContext} from './context';
+import {createHttpServer} from './http/httpServer';
 import {JOBS} from './jobs/jobs';
 import {createJobRunner, type JobRunner} from './jobs/runner';
 import {createBroadcastJob} from './live/broadcast';
 import {createSocketServer} from './live/socketServer';
-import {getTurfIndex} from './turfs/turfIndex';
+import {loadAvailabilityIndex} from './reservations/availabilityIndex';
 
 export interface PitchlightServer {
   httpServer: http.Server;
@@ -19,9 +20,8 @@ export function createServer(
   context: ServerContext,
   app = createApp(context),
 ): PitchlightServer {
-  // Built before the first request, which would otherwise wait for it.
-  getTurfIndex(context.db);
-  const httpServer = http.createServer(app);
+  loadAvailabilityIndex(context);
+  const httpServer = createHttpServer(app);
   const socketServer = createSocketServer(context, httpServer);
   const jobRunner = createJobRunner(context, [
     ...JOBS,

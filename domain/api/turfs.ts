@@ -157,6 +157,7 @@ export const turfRoutes = {
     params: idParamsSchema,
     query: z.object({
       sport: sportCodeSchema.optional(),
+      pitchId: idSchema.optional(),
       duration: durationQuerySchema,
       near: instantSchema.optional(),
     }),

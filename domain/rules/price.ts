@@ -121,8 +121,9 @@ export function quoteCheapestPitch(
   pitchIds: string[],
   segments: GridSegment[],
 ): PitchQuote | null {
+  const hasPitchPrices = turf.priceBands.some(band => band.pitchId);
   let cheapest: PitchQuote | null = null;
-  for (const pitchId of pitchIds) {
+  for (const pitchId of hasPitchPrices ? pitchIds : pitchIds.slice(0, 1)) {
     const amount = calculatePrice(turf, sport, pitchId, segments);
     if (!cheapest || amount < cheapest.amount) {
       cheapest = {pitchId, amount};

@@ -11,6 +11,7 @@ export const IST_OFFSET_MINUTES = 330;
 
 const IST_OFFSET_MS = IST_OFFSET_MINUTES * MINUTE_MS;
 const EPOCH_WEEKDAY = 4;
+const ZERO_CHARACTER_CODE = 48;
 
 /** 0 is Sunday. */
 export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6] as const;
@@ -26,8 +27,24 @@ export function isOverlapping(first: Interval, second: Interval): boolean {
   return first.start < second.end && second.start < first.end;
 }
 
+const MAX_MEMOISED_MINUTES = 20_000;
+const isoByEpochMinute = new Map<number, string>();
+
+/** Memoises whole minutes, because `toISOString` is slow and slot boundaries repeat. */
 export function toIso(instant: number): string {
-  return new Date(instant).toISOString();
+  const epochMinute = instant / MINUTE_MS;
+  const memoisedIso = isoByEpochMinute.get(epochMinute);
+  if (memoisedIso) {
+    return memoisedIso;
+  }
+  const iso = new Date(instant).toISOString();
+  if (isoByEpochMinute.size === MAX_MEMOISED_MINUTES) {
+    isoByEpochMinute.clear();
+  }
+  if (Number.isInteger(epochMinute)) {
+    isoByEpochMinute.set(epochMinute, iso);
+  }
+  return iso;
 }
 
 export function parseInterval(range: {start: string; end: string}): Interval {
@@ -59,8 +76,14 @@ export function parseDayStart(date: string): number {
   return Date.parse(date) - IST_OFFSET_MS;
 }
 
+/** Reads character codes instead of slicing, because pricing a grid calls it thousands of times. */
+function parseTwoDigits(text: string, index: number): number {
+  const tens = text.charCodeAt(index) - ZERO_CHARACTER_CODE;
+  return tens * 10 + text.charCodeAt(index + 1) - ZERO_CHARACTER_CODE;
+}
+
 export function parseClockMinutes(clock: string): number {
-  return Number(clock.slice(0, 2)) * 60 + Number(clock.slice(3));
+  return parseTwoDigits(clock, 0) * 60 + parseTwoDigits(clock, 3);
 }
 
 export function parseIstDateTime(date: string, clock: string): number {

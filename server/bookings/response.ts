@@ -7,7 +7,7 @@ import {findPaymentSummary} from '../payments/queries';
 import {getCoverPhotoUrl} from '../photos/urls';
 import {listBookingRefunds} from '../refunds/queries';
 import {findBookingReview} from '../reviews/queries';
-import {findTurf, type TurfRecord} from '../turfs/queries';
+import {getBookedTurf} from '../turfs/queries';
 import {getBooking} from './access';
 import type {BookingRecord} from './queries';
 
@@ -15,20 +15,8 @@ function getTurfSummary(
   {db, publicUrl}: ServerContext,
   turfId: string,
 ): Booking['turf'] {
-  // A foreign key guarantees the turf, and a turf keeps its coordinates once it has bookings.
-  const {id, name, address, city, lat, lng, contactPhone, status, photoIds} =
-    findTurf(db, turfId) as TurfRecord & {lat: number; lng: number};
-  return {
-    id,
-    name,
-    address,
-    city,
-    lat,
-    lng,
-    contactPhone,
-    status,
-    coverPhotoUrl: getCoverPhotoUrl(publicUrl, photoIds[0]),
-  };
+  const {coverPhotoId, ...fields} = getBookedTurf(db, turfId);
+  return {coverPhotoUrl: getCoverPhotoUrl(publicUrl, coverPhotoId), ...fields};
 }
 
 function getPendingMove(

@@ -1,5 +1,6 @@
 import Sqlite from 'better-sqlite3';
 import {migrateDatabase} from './migrate';
+import {createQueryCache} from './queryCache';
 import {createWriteQueue, type WriteQueue} from './writeQueue';
 
 const BUSY_TIMEOUT_MS = 30_000;
@@ -9,6 +10,10 @@ export interface Database {
   connection: Sqlite.Database;
   get<Row>(sql: string, ...parameters: unknown[]): Row | undefined;
   all<Row>(sql: string, ...parameters: unknown[]): Row[];
+  allTuples<Row extends unknown[]>(
+    sql: string,
+    ...parameters: unknown[]
+  ): Row[];
   /** Returns the first column of a query that always yields one number, such as a count. */
   getNumber(sql: string, ...parameters: unknown[]): number;
   /** Returns the number of changed rows. Call it inside `write`. */
@@ -30,18 +35,12 @@ export function openDatabase(filename: string): Database {
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
+  // Each write's savepoint journal would otherwise spill to a temporary file.
+  connection.pragma('temp_store = MEMORY');
   // Erased personal data must not remain in free pages.
   connection.pragma('secure_delete = ON');
 
-  const statements = new Map<string, Sqlite.Statement>();
-  function getStatement(sql: string): Sqlite.Statement {
-    let statement = statements.get(sql);
-    if (!statement) {
-      statement = connection.prepare(sql);
-      statements.set(sql, statement);
-    }
-    return statement;
-  }
+  const getQuery = createQueryCache(connection);
 
   const runInTransaction = connection.transaction((operation: () => unknown) =>
     operation(),
@@ -49,15 +48,21 @@ export function openDatabase(filename: string): Database {
 
   return {
     connection,
-    get: <Row>(sql: string, ...parameters: unknown[]) =>
-      getStatement(sql).get(...parameters) as Row | undefined,
-    all: <Row>(sql: string, ...parameters: unknown[]) =>
-      getStatement(sql).all(...parameters) as Row[],
+    get<Row>(sql: string, ...parameters: unknown[]) {
+      const {statement, toRow} = getQuery(sql);
+      const values = statement.get(...parameters);
+      return values && (toRow(values) as Row);
+    },
+    all<Row>(sql: string, ...parameters: unknown[]) {
+      const {statement, toRow} = getQuery(sql);
+      return statement.all(...parameters).map(toRow) as Row[];
+    },
+    allTuples: <Row>(sql: string, ...parameters: unknown[]) =>
+      getQuery(sql).statement.all(...parameters) as Row[],
     getNumber: (sql, ...parameters) =>
-      getStatement(sql)
-        .pluck()
-        .get(...parameters) as number,
-    run: (sql, ...parameters) => getStatement(sql).run(...parameters).changes,
+      getQuery(sql).statement.get(...parameters)?.[0] as number,
+    run: (sql, ...parameters) =>
+      getQuery(sql).statement.run(...parameters).changes,
     read: <Result>(operation: () => Result) =>
       runInTransaction(operation) as Result,
     ...createWriteQueue(connection),

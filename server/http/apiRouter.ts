@@ -1,4 +1,4 @@
-import express, {Router, type RequestHandler} from 'express';
+import express, {Router, type RequestHandler, type Response} from 'express';
 import type {Route} from '../../domain/api/route';
 import {routes, type RouteName, type Routes} from '../../domain/api/routes';
 import {HOUR_MS, MINUTE_MS} from '../../domain/rules/time';
@@ -44,6 +44,17 @@ export function createUserGuards(context: ServerContext): RequestHandler[] {
   ];
 }
 
+/** Unlike `response.json`, does not parse and rebuild the content type for each response. */
+function sendJson(response: Response, status: number, value: unknown): void {
+  const body = JSON.stringify(value);
+  response
+    .writeHead(status, {
+      'Content-Type': 'application/json; charset=utf-8',
+      'Content-Length': Buffer.byteLength(body),
+    })
+    .end(body);
+}
+
 function createResponder(
   context: ServerContext,
   route: Route,
@@ -67,7 +78,7 @@ function createResponder(
     } else if (route.responseType) {
       response.type(route.responseType).send(result);
     } else {
-      response.status(route.status ?? 200).json(result);
+      sendJson(response, route.status ?? 200, result);
     }
   };
 }

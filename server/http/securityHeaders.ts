@@ -1,6 +1,13 @@
 import helmet from 'helmet';
 
-export const setSecurityHeaders = helmet({
+/** The headers that matter for JSON and CSV. Pages and files get the full set. */
+export const apiSecurityHeaders = [
+  helmet.strictTransportSecurity(),
+  helmet.xContentTypeOptions(),
+  helmet.xFrameOptions({action: 'deny'}),
+];
+
+export const setPageSecurityHeaders = helmet({
   contentSecurityPolicy: {
     useDefaults: false,
     directives: {

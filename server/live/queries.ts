@@ -27,6 +27,23 @@ export function listLiveEvents(
   );
 }
 
+/** Turfs whose reservations changed after `afterSequence`, or null when some of those events have been pruned. */
+export function listChangedTurfIds(
+  db: Database,
+  afterSequence: number,
+): string[] | null {
+  const rows = db.allTuples<[string]>(
+    'SELECT DISTINCT turf_id FROM live_events WHERE sequence > ? AND turf_id IS NOT NULL',
+    afterSequence,
+  );
+  // Checked last, because another process can prune between the two queries.
+  const firstEvent = db.get(
+    'SELECT 1 FROM live_events WHERE sequence = ?',
+    afterSequence + 1,
+  );
+  return firstEvent ? rows.flat() : null;
+}
+
 export function deleteOldLiveEvents(db: Database, limit: number): number {
   return db.run(
     'DELETE FROM live_events WHERE sequence <= ? LIMIT ?',

@@ -123,12 +123,9 @@ function createGazetteer(): Gazetteer {
       return results.map(toPlace);
     },
     findNearestPlace(point) {
+      const distancesKm = labelPlaces.map(place => getDistanceKm(point, place));
       return toPlace(
-        labelPlaces.reduce((nearest, place) =>
-          getDistanceKm(point, place) < getDistanceKm(point, nearest)
-            ? place
-            : nearest,
-        ),
+        labelPlaces[distancesKm.indexOf(Math.min(...distancesKm))]!,
       );
     },
   };
@@ -136,7 +133,7 @@ function createGazetteer(): Gazetteer {
 
 let gazetteer: Gazetteer | undefined;
 
-/** Builds the index on first use, which keeps it out of the server's start-up. */
+/** Builds the index on first use. */
 export function getGazetteer(): Gazetteer {
   gazetteer ??= createGazetteer();
   return gazetteer;

@@ -10,7 +10,6 @@ import {
 } from '../../domain/rules/time';
 import type {DataContext} from '../context';
 import type {Database} from '../db/database';
-import type {PublishedTurf} from '../turfs/publishedTurf';
 import {createTextMatcher} from '../turfs/searchText';
 import type {IndexedTurf} from '../turfs/turfIndex';
 import {
@@ -78,15 +77,18 @@ export function isCandidate(
 }
 
 export function createRunSearch(
-  {
+  filter: TurfFilter,
+  entry: IndexedTurf,
+  sport = filter.sport,
+): RunSearch {
+  const {db, now, durationMs} = filter;
+  return {
     db,
     now,
+    entry,
+    sports: sport ? [sport] : entry.turf.sports,
     durationMs,
-    sport,
-  }: Pick<TurfFilter, 'db' | 'now' | 'durationMs' | 'sport'>,
-  turf: PublishedTurf,
-): RunSearch {
-  return {db, now, turf, sports: sport ? [sport] : turf.sports, durationMs};
+  };
 }
 
 /** Prefers the day's own grid to the hours after midnight that belong to the previous day's. */
@@ -94,26 +96,26 @@ function findRunOnDay(
   search: RunSearch,
   dayStart: number,
 ): FreeRun | undefined {
-  const opensAt = getGridInterval(search.turf, dayStart)?.start ?? dayStart;
+  const opensAt =
+    getGridInterval(search.entry.turf, dayStart)?.start ?? dayStart;
   return (
     findFirstRun(search, {start: opensAt, end: dayStart + DAY_MS}) ??
     findFirstRun(search, {start: dayStart, end: opensAt})
   );
 }
 
-/** Returns undefined when the requested time is not free. It may also skip offers above `maxAmount`. */
+/** Returns undefined when the requested time is not free. */
 export function findOffer(
   filter: TurfFilter,
-  turf: PublishedTurf,
-  maxAmount?: number,
+  entry: IndexedTurf,
 ): Offer | undefined {
   if (filter.dayStart === undefined) {
-    return {amount: getBasePrice(turf, filter.sport)};
+    return {amount: getBasePrice(entry.turf, filter.sport)};
   }
-  const search = createRunSearch(filter, turf);
+  const search = createRunSearch(filter, entry);
   const run =
     filter.start === undefined
       ? findRunOnDay(search, filter.dayStart)
-      : findRunAt(search, filter.start, maxAmount);
+      : findRunAt(search, filter.start);
   return run && {amount: run.amount, run};
 }

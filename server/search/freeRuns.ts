@@ -1,17 +1,18 @@
 import type {FreeTime} from '../../domain/api/turfs';
-import {quoteRun, type Reservation} from '../../domain/rules/availability';
-import {getGridDayStart, listSlotIntervals} from '../../domain/rules/slots';
+import {quoteRun} from '../../domain/rules/availability';
+import {getGridDayStart, getGridInterval} from '../../domain/rules/slots';
 import {
   DAY_MS,
   HOUR_MS,
+  MINUTE_MS,
   getDayStart,
   toIso,
   toIstDate,
   type Interval,
 } from '../../domain/rules/time';
 import type {Database} from '../db/database';
-import {listReservations} from '../reservations/queries';
-import type {PublishedTurf} from '../turfs/publishedTurf';
+import type {IndexedTurf} from '../turfs/turfIndex';
+import {listEntryReservations} from '../reservations/availabilityIndex';
 
 /** Before work, after work and late evening. The last two are on the next day. */
 const POPULAR_START_HOURS = [6, 18, 20, 24 + 6, 24 + 18];
@@ -22,8 +23,9 @@ const FIRST_NEAREST_SPAN_MS = 3 * HOUR_MS;
 export interface RunSearch {
   db: Database;
   now: number;
-  turf: PublishedTurf;
+  entry: IndexedTurf;
   sports: string[];
+  pitchId?: string;
   durationMs: number;
 }
 
@@ -49,16 +51,21 @@ export function toFreeTime({
   };
 }
 
-/** The run at `start` in the cheapest sport that can be held, given `reservations`. */
-function quoteCheapestRun(
-  {turf, sports, durationMs, now}: RunSearch,
+/** The run at `start` in the cheapest sport that can be held. */
+export function findRunAt(
+  {db, entry, sports, pitchId, durationMs, now}: RunSearch,
   start: number,
-  reservations: Reservation[],
 ): FreeRun | undefined {
   const end = start + durationMs;
+  const reservations = listEntryReservations(db, entry, {start, end}, now);
   let cheapest: FreeRun | undefined;
   for (const sport of sports) {
-    const quote = quoteRun(turf, {sport, start, end}, reservations, now);
+    const quote = quoteRun(
+      entry.turf,
+      {sport, pitchId, start, end},
+      reservations,
+      now,
+    );
     if (
       typeof quote !== 'string' &&
       (!cheapest || quote.amount < cheapest.amount)
@@ -75,43 +82,33 @@ function quoteCheapestRun(
   return cheapest;
 }
 
-/** Returns undefined when the run at `start` cannot be held, or cannot cost `maxAmount` or less. */
-export function findRunAt(
-  search: RunSearch,
-  start: number,
-  maxAmount = Infinity,
-): FreeRun | undefined {
-  // Reservations can only rule a run out or raise its price, so this quote often saves the query.
-  const bestCase = quoteCheapestRun(search, start, []);
-  if (!bestCase || bestCase.amount > maxAmount) {
-    return undefined;
-  }
-  const reservations = listReservations(
-    search.db,
-    search.turf.id,
-    bestCase,
-    search.now,
-  );
-  return reservations.length === 0
-    ? bestCase
-    : quoteCheapestRun(search, start, reservations);
-}
-
 /** The start of each slot in `window` that has not started, in order. */
 function* iterateSlotStarts(
-  {turf, now}: RunSearch,
+  {entry: {turf}, now}: RunSearch,
   window: Interval,
 ): Generator<number> {
   const from = Math.max(window.start, now + 1);
+  const slotMs = turf.slotMinutes * MINUTE_MS;
   for (
     let dayStart = getGridDayStart(turf, from);
     dayStart < window.end;
     dayStart += DAY_MS
   ) {
-    for (const {start} of listSlotIntervals(turf, dayStart)) {
-      if (start >= from && start < window.end) {
-        yield start;
-      }
+    const grid = getGridInterval(turf, dayStart);
+    if (!grid) {
+      continue;
+    }
+    const skippedSlotCount = Math.max(
+      0,
+      Math.ceil((from - grid.start) / slotMs),
+    );
+    const end = Math.min(grid.end, window.end);
+    for (
+      let start = grid.start + skippedSlotCount * slotMs;
+      start < end;
+      start += slotMs
+    ) {
+      yield start;
     }
   }
 }

@@ -48,7 +48,7 @@ export function listAlternativeStarts(
   let maxOffsetMs = MAX_ALTERNATIVE_OFFSET_MS;
 
   scanByDistance(index, filter, circle, 0, ({entry}) => {
-    const search = createRunSearch(filter, entry.turf);
+    const search = createRunSearch(filter, entry);
     for (const start of iterateNearestStarts(
       search,
       requestedStart,

@@ -4,8 +4,11 @@ import type {Bounds} from '../../domain/rules/geo';
 import {parseIstDateTime, toIstClock, toIstDate} from '../../domain/rules/time';
 import type {Handlers} from '../http/handler';
 import {mapPage} from '../http/paging';
-import {getPublishedTurf} from '../turfs/access';
-import {getTurfIndex, type TurfIndex} from '../turfs/turfIndex';
+import {
+  getAvailabilityEntry,
+  getAvailabilityIndex,
+} from '../reservations/availabilityIndex';
+import type {TurfIndex} from '../turfs/turfIndex';
 import {toTurfCard} from '../turfs/views';
 import {
   createRunSearch,
@@ -24,14 +27,14 @@ type SearchRoutes = typeof searchRoutes &
 /** A card's times are all for one sport: the one searched for, or else the turf's first. */
 function listCardTimes(
   filter: TurfFilter,
-  {entry: {turf}, run}: SearchResult,
+  {entry, run}: SearchResult,
   count: number,
 ): FreeTime[] | undefined {
-  if (count === 0 || turf.ownerId === filter.callerId) {
+  if (count === 0 || entry.turf.ownerId === filter.callerId) {
     return undefined;
   }
-  const sport = run?.sport ?? filter.sport ?? turf.sports[0];
-  const search = createRunSearch({...filter, sport}, turf);
+  const sport = run?.sport ?? filter.sport ?? entry.turf.sports[0];
+  const search = createRunSearch(filter, entry, sport);
   return listSuggestedRuns(search, run?.start ?? filter.now, count).map(
     toFreeTime,
   );
@@ -46,7 +49,7 @@ function listPins(
   index.byLatitude.scanBounds(
     bounds,
     entry => {
-      const offer = isCandidate(filter, entry) && findOffer(filter, entry.turf);
+      const offer = isCandidate(filter, entry) && findOffer(filter, entry);
       if (offer) {
         const {id, name, lat, lng} = entry.turf;
         pins.push({id, name, lat, lng, amount: offer.amount});
@@ -61,36 +64,29 @@ function listPins(
 
 export const searchHandlers: Handlers<SearchRoutes> = {
   searchTurfs(context, {caller, query}) {
-    const index = getTurfIndex(context.db);
     const filter = parseFilters(context, caller.id, query);
-    return context.db.read(() =>
-      mapPage(searchTurfs(index, filter, query), result =>
-        toTurfCard(context.publicUrl, result.entry.turf, {
-          distanceKm: Math.round(result.distanceKm * 100) / 100,
-          match: result.run && toFreeTime(result.run),
-          freeTimes: listCardTimes(filter, result, query.freeTimeCount),
-        }),
-      ),
+    const page = searchTurfs(getAvailabilityIndex(context.db), filter, query);
+    return mapPage(page, result =>
+      toTurfCard(context.publicUrl, result.entry.turf, {
+        distanceKm: Math.round(result.distanceKm * 100) / 100,
+        match: result.run && toFreeTime(result.run),
+        freeTimes: listCardTimes(filter, result, query.freeTimeCount),
+      }),
     );
   },
 
   listTurfPins(context, {caller, query}) {
-    const index = getTurfIndex(context.db);
     const filter = parseFilters(context, caller.id, query);
-    const items = context.db.read(() => listPins(index, filter, query));
+    const items = listPins(getAvailabilityIndex(context.db), filter, query);
     return {items, nextCursor: null};
   },
 
   listAlternativeTimes(context, {caller, query}) {
-    const index = getTurfIndex(context.db);
-    const filter = parseFilters(context, caller.id, query);
-    const starts = context.db.read(() =>
-      listAlternativeStarts(
-        index,
-        filter,
-        query,
-        parseIstDateTime(query.date, query.start),
-      ),
+    const starts = listAlternativeStarts(
+      getAvailabilityIndex(context.db),
+      parseFilters(context, caller.id, query),
+      query,
+      parseIstDateTime(query.date, query.start),
     );
     const items = starts.map(start => ({
       date: toIstDate(start),
@@ -100,14 +96,10 @@ export const searchHandlers: Handlers<SearchRoutes> = {
   },
 
   listFreeTimes(context, {caller, params, query}) {
+    const entry = getAvailabilityEntry(context.db, params.id);
     const filter = parseFilters(context, caller.id, query);
-    const search = createRunSearch(
-      filter,
-      getPublishedTurf(context.db, params.id),
-    );
-    const runs = context.db.read(() =>
-      listNearestRuns(search, query.near ?? filter.now),
-    );
+    const search = {...createRunSearch(filter, entry), pitchId: query.pitchId};
+    const runs = listNearestRuns(search, query.near ?? filter.now);
     return {items: runs.map(toFreeTime), nextCursor: null};
   },
 };

@@ -79,11 +79,7 @@ export function searchTurfs(
       return false;
     }
     const {entry, distanceKm} = candidate;
-    const offer = findOffer(
-      filter,
-      entry.turf,
-      isSortedByPrice ? maxRank : Infinity,
-    );
+    const offer = findOffer(filter, entry);
     if (!offer) {
       return true;
     }

@@ -1,3 +1,4 @@
+import type {Booking} from '../../domain/api/bookings';
 import type {OwnerTurf} from '../../domain/api/ownerTurfs';
 import {DAY_MS} from '../../domain/rules/time';
 import type {Database} from '../db/database';
@@ -27,6 +28,19 @@ const SELECT_TURFS = `
 export function findTurf(db: Database, turfId: string): TurfRecord | undefined {
   const row = db.get<{json: string}>(`${SELECT_TURFS} WHERE id = ?`, turfId);
   return row && JSON.parse(row.json);
+}
+
+type BookedTurf = Omit<Booking['turf'], 'coverPhotoUrl'> & {
+  coverPhotoId: string | null;
+};
+
+/** A foreign key guarantees a booking's turf, and a turf keeps its coordinates once it has bookings. */
+export function getBookedTurf(db: Database, turfId: string): BookedTurf {
+  return db.get(
+    `SELECT id, name, address, city, lat, lng, contact_phone AS contactPhone, status, photo_ids ->> 0 AS coverPhotoId
+     FROM turfs WHERE id = ?`,
+    turfId,
+  ) as BookedTurf;
 }
 
 /** Oldest first. */

@@ -5,7 +5,10 @@ import {getGridInterval} from '../../domain/rules/slots';
 import {parseDayStart, toIso} from '../../domain/rules/time';
 import type {Handlers} from '../http/handler';
 import {slicePage} from '../http/paging';
-import {listReservations} from '../reservations/queries';
+import {
+  getAvailabilityEntry,
+  listEntryReservations,
+} from '../reservations/availabilityIndex';
 import {listActiveSports} from '../sports/queries';
 import {getPublishedTurf} from './access';
 import {toTurfView} from './views';
@@ -23,16 +26,25 @@ export const turfHandlers: Handlers<TurfRoutes> = {
 
   getSlots({db, clock}, {params, query: {date, sport}}) {
     const now = clock.now();
-    const turf = getPublishedTurf(db, params.id);
+    const entry = getAvailabilityEntry(db, params.id);
     const dayStart = parseDayStart(date);
-    const grid = getGridInterval(turf, dayStart);
-    const reservations = grid ? listReservations(db, turf.id, grid, now) : [];
-    const slots = buildSlotGrid(turf, {dayStart, sport}, reservations, now);
+    const grid = getGridInterval(entry.turf, dayStart);
+    const reservations = grid
+      ? listEntryReservations(db, entry, grid, now)
+      : [];
+    const slots = buildSlotGrid(
+      entry.turf,
+      {dayStart, sport},
+      reservations,
+      now,
+    );
     return {
-      slots: slots.map(slot => ({
-        ...slot,
-        start: toIso(slot.start),
-        end: toIso(slot.end),
+      slots: slots.map(({start, end, status, freePitchIds, price}) => ({
+        start: toIso(start),
+        end: toIso(end),
+        status,
+        freePitchIds,
+        price,
       })),
     };
   },

@@ -1,6 +1,7 @@
-// Published turfs in memory. It holds no availability, and each use first checks `turf_revisions`.
+// Published turfs in memory. Each use first checks `turf_revisions`.
 import assert from 'node:assert';
 import type {Database} from '../db/database';
+import type {ReservationSnapshot} from '../reservations/snapshot';
 import {listActiveSports} from '../sports/queries';
 import {toPublishedTurf, type PublishedTurf} from './publishedTurf';
 import {
@@ -22,10 +23,13 @@ export interface IndexedTurf {
   /** Unique, so it breaks every tie in a sort order. */
   rowNumber: number;
   turf: PublishedTurf;
+  /** Maintained by `getAvailabilityIndex`, like `liveEventSequence`. */
+  reservations: ReservationSnapshot | undefined;
 }
 
 export interface TurfIndex {
   revision: number;
+  liveEventSequence: number;
   byId: Map<string, IndexedTurf>;
   byLatitude: SortedPointList<IndexedTurf>;
   byRatingRank: SortedPointList<IndexedTurf>;
@@ -53,6 +57,7 @@ function getLowestHourlyPrice(turf: PublishedTurf): number {
 function createEmptyIndex(db: Database): TurfIndex {
   const index: TurfIndex = {
     revision: 0,
+    liveEventSequence: 0,
     byId: new Map(),
     byLatitude: new SortedPointList(({lat}) => lat),
     byRatingRank: new SortedPointList(({turf}) => getRatingRank(turf)),
@@ -72,7 +77,20 @@ function loadPublishedTurf(
   return turf && toPublishedTurf(turf, listActiveSports(db));
 }
 
+/** Returns a function that maps equal JSON values to one object. Many turfs share hours and bands. */
+function createInterner(): <Value>(value: Value) => Value {
+  const valueByJson = new Map();
+  return value => {
+    const json = JSON.stringify(value);
+    if (!valueByJson.has(json)) {
+      valueByJson.set(json, value);
+    }
+    return valueByJson.get(json);
+  };
+}
+
 function loadEntries(db: Database, changes: TurfChange[]): IndexedTurf[] {
+  const internValue = createInterner();
   return changes.flatMap(({turfId, rowNumber}) => {
     const turf = loadPublishedTurf(db, turfId);
     if (!turf || rowNumber === null) {
@@ -81,7 +99,20 @@ function loadEntries(db: Database, changes: TurfChange[]): IndexedTurf[] {
     const searchText = buildSearchText(
       `${turf.name} ${turf.address} ${turf.city}`,
     );
-    return {lat: turf.lat, lng: turf.lng, searchText, rowNumber, turf};
+    return {
+      lat: turf.lat,
+      lng: turf.lng,
+      searchText,
+      rowNumber,
+      turf: {
+        ...turf,
+        sports: internValue(turf.sports),
+        facilities: internValue(turf.facilities),
+        openingHours: internValue(turf.openingHours),
+        priceBands: turf.priceBands.map(internValue),
+      },
+      reservations: undefined,
+    };
   });
 }
 

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import {secureUrlSchema} from './vendors/secureUrl';
 
-const requiredTextSchema = z.string('is required').min(1, 'is required');
+const requiredTextSchema = z.string('is required').regex(/\S/, 'is required');
 
 function createCountSchema(defaultValue: number): z.ZodType<number> {
   return z.coerce.number().int().positive().default(defaultValue);

@@ -1,5 +1,6 @@
 import {buildWebhookRequest} from '../standIns/gateway/webhooks';
-import {WEBHOOK_SECRET, type TestServer} from '../support/server';
+import type {TestServer} from '../support/server';
+import {WEBHOOK_SECRET} from '../support/vendors';
 import {listMissingOutcomes} from './outcomes';
 import {runModel} from './runModel';
 

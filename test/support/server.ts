@@ -13,13 +13,15 @@ import {openDatabase} from '../../server/db/database';
 import {createServer} from '../../server/server';
 import {createHttpGateway} from '../../server/vendors/httpGateway';
 import {createHttpSmsSender} from '../../server/vendors/httpSms';
-import {startGateway} from '../standIns/gateway';
-import {startSmsRelay} from '../standIns/sms';
 import {createApiClient} from './apiClient';
 import {DEFAULT_NOW, createMovableClock} from './clock';
+import {
+  startVendors,
+  TOKEN_SECRET,
+  VENDOR_KEY,
+  WEBHOOK_SECRET,
+} from './vendors';
 
-const VENDOR_KEY = 'test-vendor-key';
-export const WEBHOOK_SECRET = 'test-webhook-secret';
 const UNLIMITED = Number.MAX_SAFE_INTEGER;
 
 export interface TestServerOptions {
@@ -44,11 +46,7 @@ export async function startTestServer({
   webDirectory,
   rateLimits,
 }: TestServerOptions = {}) {
-  const smsRelay = await startSmsRelay({key: VENDOR_KEY});
-  const gateway = await startGateway({
-    key: VENDOR_KEY,
-    webhookSecret: WEBHOOK_SECRET,
-  });
+  const {smsRelay, gateway, close: closeVendors} = await startVendors();
   const directory = dataDirectory ?? createTemporaryDirectory();
   const {databaseFile, photoDirectory} = getDataPaths(directory);
   mkdirSync(photoDirectory, {recursive: true});
@@ -66,7 +64,7 @@ export async function startTestServer({
     logger: pino({}, {write: line => logLines.push(line)}),
     // Assigned below, once the port is known.
     publicUrl: '',
-    tokenCodec: createTokenCodec('test-token-secret-of-at-least-32-characters'),
+    tokenCodec: createTokenCodec(TOKEN_SECRET),
     trustProxy: 0,
     supportEmail: 'support@pitchlight.example',
     photoDirectory,
@@ -108,7 +106,7 @@ export async function startTestServer({
     async close() {
       const closing = server.close();
       server.httpServer.closeAllConnections();
-      await Promise.all([closing, gateway.close(), smsRelay.close()]);
+      await Promise.all([closing, closeVendors()]);
       rmSync(directory, {recursive: true, force: true});
     },
   };

@@ -89,7 +89,7 @@ test('a player who set an alert books the slot after its player cancels', async 
     user: otherPlayer,
     path: `bookings/${booking.id}`,
   });
-  await getButton(otherPage, 'Cancel booking').click();
+  await otherPage.getByRole('button', {name: 'Cancel booking'}).click();
   await getButton(otherPage, 'Cancel and refund').click();
 
   await getButton(page, 'Back').click();

@@ -71,7 +71,7 @@ export function BookingTicket({
   status,
 }: BookingTicketProps): ReactElement {
   return (
-    <View className="pt-14">
+    <View className="pt-[68px]">
       <Card isPadded={false}>
         <View className="gap-3 px-4 pb-2 pt-11">
           <AppText role="heading" variant="heading" className="text-center">
@@ -85,7 +85,7 @@ export function BookingTicket({
           <BookingDetails booking={booking} />
         </View>
       </Card>
-      <View className="pointer-events-none absolute -top-4 left-0 right-0 items-center">
+      <View className="pointer-events-none absolute -top-1 left-0 right-0 items-center">
         <StatusDisc icon={status.icon} tone={status.tone} />
       </View>
     </View>

@@ -76,17 +76,17 @@ export function ReminderPicker({
           aria-label={t('booking.reminder.options')}
           className="flex-row flex-wrap gap-2 py-2">
           {futureOptions.map(minutes => (
-            <Chip
-              key={minutes}
-              label={formatDuration(minutes)}
-              accessibilityLabel={t('booking.reminder.option', {
-                duration: formatDuration(minutes),
-              })}
-              isSelected={minutes === reminderMinutes}
-              isDisabled={!isOnline}
-              onPress={() => setReminderMinutes(minutes)}
-              className="grow basis-[28%]"
-            />
+            <View key={minutes} className="min-w-[28%] grow">
+              <Chip
+                label={formatDuration(minutes)}
+                accessibilityLabel={t('booking.reminder.option', {
+                  duration: formatDuration(minutes),
+                })}
+                isSelected={minutes === reminderMinutes}
+                isDisabled={!isOnline}
+                onPress={() => setReminderMinutes(minutes)}
+              />
+            </View>
           ))}
         </View>
       )}

@@ -39,7 +39,7 @@ test('pressing a notification marks it read and opens its booking', async ({
 
   await page.getByRole('button', {name: 'Booking confirmed Unread'}).click();
   await expect(page).toHaveURL(`./bookings/${booking.id}`);
-  await page.getByRole('button', {name: 'Back'}).click();
+  await page.getByRole('button', {name: 'Back', exact: true}).click();
 
   await expect(
     page.getByRole('button', {name: 'Booking confirmed'}),

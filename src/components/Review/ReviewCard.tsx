@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {Review} from '../../../domain/api/reviews';
 import {formatIst} from '../../../domain/rules/format';
+import {Avatar} from '../Avatar/Avatar';
 import {Card} from '../Card/Card';
 import {Stars} from '../Rating/Stars';
 import {AppText} from '../Text/AppText';
@@ -16,18 +17,11 @@ interface ReviewCardProps {
 export function ReviewCard({review, action}: ReviewCardProps): ReactElement {
   const {t} = useTranslation();
   const authorName = review.authorName || t('booking.reviews.anonymous');
-  const [initial] = authorName.toUpperCase();
   const date = formatIst(Date.parse(review.createdAt), 'D MMM YYYY');
   return (
     <Card className="gap-2">
       <View className="flex-row items-center gap-3">
-        <View
-          aria-hidden
-          className="h-10 w-10 items-center justify-center rounded-full bg-violet-tint">
-          <AppText variant="cardTitle" tone="violet" allowFontScaling={false}>
-            {initial}
-          </AppText>
-        </View>
+        <Avatar name={authorName} variant="author" />
         <View className="flex-1">
           <AppText variant="label" numberOfLines={1}>
             {authorName}

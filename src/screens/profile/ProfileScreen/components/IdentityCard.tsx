@@ -3,6 +3,7 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {User} from '../../../../../domain/api/account';
+import {Avatar} from '../../../../components/Avatar/Avatar';
 import {Button} from '../../../../components/Button/Button';
 import {IconButton} from '../../../../components/Button/IconButton';
 import {Card} from '../../../../components/Card/Card';
@@ -17,17 +18,10 @@ export function IdentityCard({user}: {user: User}): ReactElement {
   const {t} = useTranslation();
   const [isEditing, setIsEditing] = useState(false);
   const nameForm = useNameForm(user.name, () => setIsEditing(false));
-  const [initial] = user.name.toUpperCase();
   return (
     <Card className="gap-4">
       <View className="flex-row items-center gap-3">
-        <View
-          aria-hidden
-          className="h-14 w-14 items-center justify-center rounded-full bg-lime">
-          <AppText variant="title" tone="onLime" allowFontScaling={false}>
-            {initial}
-          </AppText>
-        </View>
+        <Avatar name={user.name} variant="profile" />
         <View className="flex-1">
           <AppText variant="subheading" numberOfLines={2}>
             {user.name}

@@ -12,17 +12,15 @@ export interface StoredTurfEdit extends TurfEdit {
 
 const getEditKey = (turfId: string): string => `turfEdit:${turfId}`;
 
-/** The id of the turf being added. It is stable until released, so creation is safe to retry. */
-export async function reserveNewTurfId(): Promise<string> {
-  const turfId = (await userStorage.getItem(NEW_TURF_ID_KEY)) ?? createUuid();
+/** The id of the turf being added. It stays the same until it is among `savedIds`, so creation is safe to retry. */
+export async function reserveNewTurfId(savedIds: string[]): Promise<string> {
+  const reservedId = await userStorage.getItem(NEW_TURF_ID_KEY);
+  if (reservedId !== null && !savedIds.includes(reservedId)) {
+    return reservedId;
+  }
+  const turfId = createUuid();
   await userStorage.setItem(NEW_TURF_ID_KEY, turfId);
   return turfId;
-}
-
-export async function releaseNewTurfId(turfId: string): Promise<void> {
-  if ((await userStorage.getItem(NEW_TURF_ID_KEY)) === turfId) {
-    await userStorage.removeItem(NEW_TURF_ID_KEY);
-  }
 }
 
 export async function readTurfEdit(

@@ -18,9 +18,9 @@ export function TurfEditorScreen({
 }: StackScreenProps<'TurfEditor'>): ReactElement {
   const {t} = useTranslation();
   const {turfId: requestedId, step} = route.params ?? {};
-  const session = useEditorSession(requestedId);
   const turfsQuery = useOwnerTurfs();
   const sportsQuery = useSports();
+  const session = useEditorSession(requestedId, turfsQuery.data);
   const turf = turfsQuery.data?.find(
     ({id}) => id === (requestedId ?? session?.turfId),
   );

@@ -5,13 +5,11 @@ import {Notice} from '../../../../components/Notice/Notice';
 import {Sheet} from '../../../../components/Sheet/Sheet';
 import {AppText} from '../../../../components/Text/AppText';
 import type {TurfEditor} from '../hooks/useTurfEditor';
-import {pickFields} from '../utils/merge';
 import {listStepsOfFields} from '../utils/steps';
-import {toTurfValues} from '../utils/turfValues';
 
 /** Asks which version to keep of the fields that another device also changed. */
 export function ConflictSheet({
-  editor: {turf, form, saver},
+  editor: {form, saver},
 }: {
   editor: TurfEditor;
 }): ReactElement {
@@ -26,16 +24,13 @@ export function ConflictSheet({
       title={t('editor.conflict.title')}
       onClose={saver.dismissReport}
       footer={
-        conflict &&
-        turf && (
+        conflict && (
           <>
             <Button
               label={t('editor.conflict.keepSaved')}
               onPress={() => {
                 saver.dismissReport();
-                form.updateValues(
-                  pickFields(toTurfValues(turf), conflict.fieldNames),
-                );
+                form.discardFields(conflict.fieldNames);
               }}
             />
             <Button

@@ -82,7 +82,7 @@ export function OverviewPage({editor}: {editor: TurfEditor}): ReactElement {
       />
       <StepList editor={editor} />
       <UnpublishButton editor={editor} />
-      {turf && status !== 'suspended' && <DeleteTurfButton turf={turf} />}
+      {turf?.status === 'draft' && <DeleteTurfButton turf={turf} />}
     </Screen>
   );
 }

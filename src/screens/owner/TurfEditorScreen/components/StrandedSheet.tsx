@@ -23,6 +23,15 @@ export function StrandedSheet({
   const counterBookings =
     turf?.strandedCounterBookings.filter(isCounterBooking) ?? [];
   const count = bookings.length + counterBookings.length;
+
+  function openBooking(bookingId: string): void {
+    // With other bookings listed, the sheet shows again when the owner comes back.
+    if (count === 1) {
+      dismissReport();
+    }
+    navigation.navigate('OwnerBooking', {bookingId});
+  }
+
   return (
     <Sheet
       isOpen={turf !== null}
@@ -44,9 +53,7 @@ export function StrandedSheet({
           <OwnerBookingRow
             key={booking.id}
             booking={booking}
-            onPress={() =>
-              navigation.navigate('OwnerBooking', {bookingId: booking.id})
-            }
+            onPress={() => openBooking(booking.id)}
           />
         ))}
         {counterBookings.map(booking => (

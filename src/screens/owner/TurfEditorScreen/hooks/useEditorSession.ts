@@ -1,4 +1,5 @@
 import {useEffect, useState} from 'react';
+import type {OwnerTurf} from '../../../../../domain/api/ownerTurfs';
 import {
   readTurfEdit,
   reserveNewTurfId,
@@ -13,23 +14,26 @@ export interface EditorSession {
 
 async function readSession(
   requestedId: string | undefined,
+  turfs: OwnerTurf[],
 ): Promise<EditorSession> {
-  const turfId = requestedId ?? (await reserveNewTurfId());
+  const turfId =
+    requestedId ?? (await reserveNewTurfId(turfs.map(({id}) => id)));
   return {turfId, storedEdit: await readTurfEdit(turfId)};
 }
 
 /** Null while loading. Without `requestedId`, the session is for a new turf. */
 export function useEditorSession(
   requestedId: string | undefined,
+  turfs: OwnerTurf[] | undefined,
 ): EditorSession | null {
   const [session, setSession] = useState<EditorSession | null>(null);
   const isLoaded =
     session !== null &&
     (requestedId === undefined || requestedId === session.turfId);
   useEffect(() => {
-    if (!isLoaded) {
-      void readSession(requestedId).then(setSession);
+    if (!isLoaded && turfs) {
+      void readSession(requestedId, turfs).then(setSession);
     }
-  }, [isLoaded, requestedId]);
+  }, [isLoaded, requestedId, turfs]);
   return isLoaded ? session : null;
 }

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as createUuid} from 'uuid';
@@ -47,6 +48,7 @@ export function usePhotoUploads(
   saver: TurfSaver,
 ): PhotoUploader {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const {photoPicker} = useAdapters();
   const {mutateAsync: uploadPhoto} = useUploadPhoto(turfId);
   const [uploads, setUploads] = useState<PhotoUpload[]>([]);
@@ -77,6 +79,10 @@ export function usePhotoUploads(
       removeUpload(id);
     } catch (error) {
       updateUpload(id, {failure: toUploadFailure(error)});
+      // An upload continues after the owner leaves the editor.
+      if (!navigation.isFocused()) {
+        showToast('error', t('editor.photos.failedInBackground'));
+      }
     }
   }
 

@@ -4,7 +4,6 @@ import type {Sport} from '../../../../../domain/api/catalog';
 import type {OwnerTurf} from '../../../../../domain/api/ownerTurfs';
 import type {StackScreenProps} from '../../../../models/navigation';
 import {EDITOR_STEPS, type EditorStep} from '../../../../models/turfEditor';
-import {releaseNewTurfId} from '../../../../store/turfEdits';
 import type {EditorSession} from './useEditorSession';
 import {useEditPersistence} from './useEditPersistence';
 import {usePhotoUploads, type PhotoUploader} from './usePhotoUploads';
@@ -52,11 +51,10 @@ export function useTurfEditor({
   const uploader = usePhotoUploads(turfId, turf, saver);
   useEditPersistence(turfId, form, steps.isGuided ? steps.step : null);
 
-  // Once the turf exists, a reload reopens it and "Add turf" starts another.
+  // Once the turf exists, a reload reopens it.
   useEffect(() => {
     if (isCreated) {
-      navigation.setParams({turfId});
-      void releaseNewTurfId(turfId);
+      navigation.setParams({turfId, step: undefined});
     }
   }, [isCreated, navigation, turfId]);
 

@@ -14,7 +14,7 @@ import {
   type ParsedTurfForm,
 } from '../../../../utils/validation/turfForm';
 import {flattenErrors} from '../utils/flattenErrors';
-import {listUnsavedFields, rebaseEdit} from '../utils/merge';
+import {listUnsavedFields, pickFields, rebaseEdit} from '../utils/merge';
 import {createDefaultValues, toTurfValues} from '../utils/turfValues';
 
 export type TurfStatus = OwnerTurf['status'];
@@ -33,6 +33,8 @@ export interface TurfForm extends TurfEdit {
   /** Takes the server's response to saving `submittedValues`, and keeps what was typed since. */
   markSaved(submittedValues: TurfValues, turf: OwnerTurf): void;
   discardChanges(): void;
+  /** Replaces the owner's changes to these fields with the server's values. */
+  discardFields(names: TurfFieldName[]): void;
 }
 
 function omitStatus({status: _status, ...values}: FormValues): TurfValues {
@@ -114,6 +116,13 @@ export function useTurfForm(
       applyEdit({
         ...rebaseEdit(laterEdit, savedValues),
         baseValues: savedValues,
+      });
+    },
+    discardFields(names) {
+      const savedFields = pickFields(createEdit(turf).values, names);
+      applyEdit({
+        baseValues: {...baseValues, ...savedFields},
+        values: {...values, ...savedFields},
       });
     },
     discardChanges() {

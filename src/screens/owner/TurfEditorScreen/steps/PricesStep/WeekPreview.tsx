@@ -32,7 +32,7 @@ export function WeekPreview({
     periods: listPricePeriods(turf, sport, pitchId, weekday),
   }));
   return (
-    <View className="gap-2">
+    <View className="gap-2 pt-2">
       {hasPitchBands ? (
         <ChipField
           label={t('editor.prices.preview')}

@@ -1,11 +1,15 @@
 import Tag from 'iconsax-react-nativejs/dist/esm/Tag';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {EmptyState} from '../../../../../components/State/EmptyState';
+import {AppText} from '../../../../../components/Text/AppText';
+import {SectionTitle} from '../../../../../components/Text/SectionTitle';
 import {EDITOR_STEPS} from '../../../../../models/turfEditor';
 import type {TurfEditor} from '../../hooks/useTurfEditor';
 import {BandSheet} from './BandSheet';
-import {SportPricesCard} from './SportPricesCard';
+import {BasePriceFields} from './BasePriceFields';
+import {SportBandsCard} from './SportBandsCard';
 import {useBandForm} from './useBandForm';
 
 export function PricesStep({form, steps}: TurfEditor): ReactElement {
@@ -41,8 +45,13 @@ export function PricesStep({form, steps}: TurfEditor): ReactElement {
   }
   return (
     <>
+      <BasePriceFields form={form} />
+      <View className="pt-2">
+        <SectionTitle title={t('editor.prices.bands')} />
+        <AppText tone="soft">{t('editor.prices.bandsIntro')}</AppText>
+      </View>
       {[...sports].map(sport => (
-        <SportPricesCard
+        <SportBandsCard
           key={sport}
           form={form}
           sport={sport}

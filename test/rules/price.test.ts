@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {calculatePrice} from '../../domain/rules/price';
+import {calculatePrice, listPricePeriods} from '../../domain/rules/price';
 import {findSlotRun} from '../../domain/rules/slots';
 import {MINUTE_MS, WEEKDAYS, toIstClock} from '../../domain/rules/time';
 import {SATURDAY} from '../support/clock';
@@ -136,4 +136,20 @@ test('with a daily band, the price equals a minute-by-minute sum', () => {
     },
   );
   fc.assert(property, PROPERTY_OPTIONS);
+});
+
+test("a day's price periods follow the pitch's own band over a general one", () => {
+  const turf = buildSchedule({
+    priceBands: [
+      buildBand('18:00', '02:00', 140_000),
+      buildBand('20:00', '21:00', 200_000, {pitchId: 'a'}),
+    ],
+  });
+
+  expect(listPricePeriods(turf, 'football', 'a', 5)).toEqual([
+    {start: 5 * 60, end: 18 * 60, pricePerHour: 120_000},
+    {start: 18 * 60, end: 20 * 60, pricePerHour: 140_000},
+    {start: 20 * 60, end: 21 * 60, pricePerHour: 200_000},
+    {start: 21 * 60, end: 26 * 60, pricePerHour: 140_000},
+  ]);
 });

@@ -36,6 +36,7 @@ export function useRepeatTimes(booking: Booking): RepeatOffer {
 
   const query = useFreeTimes(booking.turfId, {
     sport: booking.sport,
+    pitchId: booking.pitchId,
     duration: (end - start) / MINUTE_MS,
     near: toIso(preferredStart),
   });

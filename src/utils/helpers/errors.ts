@@ -1,5 +1,4 @@
 import {t} from 'i18next';
-import type {FieldValues, Path, UseFormReturn} from 'react-hook-form';
 import {LIMITS} from '../../../domain/rules/limits';
 import {ApiError} from '../../models/ApiError';
 import {getSecondsUntil} from '../../store/serverClock';
@@ -41,21 +40,4 @@ export function getErrorMessage(error: unknown): string {
 
 export function showErrorToast(error: unknown): void {
   showToast('error', getErrorMessage(error));
-}
-
-/** Shows the server's field errors beside their inputs. Any other error becomes a toast. */
-export function showFormError<Values extends FieldValues>(
-  form: Pick<UseFormReturn<Values>, 'getValues' | 'setError'>,
-  error: unknown,
-): void {
-  const values = form.getValues();
-  const fieldErrors = Object.entries(
-    error instanceof ApiError ? error.fields : {},
-  ).filter(([path]) => path.replace(/\..*/, '') in values);
-  fieldErrors.forEach(([path, message], index) =>
-    form.setError(path as Path<Values>, {message}, {shouldFocus: index === 0}),
-  );
-  if (fieldErrors.length === 0) {
-    showErrorToast(error);
-  }
 }

@@ -1,6 +1,7 @@
 import type {Reservation} from '../../domain/rules/availability';
 import type {Pitch} from '../../domain/rules/schedule';
 import type {Interval} from '../../domain/rules/time';
+import {findFirstIndex} from '../binarySearch';
 import type {Database} from '../db/database';
 import {listUnfinishedReservations} from './queries';
 
@@ -11,6 +12,7 @@ export class ReservationSnapshot {
   /** For each reservation, in start order: start, end, pitch index, and 1 if it is a hold. */
   private readonly numbers: Float64Array;
   private firstHoldExpiry = Infinity;
+  private longestDurationMs = 0;
 
   constructor(
     db: Database,
@@ -28,6 +30,7 @@ export class ReservationSnapshot {
       if (pitchIndex !== -1) {
         numbers.push(start, end, pitchIndex, Number(expiresAt !== null));
       }
+      this.longestDurationMs = Math.max(this.longestDurationMs, end - start);
       this.firstHoldExpiry = Math.min(
         this.firstHoldExpiry,
         expiresAt ?? Infinity,
@@ -43,9 +46,14 @@ export class ReservationSnapshot {
 
   listOverlapping(interval: Interval): Reservation[] {
     const {numbers, pitches} = this;
+    const earliestStart = interval.start - this.longestDurationMs;
+    const skippedCount = findFirstIndex(
+      numbers.length / NUMBERS_PER_RESERVATION,
+      count => numbers[count * NUMBERS_PER_RESERVATION]! > earliestStart,
+    );
     const reservations: Reservation[] = [];
     for (
-      let index = 0;
+      let index = skippedCount * NUMBERS_PER_RESERVATION;
       index < numbers.length && numbers[index]! < interval.end;
       index += NUMBERS_PER_RESERVATION
     ) {

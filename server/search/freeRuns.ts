@@ -17,7 +17,6 @@ import {listEntryReservations} from '../reservations/availabilityIndex';
 /** Before work, after work and late evening. The last two are on the next day. */
 const POPULAR_START_HOURS = [6, 18, 20, 24 + 6, 24 + 18];
 const SUGGESTION_HORIZON_MS = 7 * DAY_MS;
-const FIRST_NEAREST_SPAN_MS = 3 * HOUR_MS;
 
 /** A search of one turf for runs of `durationMs` in any of `sports`. */
 export interface RunSearch {
@@ -83,7 +82,7 @@ export function findRunAt(
 }
 
 /** The start of each slot in `window` that has not started, in order. */
-function* iterateSlotStarts(
+export function* iterateSlotStarts(
   {entry: {turf}, now}: RunSearch,
   window: Interval,
 ): Generator<number> {
@@ -153,22 +152,4 @@ export function listSuggestedRuns(
     start = getNextPopularStart(run.end);
   }
   return runs;
-}
-
-/** The slot starts less than `maxOffsetMs` from `near`, nearest first and the earlier one on a tie. */
-export function* iterateNearestStarts(
-  search: RunSearch,
-  near: number,
-  maxOffsetMs: number,
-): Generator<number> {
-  const getOffset = (start: number): number => Math.abs(start - near);
-  let innerMs = 0;
-  while (innerMs < maxOffsetMs) {
-    const outerMs = Math.min(maxOffsetMs, 4 * innerMs || FIRST_NEAREST_SPAN_MS);
-    const window = {start: near - outerMs + 1, end: near + outerMs};
-    yield* [...iterateSlotStarts(search, window)]
-      .filter(start => getOffset(start) >= innerMs)
-      .sort((first, second) => getOffset(first) - getOffset(second));
-    innerMs = outerMs;
-  }
 }

@@ -1,18 +1,37 @@
 import {getLastBookableDayStart} from '../../domain/rules/availability';
-import {DAY_MS} from '../../domain/rules/time';
+import {DAY_MS, HOUR_MS} from '../../domain/rules/time';
 import type {TurfIndex} from '../turfs/turfIndex';
 import {createRunSearch, type TurfFilter} from './filters';
 import {
   findRunAt,
-  iterateNearestStarts,
+  iterateSlotStarts,
   type FreeRun,
   type RunSearch,
 } from './freeRuns';
-import {scanByDistance, type Circle} from './scans';
+import {scanByKey, type Circle} from './scans';
 
 const NEAREST_RUN_COUNT = 6;
 const ALTERNATIVE_COUNT = 4;
 const MAX_ALTERNATIVE_OFFSET_MS = 2 * DAY_MS;
+const FIRST_NEAREST_SPAN_MS = 3 * HOUR_MS;
+
+/** The slot starts less than `maxOffsetMs` from `near`, nearest first and the earlier one on a tie. */
+function* iterateNearestStarts(
+  search: RunSearch,
+  near: number,
+  maxOffsetMs: number,
+): Generator<number> {
+  const getOffset = (start: number): number => Math.abs(start - near);
+  let innerMs = 0;
+  while (innerMs < maxOffsetMs) {
+    const outerMs = Math.min(maxOffsetMs, 4 * innerMs || FIRST_NEAREST_SPAN_MS);
+    const window = {start: near - outerMs + 1, end: near + outerMs};
+    yield* [...iterateSlotStarts(search, window)]
+      .filter(start => getOffset(start) >= innerMs)
+      .sort((first, second) => getOffset(first) - getOffset(second));
+    innerMs = outerMs;
+  }
+}
 
 /** Free runs at one turf, nearest first to `requestedStart`. */
 export function listNearestRuns(
@@ -47,17 +66,11 @@ export function listAlternativeStarts(
   const getOffset = (start: number): number => Math.abs(start - requestedStart);
   let maxOffsetMs = MAX_ALTERNATIVE_OFFSET_MS;
 
-  scanByDistance(index, filter, circle, 0, ({entry}) => {
+  scanByKey(index.byLatitude, filter, circle, ({entry}) => {
     const search = createRunSearch(filter, entry);
-    for (const start of iterateNearestStarts(
-      search,
-      requestedStart,
-      maxOffsetMs,
-    )) {
-      if (getOffset(start) >= maxOffsetMs) {
-        break;
-      }
-      if (
+    const window = {start: requestedStart - maxOffsetMs, end: requestedStart + maxOffsetMs};
+    for (const start of iterateSlotStarts(search, window)) {
+      if (getOffset(start) <= maxOffsetMs &&
         start !== requestedStart &&
         !starts.includes(start) &&
         findRunAt(search, start)

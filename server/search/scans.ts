@@ -5,7 +5,7 @@ import type {IndexedTurf, TurfIndex} from '../turfs/turfIndex';
 import {isCandidate, type TurfFilter} from './filters';
 
 const MIN_RING_WIDTH_KM = 1;
-const RING_GROWTH_FACTOR = 1.4;
+const RING_GROWTH_FACTOR = 1.6;
 
 export type Circle = Pick<AreaFilters, 'lat' | 'lng' | 'radiusKm'>;
 

@@ -3,6 +3,7 @@ import {
   type Bounds,
   type Coordinates,
 } from '../../domain/rules/geo';
+import {findFirstIndex} from '../binarySearch';
 
 /**
  * Items in ascending order of a numeric key. Coordinates are copied into parallel number arrays,
@@ -22,7 +23,7 @@ export class SortedPointList<Item extends Coordinates> {
       .map(item => ({item, key: this.getKey(item)}))
       .sort((first, second) => first.key - second.key);
     for (const {item, key} of keyedItems) {
-      const index = this.findFirstIndex(other => other > key);
+      const index = this.countKeysUpTo(key);
       this.items.splice(index, 0, item);
       this.keys.splice(index, 0, key);
       this.lats.splice(index, 0, item.lat);
@@ -34,7 +35,7 @@ export class SortedPointList<Item extends Coordinates> {
     const key = this.getKey(item);
     const index = this.items.indexOf(
       item,
-      this.findFirstIndex(other => other >= key),
+      this.countKeysBelow(key),
     );
     for (const column of [this.items, this.keys, this.lats, this.lngs]) {
       column.splice(index, 1);
@@ -49,9 +50,9 @@ export class SortedPointList<Item extends Coordinates> {
     maxKey = Infinity,
   ): void {
     const {items, keys, lats, lngs} = this;
-    const endIndex = this.findFirstIndex(key => key > maxKey);
+    const endIndex = this.countKeysUpTo(maxKey);
     for (
-      let index = this.findFirstIndex(key => key >= minKey);
+      let index = this.countKeysBelow(minKey);
       index < endIndex;
       index++
     ) {
@@ -64,18 +65,11 @@ export class SortedPointList<Item extends Coordinates> {
     }
   }
 
-  /** Binary search for the first key that satisfies `isMatch`, which must hold for every later key. */
-  private findFirstIndex(isMatch: (key: number) => boolean): number {
-    let low = 0;
-    let high = this.keys.length;
-    while (low < high) {
-      const middle = Math.floor((low + high) / 2);
-      if (isMatch(this.keys[middle]!)) {
-        high = middle;
-      } else {
-        low = middle + 1;
-      }
-    }
-    return low;
+  private countKeysBelow(key: number): number {
+    return findFirstIndex(this.keys.length, index => this.keys[index]! >= key);
+  }
+
+  private countKeysUpTo(key: number): number {
+    return findFirstIndex(this.keys.length, index => this.keys[index]! > key);
   }
 }

@@ -56,7 +56,9 @@ export const bookingHandlers: Handlers<typeof bookingRoutes> = {
       booking.start,
       booking.rowNumber,
     ]);
-    return mapPage(page, booking => toBookingResponse(context, booking));
+    return db.read(() =>
+      mapPage(page, booking => toBookingResponse(context, booking)),
+    );
   },
 
   getBooking: (context, {caller, params}) =>

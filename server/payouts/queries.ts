@@ -23,7 +23,7 @@ export interface PayoutLineRecord
   paidOutAt: number | null;
 }
 
-type PayoutTotals = Record<'due' | 'upcoming' | 'paid', number>;
+export type PayoutTotals = Record<'due' | 'upcoming' | 'paid', number>;
 
 /** For a booking `b` that was confirmed. One that has ended is due whether or not the job has completed it. */
 export const PAYOUT_STATUS = `
@@ -32,13 +32,17 @@ export const PAYOUT_STATUS = `
        WHEN b.status = 'confirmed' AND b.end_at > :now THEN 'upcoming'
        ELSE 'due' END`;
 
-export function sumPayouts(db: Database, filter: PayoutFilter): PayoutTotals {
+export function sumPayouts(
+  db: Database,
+  turfId: string,
+  filter: PayoutFilter,
+): PayoutTotals {
   return db.get(
     `SELECT total(amount) FILTER (WHERE payout_id IS NULL AND ${PAYOUT_STATUS} = 'due') AS due,
             total(amount) FILTER (WHERE payout_id IS NULL AND ${PAYOUT_STATUS} = 'upcoming') AS upcoming,
             total(amount) FILTER (WHERE payout_id IS NOT NULL) AS paid
-     ${FROM_SALES.online} AND ${IS_IN_RANGE}`,
-    filter,
+     ${FROM_SALES.online} AND turf_id = :turfId AND ${IS_IN_RANGE}`,
+    {...filter, turfId},
   ) as PayoutTotals;
 }
 

@@ -1,3 +1,4 @@
+import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
 import type {Dashboard} from '../../domain/api/ownerReports';
 import {calculateOccupancy} from '../../domain/rules/occupancy';
 import {getGridDayStart} from '../../domain/rules/slots';
@@ -113,21 +114,26 @@ function listOccupancy(
   );
 }
 
-export function buildDashboard(
+/** Yields between the costly sections, so that an owner with many turfs does not delay other requests. */
+export async function buildDashboard(
   context: ServerContext,
   ownerId: string,
-): Dashboard {
+): Promise<Dashboard> {
   const {db, clock} = context;
   const scope = {ownerId, now: clock.now()};
   const turfs = listOwnedTurfs(db, ownerId);
-  return {
+  const takings = listTakings(db, scope);
+  await yieldToEventLoop();
+  const occupancy = listOccupancy(db, scope, turfs);
+  await yieldToEventLoop();
+  return db.read(() => ({
     turfs: turfs.map(turf => summariseTurf(context, turf, scope.now)),
     upcoming: {
       online: sumUpcomingSales(db, 'online', scope),
       counter: sumUpcomingSales(db, 'counter', scope),
     },
     toCollect: summariseUncollected(db, turfs, scope.now),
-    takings: listTakings(db, scope),
-    occupancy: listOccupancy(db, scope, turfs),
-  };
+    takings,
+    occupancy,
+  }));
 }

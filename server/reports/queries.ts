@@ -20,7 +20,7 @@ interface Totals {
 
 type SalesChannel = keyof typeof FROM_SALES;
 
-type CounterTotals = RouteResponse<
+export type CounterTotals = RouteResponse<
   typeof ownerReportRoutes.listPayouts
 >['counter'];
 
@@ -107,14 +107,15 @@ export function listOldestUncollected(
 
 export function sumCounterMoney(
   db: Database,
+  turfId: string,
   filter: ReportFilter,
 ): CounterTotals {
   return db.get(
     `SELECT total(iif(paid_method = 'cash', paid_amount - other_method_amount, other_method_amount)) AS cash,
             total(iif(paid_method = 'upi', paid_amount - other_method_amount, other_method_amount)) AS upi,
             total(amount - paid_amount) AS unpaid
-     ${FROM_SALES.counter} AND ${IS_IN_RANGE}`,
-    filter,
+     ${FROM_SALES.counter} AND turf_id = :turfId AND ${IS_IN_RANGE}`,
+    {...filter, turfId},
   ) as CounterTotals;
 }
 

@@ -4,9 +4,9 @@ import {createFieldsError} from '../http/apiError';
 import type {Handlers} from '../http/handler';
 import {buildPayoutsCsv} from '../payouts/csv';
 import {getPayoutPage} from '../payouts/lines';
-import {sumPayouts, type PayoutFilter} from '../payouts/queries';
+import type {PayoutFilter} from '../payouts/queries';
+import {sumOwnerMoney} from '../payouts/totals';
 import {buildDashboard} from './dashboard';
-import {sumCounterMoney} from './queries';
 
 function buildPayoutFilter(
   ownerId: string,
@@ -22,16 +22,12 @@ function buildPayoutFilter(
 }
 
 export const ownerReportHandlers: Handlers<typeof ownerReportRoutes> = {
-  getDashboard: (context, {caller}) =>
-    context.db.read(() => buildDashboard(context, caller.id)),
+  getDashboard: (context, {caller}) => buildDashboard(context, caller.id),
 
-  listPayouts({db, clock}, {caller, query}) {
+  async listPayouts({db, clock}, {caller, query}) {
     const filter = buildPayoutFilter(caller.id, query, clock.now());
-    return db.read(() => ({
-      ...sumPayouts(db, filter),
-      counter: sumCounterMoney(db, filter),
-      ...getPayoutPage(db, filter, query),
-    }));
+    const totals = await sumOwnerMoney(db, filter);
+    return {...totals, ...getPayoutPage(db, filter, query)};
   },
 
   exportPayouts: ({db, clock}, {caller, query}) =>

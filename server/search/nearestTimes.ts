@@ -8,7 +8,7 @@ import {
   type FreeRun,
   type RunSearch,
 } from './freeRuns';
-import {scanByKey, type Circle} from './scans';
+import {listCandidates, visitInSlices, type Circle} from './scans';
 
 const NEAREST_RUN_COUNT = 6;
 const ALTERNATIVE_COUNT = 4;
@@ -56,21 +56,25 @@ export function listNearestRuns(
 }
 
 /** Other start times at which some turf in `circle` is free, nearest first to `requestedStart`. */
-export function listAlternativeStarts(
+export async function listAlternativeStarts(
   index: TurfIndex,
   filter: TurfFilter,
   circle: Circle,
   requestedStart: number,
-): number[] {
+): Promise<number[]> {
   const starts: number[] = [];
   const getOffset = (start: number): number => Math.abs(start - requestedStart);
   let maxOffsetMs = MAX_ALTERNATIVE_OFFSET_MS;
 
-  scanByKey(index.byLatitude, filter, circle, ({entry}) => {
+  await visitInSlices(listCandidates(index, filter, circle), ({entry}) => {
     const search = createRunSearch(filter, entry);
-    const window = {start: requestedStart - maxOffsetMs, end: requestedStart + maxOffsetMs};
+    const window = {
+      start: requestedStart - maxOffsetMs,
+      end: requestedStart + maxOffsetMs,
+    };
     for (const start of iterateSlotStarts(search, window)) {
-      if (getOffset(start) <= maxOffsetMs &&
+      if (
+        getOffset(start) <= maxOffsetMs &&
         start !== requestedStart &&
         !starts.includes(start) &&
         findRunAt(search, start)
@@ -85,7 +89,6 @@ export function listAlternativeStarts(
           lastStart === undefined ? maxOffsetMs : getOffset(lastStart);
       }
     }
-    return true;
   });
   return starts.slice(0, ALTERNATIVE_COUNT);
 }

@@ -19,6 +19,7 @@ import {
 } from './filters';
 import {listSuggestedRuns, toFreeTime} from './freeRuns';
 import {listAlternativeStarts, listNearestRuns} from './nearestTimes';
+import {listEntriesInBounds, visitInSlices} from './scans';
 import {searchTurfs, type SearchResult} from './search';
 
 type SearchRoutes = typeof searchRoutes &
@@ -40,32 +41,30 @@ function listCardTimes(
   );
 }
 
-function listPins(
+async function listPins(
   index: TurfIndex,
   filter: TurfFilter,
   bounds: Bounds,
-): TurfPin[] {
+): Promise<TurfPin[]> {
   const pins: TurfPin[] = [];
-  index.byLatitude.scanBounds(
-    bounds,
-    entry => {
-      const offer = isCandidate(filter, entry) && findOffer(filter, entry);
-      if (offer) {
-        const {id, name, lat, lng} = entry.turf;
-        pins.push({id, name, lat, lng, amount: offer.amount});
-      }
-      return true;
-    },
-    bounds.south,
-    bounds.north,
-  );
+  await visitInSlices(listEntriesInBounds(index, bounds), entry => {
+    const offer = isCandidate(filter, entry) && findOffer(filter, entry);
+    if (offer) {
+      const {id, name, lat, lng} = entry.turf;
+      pins.push({id, name, lat, lng, amount: offer.amount});
+    }
+  });
   return pins;
 }
 
 export const searchHandlers: Handlers<SearchRoutes> = {
-  searchTurfs(context, {caller, query}) {
+  async searchTurfs(context, {caller, query}) {
     const filter = parseFilters(context, caller.id, query);
-    const page = searchTurfs(getAvailabilityIndex(context.db), filter, query);
+    const page = await searchTurfs(
+      getAvailabilityIndex(context.db),
+      filter,
+      query,
+    );
     return mapPage(page, result =>
       toTurfCard(context.publicUrl, result.entry.turf, {
         distanceKm: Math.round(result.distanceKm * 100) / 100,
@@ -75,14 +74,18 @@ export const searchHandlers: Handlers<SearchRoutes> = {
     );
   },
 
-  listTurfPins(context, {caller, query}) {
+  async listTurfPins(context, {caller, query}) {
     const filter = parseFilters(context, caller.id, query);
-    const items = listPins(getAvailabilityIndex(context.db), filter, query);
+    const items = await listPins(
+      getAvailabilityIndex(context.db),
+      filter,
+      query,
+    );
     return {items, nextCursor: null};
   },
 
-  listAlternativeTimes(context, {caller, query}) {
-    const starts = listAlternativeStarts(
+  async listAlternativeTimes(context, {caller, query}) {
+    const starts = await listAlternativeStarts(
       getAvailabilityIndex(context.db),
       parseFilters(context, caller.id, query),
       query,

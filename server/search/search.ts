@@ -6,7 +6,12 @@ import {buildPage, parseCursor} from '../http/paging';
 import type {TurfIndex} from '../turfs/turfIndex';
 import {findOffer, type TurfFilter} from './filters';
 import type {FreeRun} from './freeRuns';
-import {scanByDistance, scanByKey, type Candidate} from './scans';
+import {
+  iterateByDistance,
+  iterateByKey,
+  visitInSlices,
+  type Candidate,
+} from './scans';
 
 const METRES_PER_KM = 1000;
 
@@ -18,6 +23,13 @@ export interface SearchResult extends Candidate {
   sortKey: SortKey;
 }
 
+interface Scan {
+  /** In ascending order of `getMinRank`. */
+  candidates: Iterable<Candidate>;
+  /** The candidate's rank, or a lower bound of it when sorting by price. */
+  getMinRank(candidate: Candidate): number;
+}
+
 function compareKeys(first: SortKey, second: SortKey): number {
   return first[0] - second[0] || first[1] - second[1] || first[2] - second[2];
 }
@@ -26,54 +38,48 @@ function getDistanceMetres({distanceKm}: Candidate): number {
   return Math.floor(distanceKm * METRES_PER_KM);
 }
 
-/** Visits candidates in ascending order of `minRank`, a lower bound of their rank. */
-function scanInSortOrder(
+function planScan(
   index: TurfIndex,
   filter: TurfFilter,
   query: SearchQuery,
   [cursorRank]: SortKey,
-  visitCandidate: (candidate: Candidate, minRank: number) => boolean,
-): void {
+): Scan {
   if (query.sort === 'distance') {
-    scanByDistance(
-      index,
-      filter,
-      query,
-      cursorRank / METRES_PER_KM,
-      candidate => visitCandidate(candidate, getDistanceMetres(candidate)),
-    );
-  } else if (query.sort === 'rating') {
-    scanByKey(
-      index.byRatingRank,
-      filter,
-      query,
-      (candidate, rank) => rank < cursorRank || visitCandidate(candidate, rank),
-    );
-  } else {
-    const hourCount =
-      filter.dayStart === undefined ? 1 : filter.durationMs / HOUR_MS;
-    // One rupee lower, because an amount is rounded.
-    scanByKey(
-      index.byLowestHourlyPrice,
-      filter,
-      query,
-      (candidate, hourlyPrice) =>
-        visitCandidate(candidate, hourlyPrice * hourCount - PAISE_PER_RUPEE),
-    );
+    const fromKm = (cursorRank - 1) / METRES_PER_KM;
+    return {
+      candidates: iterateByDistance(index, filter, query, fromKm),
+      getMinRank: getDistanceMetres,
+    };
   }
+  if (query.sort === 'rating') {
+    return {
+      candidates: iterateByKey(index.byRatingRank, filter, query, cursorRank),
+      getMinRank: ({entry}) => entry.ratingRank,
+    };
+  }
+  const hourCount =
+    filter.dayStart === undefined ? 1 : filter.durationMs / HOUR_MS;
+  return {
+    candidates: iterateByKey(index.byLowestHourlyPrice, filter, query, 0),
+    // One rupee lower, because an amount is rounded.
+    getMinRank: ({entry}) =>
+      entry.lowestHourlyPrice * hourCount - PAISE_PER_RUPEE,
+  };
 }
 
 /** Checks availability in sort order, and stops once no later turf can enter the page. */
-export function searchTurfs(
+export async function searchTurfs(
   index: TurfIndex,
   filter: TurfFilter,
   query: SearchQuery,
-): Page<SearchResult> {
+): Promise<Page<SearchResult>> {
   const cursorKey = parseCursor<SortKey>(query.cursor, [0, 0, 0]);
   const isSortedByPrice = query.sort === 'price';
   const results: SearchResult[] = [];
+  const {candidates, getMinRank} = planScan(index, filter, query, cursorKey);
 
-  scanInSortOrder(index, filter, query, cursorKey, (candidate, minRank) => {
+  await visitInSlices(candidates, candidate => {
+    const minRank = getMinRank(candidate);
     const maxRank = results[query.limit]?.sortKey[0] ?? Infinity;
     if (minRank > maxRank) {
       return false;
@@ -98,6 +104,7 @@ export function searchTurfs(
         run: offer.run,
         sortKey,
       });
+      results.splice(query.limit + 1);
     }
     return true;
   });

@@ -15,7 +15,7 @@ export class SortedPointList<Item extends Coordinates> {
   private readonly lats: number[] = [];
   private readonly lngs: number[] = [];
 
-  constructor(private readonly getKey: (item: Item) => number) {}
+  constructor(readonly getKey: (item: Item) => number) {}
 
   insertItems(items: Item[]): void {
     // In key order, so that filling an empty list only appends.
@@ -33,36 +33,49 @@ export class SortedPointList<Item extends Coordinates> {
 
   removeItem(item: Item): void {
     const key = this.getKey(item);
-    const index = this.items.indexOf(
-      item,
-      this.countKeysBelow(key),
-    );
+    const index = this.items.indexOf(item, this.countKeysBelow(key));
     for (const column of [this.items, this.keys, this.lats, this.lngs]) {
       column.splice(index, 1);
     }
   }
 
-  /** Calls `visitItem`, in key order, for each item inside `bounds` and the key range, until it returns false. */
-  scanBounds(
+  /** The items inside `bounds` with a key from `minKey` to `maxKey`. */
+  listKeyRange(bounds: Bounds, minKey: number, maxKey: number): Item[] {
+    return this.scanRange(
+      bounds,
+      this.countKeysBelow(minKey),
+      this.countKeysUpTo(maxKey),
+      Infinity,
+    );
+  }
+
+  /** The next `count` items inside `bounds` with a key above `key`, and any that tie with the last. */
+  listBatchAfter(bounds: Bounds, key: number, count: number): Item[] {
+    return this.scanRange(
+      bounds,
+      this.countKeysUpTo(key),
+      this.keys.length,
+      count,
+    );
+  }
+
+  private scanRange(
     bounds: Bounds,
-    visitItem: (item: Item, key: number) => boolean,
-    minKey = -Infinity,
-    maxKey = Infinity,
-  ): void {
+    startIndex: number,
+    endIndex: number,
+    count: number,
+  ): Item[] {
     const {items, keys, lats, lngs} = this;
-    const endIndex = this.countKeysUpTo(maxKey);
-    for (
-      let index = this.countKeysBelow(minKey);
-      index < endIndex;
-      index++
-    ) {
-      if (
-        isInBounds(lats[index]!, lngs[index]!, bounds) &&
-        !visitItem(items[index]!, keys[index]!)
-      ) {
-        return;
+    const matches: Item[] = [];
+    for (let index = startIndex; index < endIndex; index++) {
+      if (matches.length >= count && keys[index] !== keys[index - 1]) {
+        break;
+      }
+      if (isInBounds(lats[index]!, lngs[index]!, bounds)) {
+        matches.push(items[index]!);
       }
     }
+    return matches;
   }
 
   private countKeysBelow(key: number): number {

@@ -19,6 +19,8 @@ const MAX_RATING_COUNT = 1e9;
 export interface IndexedTurf {
   lat: number;
   lng: number;
+  ratingRank: number;
+  lowestHourlyPrice: number;
   searchText: string;
   /** Unique, so it breaks every tie in a sort order. */
   rowNumber: number;
@@ -59,11 +61,9 @@ function createEmptyIndex(db: Database): TurfIndex {
     revision: 0,
     liveEventSequence: 0,
     byId: new Map(),
-    byLatitude: new SortedPointList(({lat}) => lat),
-    byRatingRank: new SortedPointList(({turf}) => getRatingRank(turf)),
-    byLowestHourlyPrice: new SortedPointList(({turf}) =>
-      getLowestHourlyPrice(turf),
-    ),
+    byLatitude: new SortedPointList(entry => entry.lat),
+    byRatingRank: new SortedPointList(entry => entry.ratingRank),
+    byLowestHourlyPrice: new SortedPointList(entry => entry.lowestHourlyPrice),
   };
   indexByDatabase.set(db, index);
   return index;
@@ -102,6 +102,8 @@ function loadEntries(db: Database, changes: TurfChange[]): IndexedTurf[] {
     return {
       lat: turf.lat,
       lng: turf.lng,
+      ratingRank: getRatingRank(turf),
+      lowestHourlyPrice: getLowestHourlyPrice(turf),
       searchText,
       rowNumber,
       turf: {

@@ -1,3 +1,4 @@
+import {findTurf, saveTurf} from '../../server/turfs/queries';
 import {getBody, getOutcome} from '../support/apiClient';
 import {FRIDAY, SATURDAY} from '../support/clock';
 import {
@@ -199,6 +200,41 @@ describe('paging', () => {
       expect(names).toEqual(expectedNames);
     },
   );
+});
+
+test.each([
+  ['distance', (card: any) => card.distanceKm],
+  ['rating', (card: any) => -card.ratingAvg],
+  ['price', (card: any) => card.match.amount],
+])('pages through a dense city in order of %s', async (sort, getRank) => {
+  const {server, turf, player} = await setUpVenue({status: 'draft'});
+  const turfCount = 300;
+  const template = findTurf(server.db, turf.id)!;
+  for (let index = 0; index < turfCount; index++) {
+    saveTurf(server.db, {
+      ...template,
+      ...getPositionAt((index * 0.37) % 14),
+      ...buildPrices(500 + (index % 7) * 100, 400 + (index % 11) * 150),
+      id: `turf-${index}`,
+      status: 'published',
+    });
+  }
+  server.db.run('UPDATE turfs SET rating_avg = 1 + rowid % 13 / 4.0');
+
+  const cards: any[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await getBody(
+      requestSearch(player, {...FRIDAY_EVENING, sort, limit: 40, cursor}),
+    );
+    cards.push(...page.items);
+    cursor = page.nextCursor;
+  } while (cursor);
+
+  const ranks = cards.map(getRank);
+  expect(ranks).toHaveLength(turfCount);
+  expect(new Set(cards.map(card => card.id)).size).toBe(turfCount);
+  expect(ranks).toEqual(ranks.toSorted((first, second) => first - second));
 });
 
 describe('map pins', () => {

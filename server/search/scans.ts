@@ -4,6 +4,7 @@ import type {AreaFilters} from '../../domain/api/search';
 import {
   getCircleBounds,
   getDistanceKm,
+  isInBounds,
   type Bounds,
 } from '../../domain/rules/geo';
 import type {SortedPointList} from '../turfs/sortedPointList';
@@ -94,7 +95,7 @@ export function* iterateByKey(
   const bounds = getCircleBounds(circle, circle.radiusKm);
   let batch = list.listBatchAfter(bounds, minKey - 1, KEY_BATCH_SIZE);
   while (batch.length > 0) {
-    yield* filterRing(batch, filter, circle);
+    yield* filterCandidates(batch, filter, circle);
     batch = list.listBatchAfter(
       bounds,
       list.getKey(batch.at(-1)!),

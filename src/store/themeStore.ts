@@ -3,7 +3,7 @@ import {createJSONStorage, persist} from 'zustand/middleware';
 import {deviceStorage} from './storage';
 
 export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
-export type ThemePreference = (typeof THEME_PREFERENCES)[number];
+type ThemePreference = (typeof THEME_PREFERENCES)[number];
 
 interface ThemeState {
   preference: ThemePreference;

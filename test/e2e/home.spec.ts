@@ -7,6 +7,12 @@ import {
 import {getLatitudeAt, getNearbyCards} from './support/discovery';
 import {expect, test} from './support/fixtures';
 
+const TWO_SPORT_TURF = {
+  name: 'Two Sports',
+  sports: ['football', 'futsal'],
+  pricePerHourBySport: {football: 90_000, futsal: 150_000},
+};
+
 test('with location denied, Near you sorts by distance from the centre of the chosen city', async ({
   openApp,
   owner,
@@ -96,16 +102,24 @@ test('a sport chip keeps the turfs that offer the sport, at its price', async ({
   player,
 }) => {
   await createTurf(owner, {name: 'Football Only'});
-  await createTurf(owner, {
-    name: 'Two Sports',
-    sports: ['football', 'futsal'],
-    pricePerHourBySport: {football: 90_000, futsal: 150_000},
-  });
+  await createTurf(owner, TWO_SPORT_TURF);
   const page = await openApp({user: player});
 
   await page.getByRole('radio', {name: 'Futsal'}).click();
 
   await expect(getNearbyCards(page)).toHaveText([/Two Sports.*₹1,500/]);
+});
+
+test('a card whose sports differ in price shows the lowest as a starting price', async ({
+  openApp,
+  owner,
+  player,
+}) => {
+  await createTurf(owner, TWO_SPORT_TURF);
+
+  const page = await openApp({user: player});
+
+  await expect(getNearbyCards(page)).toContainText(['from ₹900']);
 });
 
 test('a free time on a card opens the turf with that run preselected', async ({

@@ -1,7 +1,7 @@
 import {AccessibilityInfo} from 'react-native';
 import Toast from 'react-native-toast-message';
 
-export type ToastType = 'success' | 'error' | 'info';
+type ToastType = 'success' | 'error' | 'info';
 
 /** A toast appears behind an open sheet, so a sheet shows its own errors with `ErrorNotice`. */
 export function showToast(

@@ -1,6 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {formatRupees} from '../../../domain/rules/format';
-import {parseRupees} from '../../utils/helpers/rupees';
+import {parseRupees} from '../../../domain/rules/rupees';
 import {TextField, type TextFieldProps} from './TextField';
 
 const RUPEE_SIGN = '₹';

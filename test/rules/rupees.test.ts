@@ -1,4 +1,4 @@
-import {parseRupees} from '../../src/utils/helpers/rupees';
+import {parseRupees} from '../../domain/rules/rupees';
 
 test.each([
   ['1200', 120_000],

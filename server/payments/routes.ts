@@ -2,7 +2,7 @@ import type {paymentRoutes} from '../../domain/api/payments';
 import type {DataContext} from '../context';
 import {ApiError} from '../http/apiError';
 import type {Handlers} from '../http/handler';
-import {recordRefundOutcome} from '../refunds/settle';
+import {recordRefundEvent} from '../refunds/settle';
 import type {GatewayEvent} from '../vendors/gateway';
 import {recordAttempt} from './attempts';
 import {getCheckoutOrder} from './checkout';
@@ -10,7 +10,7 @@ import {findPaymentByOrder} from './queries';
 
 function recordEvent(context: DataContext, event: GatewayEvent): void {
   if (event.kind === 'refund') {
-    recordRefundOutcome(context, event.reference, event.outcome);
+    recordRefundEvent(context, event.reference, event.outcome);
   } else if (event.kind === 'payment') {
     const payment = findPaymentByOrder(context.db, event);
     if (payment) {

@@ -13,6 +13,7 @@ export interface RefundRecord extends NewRefund, Pick<Refund, 'id' | 'status'> {
   idempotencyKey: string;
   failureCount: number;
   requestCount: number;
+  isDisputed: number;
   createdAt: number;
   updatedAt: number;
 }
@@ -20,7 +21,7 @@ export interface RefundRecord extends NewRefund, Pick<Refund, 'id' | 'status'> {
 const SELECT_REFUNDS = `
   SELECT id, attempt_id AS attemptId, booking_id AS bookingId, amount, reason, status,
          idempotency_key AS idempotencyKey, failure_count AS failureCount, request_count AS requestCount,
-         created_at AS createdAt, updated_at AS updatedAt
+         is_disputed AS isDisputed, created_at AS createdAt, updated_at AS updatedAt
   FROM refunds`;
 
 export function listBookingRefunds(db: Database, bookingId: string): Refund[] {
@@ -111,7 +112,8 @@ export function saveRefundFailure(
   retryAt: number,
 ): void {
   db.run(
-    `UPDATE refunds SET failure_count = failure_count + 1, idempotency_key = ?, request_count = 0, next_request_at = ?
+    `UPDATE refunds SET failure_count = failure_count + 1, idempotency_key = ?, is_disputed = 0,
+       request_count = 0, next_request_at = ?
      WHERE id = ?`,
     randomUUID(),
     retryAt,
@@ -130,4 +132,8 @@ export function requeueRefund(
      WHERE id = :refundId`,
     {refundId, now},
   );
+}
+
+export function markRefundDisputed(db: Database, refundId: string): void {
+  db.run('UPDATE refunds SET is_disputed = 1 WHERE id = ?', refundId);
 }

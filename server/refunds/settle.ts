@@ -8,6 +8,7 @@ import type {RefundOutcome} from '../vendors/gateway';
 import {
   findRefundByKey,
   listDueRefunds,
+  markRefundDisputed,
   requeueRefund,
   saveRefundFailure,
   saveRefundStatus,
@@ -40,23 +41,18 @@ function escalateRefund(context: DataContext, refund: RefundRecord): void {
   });
 }
 
-/** A repeated outcome, or one for a superseded `idempotencyKey`, changes nothing. */
-export function recordRefundOutcome(
+/** An outcome for a superseded `idempotencyKey` or a refund that is not pending changes nothing. */
+function recordRefundOutcome(
   context: DataContext,
   idempotencyKey: string,
   outcome: RefundOutcome,
 ): void {
   const {db, clock} = context;
   const refund = findRefundByKey(db, idempotencyKey);
-  if (!refund) {
+  if (refund?.status !== 'pending') {
     return;
   }
-  if (refund.status !== 'pending') {
-    // A bank can return a processed refund. Events have no order, so the gateway is asked again.
-    if (outcome === (refund.status === 'processed' ? 'failed' : 'processed')) {
-      requeueRefund(db, refund.id, clock.now());
-    }
-  } else if (outcome === 'processed') {
+  if (outcome === 'processed') {
     completeRefund(context, refund);
   } else if (outcome === 'rejected') {
     escalateRefund(context, refund);
@@ -66,6 +62,25 @@ export function recordRefundOutcome(
     if (delayMs === undefined) {
       escalateRefund(context, refund);
     }
+  }
+}
+
+/** A bank can return a processed refund, so an event that contradicts the status is checked with the gateway. */
+export function recordRefundEvent(
+  context: DataContext,
+  idempotencyKey: string,
+  outcome: 'processed' | 'failed',
+): void {
+  const {db, clock} = context;
+  const refund = findRefundByKey(db, idempotencyKey);
+  if (!refund || refund.status === outcome) {
+    return;
+  }
+  if (refund.status !== 'pending') {
+    markRefundDisputed(db, refund.id);
+    requeueRefund(db, refund.id, clock.now());
+  } else if (!refund.isDisputed) {
+    recordRefundOutcome(context, idempotencyKey, outcome);
   }
 }
 

@@ -87,6 +87,15 @@ describe('a failure event for a processed refund', () => {
     expect(gateway.getNetAmount()).toBe(0);
   });
 
+  test('is not undone by a late event that says processed', async () => {
+    const {gateway, failure, runJobsAnHourLater} = await setUpFailureEvent();
+    await gateway.deliverEvent(failure);
+    await gateway.deliverEvent({...failure, type: 'refund.processed'});
+    await runJobsAnHourLater();
+    await runJobsAnHourLater();
+    expect(gateway.getNetAmount()).toBe(0);
+  });
+
   test('makes no second refund when the event is stale', async () => {
     const {gateway, refundId, failure, runJobsAnHourLater, getRefundStatus} =
       await setUpFailureEvent();

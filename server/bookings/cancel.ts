@@ -5,6 +5,7 @@ import {
 import {toIso} from '../../domain/rules/time';
 import type {DataContext} from '../context';
 import {ApiError, createNotFoundError} from '../http/apiError';
+import {recordHoldRelease} from '../payments/orderLookup';
 import {refundBookingAmount} from '../refunds/create';
 import {getBooking} from './access';
 import {notifyCancellation, notifyHoldReleased} from './messages';
@@ -40,6 +41,7 @@ export function cancelBooking(
     cancelReason,
     now: context.clock.now(),
   });
+  recordHoldRelease(context, booking.id);
   if (booking.status === 'confirmed') {
     refundBookingAmount(context, booking.id, booking.amount, 'cancelled');
     notifyCancellation(context, {...booking, cancelledBy, cancelReason});

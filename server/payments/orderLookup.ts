@@ -1,8 +1,8 @@
 import {HOUR_MS, MINUTE_MS} from '../../domain/rules/time';
-import type {ServerContext} from '../context';
+import type {DataContext, ServerContext} from '../context';
 import {processDueRows, sendVendorRequests} from '../jobs/job';
 import {recordAttempt} from './attempts';
-import {listPaymentsToLookUp, scheduleLookup} from './queries';
+import {listPaymentsToLookUp, saveHoldEnd, scheduleLookup} from './queries';
 
 // Hours after the hold ends. A failed UPI attempt can still succeed three days later.
 const LOOKUP_DELAY_HOURS = [0.5, 2, 12, 24, 48, 73, 7 * 24, 30 * 24];
@@ -18,6 +18,15 @@ export function getNextLookupTime(
       lookupAt => lookupAt > now,
     ) ?? null
   );
+}
+
+/** Makes the look-ups of the booking's live holds count from now instead of from their expiry. */
+export function recordHoldRelease(
+  {db, clock}: DataContext,
+  bookingId: string,
+): void {
+  const now = clock.now();
+  saveHoldEnd(db, {bookingId, now, nextLookupAt: getNextLookupTime(now, now)});
 }
 
 /** Finds money whose webhook never arrived, and refunds it. */

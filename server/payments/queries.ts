@@ -113,6 +113,17 @@ export function saveOrder(
   );
 }
 
+export function saveHoldEnd(
+  db: Database,
+  change: {bookingId: string; now: number; nextLookupAt: number | null},
+): void {
+  db.run(
+    `UPDATE payments SET hold_expires_at = :now, next_lookup_at = :nextLookupAt
+     WHERE booking_id = :bookingId AND hold_expires_at > :now AND gateway_order_id IS NOT NULL`,
+    change,
+  );
+}
+
 export function scheduleLookup(
   db: Database,
   paymentId: string,

@@ -226,6 +226,15 @@ describe('money that buys no slot is refunded in full', () => {
     });
   });
 
+  test('a payment whose webhook never arrives, 30 minutes after the hold is released', async () => {
+    const {server, gateway, player, booking, orderId, getSettlement} =
+      await setUpCheckout();
+    gateway.recordPayment(orderId);
+    await getBody(player.post(`/bookings/${booking.id}/cancel`));
+    server.clock.advance(30 * MINUTE_MS);
+    expect((await getSettlement()).keptAmount).toBe(0);
+  });
+
   test('a payment whose webhook arrives after its refund has begun', async () => {
     const {server, gateway, orderId, getSettlement} = await setUpCheckout();
     const event = gateway.recordPayment(orderId);

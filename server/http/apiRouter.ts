@@ -5,13 +5,13 @@ import {HOUR_MS, MINUTE_MS} from '../../domain/rules/time';
 import {authenticateCaller} from '../auth/sessions';
 import type {ServerContext} from '../context';
 import {ApiError} from './apiError';
+import {MAX_BODY_BYTES, rejectLargeBody} from './bodyLimit';
 import type {Handlers} from './handler';
 import {createRateLimiter} from './rateLimit';
 import {parseRequestPart} from './validation';
 
-const BODY_LIMIT = '1mb';
-const parseJsonBody = express.json({limit: BODY_LIMIT});
-const parseRawBody = express.raw({limit: BODY_LIMIT, type: () => true});
+const parseJsonBody = express.json({limit: MAX_BODY_BYTES});
+const parseRawBody = express.raw({limit: MAX_BODY_BYTES, type: () => true});
 
 type UntypedHandler = (context: ServerContext, request: object) => unknown;
 
@@ -115,8 +115,8 @@ export function createApiRouter(
     router[route.method](
       route.path,
       guardsByAccess[route.access],
-      route.body ? [parseJsonBody] : [],
-      route.bodyFormat === 'raw' ? [parseRawBody] : [],
+      route.body ? [rejectLargeBody, parseJsonBody] : [],
+      route.bodyFormat === 'raw' ? [rejectLargeBody, parseRawBody] : [],
       createResponder(context, route, handlers[name] as UntypedHandler),
     );
   }

@@ -2,6 +2,7 @@ import type {ErrorRequestHandler} from 'express';
 import type {Logger} from 'pino';
 import type {ErrorBody} from '../../domain/api/errors';
 import {ApiError} from './apiError';
+import {createBodyTooLargeError} from './bodyLimit';
 
 type ThrownError = Error & {code?: string; status?: number};
 
@@ -20,7 +21,7 @@ function toApiError(error: ThrownError): ApiError {
   }
   // Express and its body parsers set `status` on errors that the request caused.
   if (error.status === 413) {
-    return new ApiError('too_large', 'The request body exceeds 1 MB');
+    return createBodyTooLargeError();
   }
   if (error.status === 404) {
     return new ApiError('not_found', 'The file was not found');

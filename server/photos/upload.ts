@@ -5,12 +5,14 @@ import {LIMITS} from '../../domain/rules/limits';
 import type {ServerContext} from '../context';
 import type {Database} from '../db/database';
 import {ApiError} from '../http/apiError';
+import {getDeclaredBodyBytes} from '../http/bodyLimit';
 import {getOwnedTurf} from '../turfs/access';
 import {saveTurf, type TurfRecord} from '../turfs/queries';
 import {deletePhotoFiles, writePhotoFiles} from './files';
 import {convertPhoto} from './images';
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
+const MAX_MULTIPART_OVERHEAD_BYTES = 64 * 1024;
 
 const parseMultipartBody = promisify(
   multer({
@@ -38,6 +40,13 @@ function createUploadError(multerCode?: string): ApiError {
 }
 
 async function readUploadedFile(request: Request): Promise<Buffer> {
+  // multer reads the whole body before it reports a limit.
+  if (
+    getDeclaredBodyBytes(request) >
+    LIMITS.maxPhotoBytes + MAX_MULTIPART_OVERHEAD_BYTES
+  ) {
+    throw createUploadError('LIMIT_FILE_SIZE');
+  }
   try {
     await parseMultipartBody(request, request.res as Response);
   } catch (error) {

@@ -69,7 +69,8 @@ export function createTextSchema(maxLength: number): z.ZodString {
     .refine(
       text => text.length <= 2 * maxLength && [...text].length <= maxLength,
       `Use at most ${maxLength} characters`,
-    );
+    )
+    .meta({maxLength});
 }
 
 /** Single-line text with runs of whitespace collapsed. */

@@ -17,6 +17,8 @@ function findChromium(): string {
 
 export default defineConfig({
   testDir: 'test/e2e',
+  // It needs the production build, so `npm run test:release` runs it.
+  testIgnore: 'release.spec.ts',
   globalSetup: require.resolve('./test/e2e/support/buildWebApp'),
   fullyParallel: true,
   forbidOnly: true,

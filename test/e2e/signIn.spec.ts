@@ -1,24 +1,9 @@
 /* eslint-env browser */
 import type {Page} from '@playwright/test';
 import {MINUTE_MS} from '../../domain/rules/time';
-import type {TestServer} from '../support/server';
 import {readLatestCode} from '../support/serverActions';
 import {expect, test} from './support/fixtures';
-
-const PHONE = '+919876543210';
-
-async function requestCode(page: Page) {
-  await page.getByLabel('Phone number').fill('98765 43210');
-  await page.getByRole('button', {name: 'Send code'}).click();
-  await expect(page.getByLabel('6-digit code')).toBeFocused();
-}
-
-async function signUp(page: Page, server: TestServer) {
-  await requestCode(page);
-  await page.keyboard.type(readLatestCode(server, PHONE));
-  await page.getByLabel('Your name').fill('Asha Rao');
-  await page.getByRole('button', {name: 'Continue'}).click();
-}
+import {PHONE, requestCode, signUp} from './support/signIn';
 
 /** Headless Chromium has no permission prompt, so this records the call that would open it. */
 function spyOnLocationRequests(page: Page) {

@@ -99,7 +99,6 @@ export function notifyMove(
     type: 'update',
     title: 'Booking moved',
     body: `Now ${describeBooking(moved)}. Your code stays the same.${refundAmount > 0 ? ` We are refunding ${formatRupees(refundAmount)}.` : ''}`,
-    isOptional: true,
   });
   notifyOwner(
     context,

@@ -1,4 +1,3 @@
-import {findUser} from '../account/queries';
 import type {DataContext} from '../context';
 import {enqueueSms} from '../sms/outbox';
 import {insertNotification, type NewNotification} from './queries';
@@ -8,20 +7,15 @@ export interface Message
     Pick<NewNotification, 'type' | 'title' | 'body'>,
     Partial<Pick<NewNotification, 'audience' | 'bookingId' | 'slot'>> {
   sendsSms?: boolean;
-  /** Skipped when the user has turned updates off. */
-  isOptional?: boolean;
 }
 
 /** Stores `message` in the current transaction. `userId` is null when the account has been erased. */
 export function notifyUser(
   context: DataContext,
   userId: string | null,
-  {sendsSms, isOptional, ...message}: Message,
+  {sendsSms, ...message}: Message,
 ): void {
-  if (
-    userId === null ||
-    (isOptional && !findUser(context.db, userId)?.notifyUpdates)
-  ) {
+  if (userId === null) {
     return;
   }
   insertNotification(

@@ -27,7 +27,6 @@ function completeRefund(context: DataContext, refund: RefundRecord): void {
     type: 'update',
     title: `${formatRupees(refund.amount)} refunded`,
     body: `${describeBooking(booking)}. The money has gone back to the account you paid from.`,
-    isOptional: true,
   });
 }
 

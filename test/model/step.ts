@@ -38,7 +38,7 @@ export const anyRecentIndex = fc.nat(3);
 export const anyRun = fc.record({
   dayOffset: fc.constantFrom(0, 1, 2, 2, 2, 20),
   startHour: fc.constantFrom(21, 21.5, 22, 22.5, 23, 23.5, 24, 24.5),
-  hourCount: fc.constantFrom(0.5, 1, 1, 1.5),
+  hourCount: fc.constantFrom<number>(0.5, 1, 1, 1.5),
   pitchId: fc.constantFrom(undefined, undefined, undefined, 'north', 'south'),
 });
 

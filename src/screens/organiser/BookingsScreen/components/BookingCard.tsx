@@ -68,6 +68,7 @@ export function BookingCard({
   const navigation = useNavigation();
   const state = useBookingState(booking);
   const refund = summariseRefunds(booking.refunds);
+  const {icon, tone} = STATE_APPEARANCES[state];
   const isHold = isHoldState(state);
 
   return (
@@ -81,7 +82,8 @@ export function BookingCard({
         <View className="flex-row flex-wrap items-center justify-between gap-2">
           <Badge
             label={t(`organiser.states.${state}`)}
-            {...STATE_APPEARANCES[state]}
+            tone={tone}
+            icon={isHold ? undefined : icon}
           />
           {isHold && <HoldTimer holdExpiresAt={booking.holdExpiresAt} />}
           {isBooked(booking.status) && (

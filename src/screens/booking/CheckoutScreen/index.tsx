@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Booking} from '../../../../domain/api/bookings';
+import {PendingScreen} from '../../../components/Screen/PendingScreen';
 import type {StackScreenProps} from '../../../models/navigation';
 import {usePaymentFlow} from '../../../utils/hooks/Payment/usePaymentFlow';
 import {usePolledBooking} from '../../../utils/hooks/Payment/usePolledBooking';
 import {useHasPassed} from '../../../utils/hooks/Time/useHasPassed';
 import {GatewaySheet} from '../components/GatewaySheet';
-import {PendingScreen} from '../components/PendingScreen';
 import {useBookingRedirect} from '../hooks/useBookingRedirect';
 import {EndedHold} from './components/EndedHold';
 import {LiveHold} from './components/LiveHold';

@@ -1,5 +1,5 @@
-import People from 'iconsax-react-nativejs/dist/esm/People';
 import {useNavigation} from '@react-navigation/native';
+import People from 'iconsax-react-nativejs/dist/esm/People';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Booking} from '../../../../domain/api/bookings';
@@ -11,6 +11,7 @@ import {Card} from '../../../components/Card/Card';
 import {CheckGlyph} from '../../../components/Icon/glyphs';
 import {ListRow} from '../../../components/List/ListRow';
 import {Notice} from '../../../components/Notice/Notice';
+import {PendingScreen} from '../../../components/Screen/PendingScreen';
 import {Screen} from '../../../components/Screen/Screen';
 import {ContactButtons} from '../../../components/Turf/ContactButtons';
 import type {
@@ -20,7 +21,6 @@ import type {
 import {useSessionStore} from '../../../store/sessionStore';
 import {useBooking} from '../../../utils/hooks/Booking/useBooking';
 import {useSetReminder} from '../../../utils/hooks/Booking/useSetReminder';
-import {PendingScreen} from '../components/PendingScreen';
 import {useBookingRedirect} from '../hooks/useBookingRedirect';
 
 function ConfirmedBooking({booking}: {booking: Booking}): ReactElement {

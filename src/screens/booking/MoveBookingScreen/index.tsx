@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useCallback, useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Booking} from '../../../../domain/api/bookings';
+import {PendingScreen} from '../../../components/Screen/PendingScreen';
 import type {
   StackNavigation,
   StackScreenProps,
@@ -11,7 +12,6 @@ import {usePaymentFlow} from '../../../utils/hooks/Payment/usePaymentFlow';
 import {usePolledBooking} from '../../../utils/hooks/Payment/usePolledBooking';
 import {useHasPassed} from '../../../utils/hooks/Time/useHasPassed';
 import {GatewaySheet} from '../components/GatewaySheet';
-import {PendingScreen} from '../components/PendingScreen';
 import {MovePicker} from './components/MovePicker';
 import {PendingMove} from './components/PendingMove';
 import {UnmovedBooking} from './components/UnmovedBooking';

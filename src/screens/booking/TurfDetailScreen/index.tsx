@@ -1,13 +1,13 @@
 import LocationCross from 'iconsax-react-nativejs/dist/esm/LocationCross';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {PendingScreen} from '../../../components/Screen/PendingScreen';
 import {Screen} from '../../../components/Screen/Screen';
 import {EmptyState} from '../../../components/State/EmptyState';
 import {hasErrorCode} from '../../../models/ApiError';
 import type {StackScreenProps} from '../../../models/navigation';
 import {useCachedTurfCard} from '../../../utils/hooks/Turf/useCachedTurfCard';
 import {useTurf} from '../../../utils/hooks/Turf/useTurf';
-import {PendingScreen} from '../components/PendingScreen';
 import {TurfPage} from './components/TurfPage';
 import {parseSlotChoice} from './parseSlotChoice';
 

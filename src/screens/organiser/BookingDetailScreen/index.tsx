@@ -1,9 +1,9 @@
 import {useIsFocused} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {PendingScreen} from '../../../components/Screen/PendingScreen';
 import type {StackScreenProps} from '../../../models/navigation';
 import {useBooking} from '../../../utils/hooks/Booking/useBooking';
-import {PendingScreen} from '../../booking/components/PendingScreen';
 import {getPollInterval} from '../getPollInterval';
 import {BookingPage} from './components/BookingPage';
 

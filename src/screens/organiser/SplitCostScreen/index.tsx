@@ -3,6 +3,7 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Booking} from '../../../../domain/api/bookings';
 import {LIMITS} from '../../../../domain/rules/limits';
+import {PendingScreen} from '../../../components/Screen/PendingScreen';
 import type {StackScreenProps} from '../../../models/navigation';
 import {useBooking} from '../../../utils/hooks/Booking/useBooking';
 import {
@@ -12,7 +13,6 @@ import {
 } from '../../../utils/hooks/Split/useSplit';
 import {useRefreshActiveQueries} from '../../../utils/hooks/useRefreshActiveQueries';
 import type {SplitFormValues} from '../../../utils/validation/splitForm';
-import {PendingScreen} from '../../booking/components/PendingScreen';
 import {UnavailableScreen} from '../components/UnavailableScreen';
 import {useCanSplit} from '../hooks/useCanSplit';
 import {ShareSheet} from './components/ShareSheet';

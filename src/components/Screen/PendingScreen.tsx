@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import {Screen} from '../../../components/Screen/Screen';
-import {ErrorState} from '../../../components/State/ErrorState';
-import {SkeletonList} from '../../../components/State/Skeleton';
+import {ErrorState} from '../State/ErrorState';
+import {SkeletonList} from '../State/Skeleton';
+import {Screen} from './Screen';
 
 interface PendingScreenProps {
   title: string;

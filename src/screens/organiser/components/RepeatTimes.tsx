@@ -1,16 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import CloudCross from 'iconsax-react-nativejs/dist/esm/CloudCross';
-import Timer1 from 'iconsax-react-nativejs/dist/esm/Timer1';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {Booking} from '../../../../domain/api/bookings';
 import type {FreeTime} from '../../../../domain/api/turfs';
-import {
-  formatDayTime,
-  formatDayTimeRange,
-} from '../../../../domain/rules/format';
+import {formatDayTime} from '../../../../domain/rules/format';
 import {parseInterval, toIstDate} from '../../../../domain/rules/time';
+import {OwnHoldNotice} from '../../../components/Booking/OwnHoldNotice';
 import {Button} from '../../../components/Button/Button';
 import {ErrorNotice} from '../../../components/Notice/ErrorNotice';
 import {Notice} from '../../../components/Notice/Notice';
@@ -109,19 +106,7 @@ export function RepeatTimes({
     );
   }
   if (ownHold) {
-    return (
-      <Notice
-        tone="violet"
-        icon={Timer1}
-        message={t('booking.turf.ownHold', {
-          time: formatDayTimeRange(parseInterval(ownHold)),
-        })}
-        action={{
-          label: t('booking.turf.resume'),
-          onPress: () => openCheckout(ownHold),
-        }}
-      />
-    );
+    return <OwnHoldNotice hold={ownHold} onResume={openCheckout} />;
   }
   return (
     <View className="gap-2">

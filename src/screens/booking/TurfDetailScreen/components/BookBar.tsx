@@ -1,13 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
-import Timer1 from 'iconsax-react-nativejs/dist/esm/Timer1';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Booking} from '../../../../../domain/api/bookings';
 import type {RunRequest} from '../../../../../domain/rules/availability';
-import {formatDayTimeRange} from '../../../../../domain/rules/format';
 import {isOverlapping, parseInterval} from '../../../../../domain/rules/time';
+import {OwnHoldNotice} from '../../../../components/Booking/OwnHoldNotice';
 import {ErrorNotice} from '../../../../components/Notice/ErrorNotice';
-import {Notice} from '../../../../components/Notice/Notice';
 import {hasErrorCode} from '../../../../models/ApiError';
 import {showErrorToast} from '../../../../utils/helpers/errors';
 import {useMe} from '../../../../utils/hooks/Account/useMe';
@@ -87,19 +85,7 @@ export function BookBar({
       );
     }
     if (ownHold && (!run || isOverlapping(run, parseInterval(ownHold)))) {
-      return (
-        <Notice
-          tone="violet"
-          icon={Timer1}
-          message={t('booking.turf.ownHold', {
-            time: formatDayTimeRange(parseInterval(ownHold)),
-          })}
-          action={{
-            label: t('booking.turf.resume'),
-            onPress: () => openCheckout(ownHold),
-          }}
-        />
-      );
+      return <OwnHoldNotice hold={ownHold} onResume={openCheckout} />;
     }
     return <SelectionNotice picker={picker} />;
   }

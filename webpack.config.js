@@ -1,4 +1,5 @@
 const path = require('path');
+const CompressionPlugin = require('compression-webpack-plugin');
 const HtmlWebpackPlugin = require('html-webpack-plugin');
 const MiniCssExtractPlugin = require('mini-css-extract-plugin');
 const webpack = require('webpack');
@@ -73,6 +74,10 @@ module.exports = (_env, {mode}) => ({
       __DEV__: JSON.stringify(mode !== 'production'),
       global: 'globalThis',
     }),
+    // The server sends these copies, so it spends no CPU on compression.
+    ...(mode === 'production' ? ['gzip', 'brotliCompress'] : []).map(
+      algorithm => new CompressionPlugin({algorithm, test: /\.(js|css)$/}),
+    ),
   ],
   performance: false,
   stats: 'errors-warnings',

@@ -1,7 +1,6 @@
 import './global.css';
 import './src/constants/i18n';
 import type {ReactElement} from 'react';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {CrashBoundary} from './src/components/State/CrashBoundary';
 import {ThemeProvider} from './src/components/Theme/ThemeProvider';
@@ -13,19 +12,17 @@ import {ServicesProvider} from './src/utils/Providers/ServicesProvider';
 
 export function App({adapters}: {adapters: PlatformAdapters}): ReactElement {
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider>
-        <ThemeProvider>
-          <ServicesProvider adapters={adapters}>
-            <CrashBoundary>
-              <AppNavigation>
-                <SignedInEffects />
-              </AppNavigation>
-            </CrashBoundary>
-            <ToastHost />
-          </ServicesProvider>
-        </ThemeProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider>
+      <ThemeProvider>
+        <ServicesProvider adapters={adapters}>
+          <CrashBoundary>
+            <AppNavigation>
+              <SignedInEffects />
+            </AppNavigation>
+          </CrashBoundary>
+          <ToastHost />
+        </ServicesProvider>
+      </ThemeProvider>
+    </SafeAreaProvider>
   );
 }

@@ -2,7 +2,11 @@ import Add from 'iconsax-react-nativejs/dist/esm/Add';
 import Minus from 'iconsax-react-nativejs/dist/esm/Minus';
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
-import {Gesture, GestureDetector} from 'react-native-gesture-handler';
+import {
+  Gesture,
+  GestureDetector,
+  GestureHandlerRootView,
+} from 'react-native-gesture-handler';
 import {IconButton} from '../../src/components/Button/IconButton';
 import {PlaceLabels} from './PlaceLabels';
 import {panCamera, type Point, zoomCamera} from './projection';
@@ -55,20 +59,23 @@ export function MapCanvas({
       onLayout={({nativeEvent: {layout}}) =>
         updateViewport(() => ({width: layout.width, height: layout.height}))
       }>
-      <GestureDetector gesture={Gesture.Simultaneous(panGesture, pinchGesture)}>
-        <View collapsable={false} className="flex-1">
-          <View aria-hidden style={styles.background}>
-            <StreetTexture viewport={viewport} isDark={isDark} />
-            <PlaceLabels viewport={viewport} markerPoints={markerPoints} />
-            <Text
-              allowFontScaling={false}
-              className="absolute bottom-1.5 left-4 rounded-full bg-surface/80 px-2 font-regular text-[10px] text-soft">
-              Illustrative streets · Places © GeoNames
-            </Text>
+      <GestureHandlerRootView>
+        <GestureDetector
+          gesture={Gesture.Simultaneous(panGesture, pinchGesture)}>
+          <View collapsable={false} className="flex-1">
+            <View aria-hidden style={styles.background}>
+              <StreetTexture viewport={viewport} isDark={isDark} />
+              <PlaceLabels viewport={viewport} markerPoints={markerPoints} />
+              <Text
+                allowFontScaling={false}
+                className="absolute bottom-1.5 left-4 rounded-full bg-surface/80 px-2 font-regular text-[10px] text-soft">
+                Illustrative streets · Places © GeoNames
+              </Text>
+            </View>
+            {children}
           </View>
-          {children}
-        </View>
-      </GestureDetector>
+        </GestureDetector>
+      </GestureHandlerRootView>
       <View className="absolute right-3 top-1/2 -mt-12 gap-2">
         <IconButton
           icon={Add}

@@ -1,25 +1,25 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 import type {StackParams} from '../models/navigation';
-import {DeleteAccountScreen} from '../screens/profile/DeleteAccountScreen';
 import {NotificationsScreen} from '../screens/notifications/NotificationsScreen';
 import {SignInScreen} from '../screens/auth/SignInScreen';
 import {CheckoutScreen} from '../screens/booking/CheckoutScreen';
 import {ConfirmationScreen} from '../screens/booking/ConfirmationScreen';
-import {MoveBookingScreen} from '../screens/booking/MoveBookingScreen';
 import {TurfDetailScreen} from '../screens/booking/TurfDetailScreen';
-import {TurfReviewsScreen} from '../screens/booking/TurfReviewsScreen';
-import {CompareScreen} from '../screens/discovery/CompareScreen';
 import {SearchScreen} from '../screens/discovery/SearchScreen';
 import {BookingDetailScreen} from '../screens/organiser/BookingDetailScreen';
-import {SlotAlertsScreen} from '../screens/organiser/SlotAlertsScreen';
-import {SplitCostScreen} from '../screens/organiser/SplitCostScreen';
-import {WriteReviewScreen} from '../screens/organiser/WriteReviewScreen';
 import {
   ClosureScreen,
+  CompareScreen,
+  DeleteAccountScreen,
+  MoveBookingScreen,
   OwnerBookingScreen,
+  SlotAlertsScreen,
+  SplitCostScreen,
   TurfEditorScreen,
   TurfMapScreen,
+  TurfReviewsScreen,
+  WriteReviewScreen,
 } from './lazyScreens';
 import {renderScreenLayout} from './renderScreenLayout';
 import {RoleTabs} from './RoleTabs';

@@ -1,10 +1,46 @@
-// Screens that most players never open. On the web, each is a separate download.
+// On the web, each of these is a separate download. None is needed to book a slot or works offline.
 import {createLazyScreen} from './createLazyScreen';
 
 export const TurfMapScreen = createLazyScreen(
   'TurfMap',
   async () =>
     (await import('../screens/discovery/TurfMapScreen')).TurfMapScreen,
+);
+export const CompareScreen = createLazyScreen(
+  'Compare',
+  async () =>
+    (await import('../screens/discovery/CompareScreen')).CompareScreen,
+);
+export const MoveBookingScreen = createLazyScreen(
+  'MoveBooking',
+  async () =>
+    (await import('../screens/booking/MoveBookingScreen')).MoveBookingScreen,
+);
+export const TurfReviewsScreen = createLazyScreen(
+  'TurfReviews',
+  async () =>
+    (await import('../screens/booking/TurfReviewsScreen')).TurfReviewsScreen,
+);
+export const SplitCostScreen = createLazyScreen(
+  'SplitCost',
+  async () =>
+    (await import('../screens/organiser/SplitCostScreen')).SplitCostScreen,
+);
+export const WriteReviewScreen = createLazyScreen(
+  'WriteReview',
+  async () =>
+    (await import('../screens/organiser/WriteReviewScreen')).WriteReviewScreen,
+);
+export const SlotAlertsScreen = createLazyScreen(
+  'SlotAlerts',
+  async () =>
+    (await import('../screens/organiser/SlotAlertsScreen')).SlotAlertsScreen,
+);
+export const DeleteAccountScreen = createLazyScreen(
+  'DeleteAccount',
+  async () =>
+    (await import('../screens/profile/DeleteAccountScreen'))
+      .DeleteAccountScreen,
 );
 export const OwnerDashboardScreen = createLazyScreen(
   'OwnerDashboard',

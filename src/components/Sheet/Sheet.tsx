@@ -1,129 +1,45 @@
-import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
-import {useIsFocused} from '@react-navigation/native';
-import {useRef, useState, type ReactNode} from 'react';
 import {
-  KeyboardAvoidingView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {LAYOUT} from '../../constants/theme';
-import {SheetOverlay} from './SheetOverlay';
-import {
-  SheetBackground,
-  SheetFooter,
-  SheetHeader,
-  SheetPartsContext,
-  SheetScrim,
-} from './SheetParts';
-import {SHEET_ANIMATION, useSheetPresence} from './useSheetPresence';
+  useEffect,
+  useEffectEvent,
+  type ComponentType,
+  type ReactNode,
+} from 'react';
+import {showErrorToast} from '../../utils/helpers/errors';
+import {useLazyComponent} from '../../utils/hooks/useLazyComponent';
+import type {SheetPanelProps} from './SheetPanel';
 
-const FULL_HEIGHT_SNAP_POINTS = ['100%'];
-/** The vertical travel that starts a drag, so that rows inside the sheet can scroll sideways. */
-const DRAG_THRESHOLD: [number, number] = [-8, 8];
-
-interface SheetProps {
-  isOpen: boolean;
-  /** Called for the close button, the scrim, a swipe down, Android's back button and Escape. */
-  onClose(): void;
-  title: string;
-  children: ReactNode;
-  /** Pinned below the scrolling content. */
-  footer?: ReactNode;
-  /** For content whose height changes while typing, such as search results. */
-  isFullHeight?: boolean;
+interface SheetProps extends SheetPanelProps {
+  /** Loads the code on opening instead of on mounting. For a sheet on the first screen. */
+  isLoadDeferred?: boolean;
 }
 
+async function importSheetPanel(): Promise<ComponentType<SheetPanelProps>> {
+  return (await import('./SheetPanel')).SheetPanel;
+}
+
+/** A bottom sheet. On the web, the sheet and gesture libraries are a separate download. */
 export function Sheet({
-  isOpen: isRequested,
-  onClose,
-  isFullHeight = false,
-  ...content
+  isLoadDeferred = false,
+  ...panelProps
 }: SheetProps): ReactNode {
-  // A link or the browser's Back button can change the screen under an open sheet.
-  const isOpen = useIsFocused() && isRequested;
-  const insets = useSafeAreaInsets();
-  const {width} = useWindowDimensions();
-  const {sheetRef, isMounted, handleSwipeClose} = useSheetPresence(
-    isOpen,
-    onClose,
+  const {data: SheetPanel, refetch} = useLazyComponent(
+    'SheetPanel',
+    importSheetPanel,
+    {enabled: !isLoadDeferred},
   );
+  const isWaitingForCode = panelProps.isOpen && !SheetPanel;
 
-  // `enableFooterMarginAdjustment` does not resize the sheet on the web.
-  const [footerHeight, setFooterHeight] = useState(0);
+  const handleLoadError = useEffectEvent((error: unknown) => {
+    showErrorToast(error);
+    panelProps.onClose();
+  });
+  useEffect(() => {
+    if (isWaitingForCode) {
+      refetch({cancelRefetch: false, throwOnError: true}).catch(error =>
+        handleLoadError(error),
+      );
+    }
+  }, [isWaitingForCode, refetch]);
 
-  // While closing, the sheet keeps its last content even if the caller has cleared the data.
-  const contentRef = useRef(content);
-  if (isOpen) {
-    contentRef.current = content;
-  }
-  if (!isMounted) {
-    return null;
-  }
-
-  const {title, footer, children} = contentRef.current;
-  const paddingBottom = insets.bottom + LAYOUT.bottomPadding;
-  const marginHorizontal = Math.max(0, (width - LAYOUT.columnWidth) / 2);
-  return (
-    <SheetOverlay label={title} onRequestClose={onClose}>
-      <SheetPartsContext.Provider
-        value={{
-          title,
-          footer,
-          paddingBottom,
-          onClose,
-          onFooterResize: setFooterHeight,
-        }}>
-        <KeyboardAvoidingView
-          behavior="padding"
-          keyboardVerticalOffset={-insets.bottom}
-          onAccessibilityEscape={onClose}
-          style={styles.fill}>
-          <GestureHandlerRootView>
-            <BottomSheet
-              ref={sheetRef}
-              accessible={false}
-              accessibilityRole={null}
-              accessibilityLabel={null}
-              // Turns off the container's clipping: a browser scrolls a clipped box on focus.
-              detached
-              enableOverDrag={false}
-              enablePanDownToClose
-              enableDynamicSizing={!isFullHeight}
-              snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
-              activeOffsetY={DRAG_THRESHOLD}
-              topInset={insets.top + LAYOUT.gutter}
-              animationConfigs={SHEET_ANIMATION}
-              containerStyle={{marginHorizontal}}
-              backdropComponent={SheetScrim}
-              backgroundComponent={SheetBackground}
-              handleComponent={SheetHeader}
-              footerComponent={footer ? SheetFooter : undefined}
-              onClose={handleSwipeClose}>
-              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-                <View
-                  className="gap-4 px-gutter pt-2"
-                  style={{
-                    paddingBottom: footer ? footerHeight : paddingBottom,
-                  }}>
-                  {children}
-                </View>
-              </BottomSheetScrollView>
-            </BottomSheet>
-            {/* Blocks a second press on a button of a closing sheet. */}
-            {!isOpen && (
-              <View
-                onStartShouldSetResponder={() => true}
-                style={StyleSheet.absoluteFill}
-              />
-            )}
-          </GestureHandlerRootView>
-        </KeyboardAvoidingView>
-      </SheetPartsContext.Provider>
-    </SheetOverlay>
-  );
+  return SheetPanel && <SheetPanel {...panelProps} />;
 }
-
-const styles = StyleSheet.create({fill: {flex: 1}});

@@ -2,7 +2,7 @@ export type BookingScope = 'upcoming' | 'past';
 
 /** Every query key. A key also matches the longer keys that start with it. */
 export const queryKeys = {
-  screenCode: (screenName: string) => ['screenCode', screenName],
+  componentCode: (name: string) => ['componentCode', name],
   me: ['me'],
   sports: ['sports'],
   places: (text: string) => ['places', text],

@@ -32,6 +32,7 @@ export function PlaceSheet({picker}: {picker: PlacePicker}): ReactElement {
   return (
     <Sheet
       isFullHeight
+      isLoadDeferred
       isOpen={picker.isOpen}
       onClose={picker.closePicker}
       title={t('discovery.place.title')}>

@@ -35,10 +35,9 @@ export function OnlineTotalsCard({
           <AppText variant="display">{due}</AppText>
         </View>
         <AppText variant="small" tone="soft">
-          {range
-            ? t('payouts.dueInRange', {range: formatDateRange(range)})
-            : t('payouts.dueHint')}
+          {t('payouts.dueHint')}
         </AppText>
+        {range && <AppText variant="small">{formatDateRange(range)}</AppText>}
       </View>
       <FigureRow
         figures={[

@@ -18,16 +18,16 @@ export function ListingCard({
       {coverPhotoUrl !== null && (
         <Photo uri={coverPhotoUrl} className="h-32 rounded-2xl" />
       )}
-      <View className="gap-0.5 p-2">
-        <View className="flex-row items-start gap-3">
-          <AppText variant="cardTitle" className="flex-1">
-            {name.trim() || t('editor.newTitle')}
-          </AppText>
-          <TurfStatusBadge status={status} />
-        </View>
-        <AppText variant="small" tone="soft">
-          {t(status === 'published' ? 'editor.visible' : 'editor.hidden')}
+      <View className="gap-1.5 p-2">
+        <AppText variant="cardTitle">
+          {name.trim() || t('editor.newTitle')}
         </AppText>
+        <View className="flex-row items-center gap-2">
+          <TurfStatusBadge status={status} />
+          <AppText variant="small" tone="soft" className="flex-1">
+            {t(status === 'published' ? 'editor.visible' : 'editor.hidden')}
+          </AppText>
+        </View>
       </View>
     </Card>
   );

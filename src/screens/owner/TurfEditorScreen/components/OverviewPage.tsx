@@ -45,7 +45,7 @@ export function OverviewPage({editor}: {editor: TurfEditor}): ReactElement {
       />
     </View>
   );
-  const saveButton = form.changedFields.length > 0 && (
+  const saveButton = form.unsavedFields.length > 0 && (
     <Button
       label={t('editor.saveChanges')}
       isLoading={saver.pendingStatus !== null}

@@ -22,7 +22,7 @@ export function StepFooter({
   const nextIndex = EDITOR_STEPS.indexOf(step) + 1;
   const isSaving = saver.pendingStatus !== null;
   // A draft is saved from the overview, where the owner chooses whether to publish it.
-  const savesOnFinish = status !== 'draft' && form.changedFields.length > 0;
+  const savesOnFinish = status !== 'draft' && form.unsavedFields.length > 0;
 
   async function saveDraft(): Promise<void> {
     if (

@@ -28,7 +28,7 @@ export function UnsavedNotice({
 
   return (
     <>
-      {form.changedFields.length > 0 && (
+      {form.unsavedFields.length > 0 && (
         <Notice
           tone="violet"
           icon={Edit2}

@@ -9,12 +9,12 @@ import type {TurfForm} from './useTurfForm';
 /** Stores unsaved changes on the device as they are made, and says so when the owner leaves. */
 export function useEditPersistence(
   turfId: string,
-  {baseValues, values, changedFields}: TurfForm,
+  {baseValues, values, unsavedFields}: TurfForm,
   guidedStep: EditorStep | null,
 ): void {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const hasChanges = changedFields.length > 0;
+  const hasChanges = unsavedFields.length > 0;
 
   useEffect(() => {
     void (hasChanges

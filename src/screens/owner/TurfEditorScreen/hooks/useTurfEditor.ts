@@ -39,7 +39,8 @@ export function useTurfEditor({
     useNavigation<StackScreenProps<'TurfEditor'>['navigation']>();
   const isCreated = turf !== undefined;
   const firstStep = isCreated ? null : EDITOR_STEPS[0];
-  const guidedStep = storedEdit ? storedEdit.guidedStep : firstStep;
+  const isDraft = !turf || turf.status === 'draft';
+  const guidedStep = storedEdit && isDraft ? storedEdit.guidedStep : firstStep;
 
   const steps = useStepNavigation(
     requestedStep

@@ -25,7 +25,7 @@ type FormValues = TurfValues & {status: TurfStatus};
 export interface TurfForm extends TurfEdit {
   control: Control<FormValues, unknown, ParsedTurfForm>;
   errors: FieldErrors;
-  changedFields: TurfFieldName[];
+  unsavedFields: TurfFieldName[];
   updateValues(changes: Partial<TurfValues>): void;
   validateFields(names: TurfFieldName[]): Promise<boolean>;
   /** Resolves to null, and shows the errors, when the turf cannot have `status`. */
@@ -95,12 +95,16 @@ export function useTurfForm(
     baseValues,
     values,
     errors,
-    changedFields: listUnsavedFields(
+    unsavedFields: listUnsavedFields(
       {baseValues, values},
       turf ? toTurfValues(turf) : baseValues,
     ),
     updateValues: form.setValues,
-    validateFields: names => trigger(names, {shouldFocus: true}),
+    async validateFields(names) {
+      // `trigger(names)` drops the errors of an array that has both its own error and an item's.
+      await trigger(undefined, {shouldFocus: true});
+      return names.every(name => !form.getFieldState(name).invalid);
+    },
     parseValues(status) {
       setValue('status', status);
       return new Promise(resolve =>

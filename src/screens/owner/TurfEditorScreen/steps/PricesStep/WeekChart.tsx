@@ -27,7 +27,6 @@ const BAND_FILLS: Fill[] = [
   {background: 'bg-ink', tone: 'onInk'},
   {background: 'bg-success', tone: 'onInk'},
 ];
-/** A narrower bar has no room for its price. */
 const MIN_LABELLED_PERCENT = 23;
 
 interface WeekChartProps {
@@ -41,6 +40,14 @@ function formatMinute(minute: number): string {
 
 function describePeriod({start, end, pricePerHour}: PricePeriod): string {
   return `${formatMinute(start)} – ${formatMinute(end)} ${formatRupees(pricePerHour)}`;
+}
+
+function toPercent(minutes: number, axis: Interval): number {
+  return (100 * minutes) / (axis.end - axis.start);
+}
+
+function hasRoomForLabel({start, end}: Interval, axis: Interval): boolean {
+  return toPercent(end - start, axis) >= MIN_LABELLED_PERCENT;
 }
 
 function ChartLabel({
@@ -70,25 +77,39 @@ function PeriodBar({
   axis: Interval;
   fill: Fill;
 }): ReactElement {
-  const toPercent = (minutes: number): number =>
-    (100 * minutes) / (axis.end - axis.start);
-  const width = toPercent(period.end - period.start);
   return (
     <View
       className="absolute inset-y-0 p-px"
       style={{
-        left: `${toPercent(period.start - axis.start)}%`,
-        width: `${width}%`,
+        left: `${toPercent(period.start - axis.start, axis)}%`,
+        width: `${toPercent(period.end - period.start, axis)}%`,
       }}>
       <View
         className={`flex-1 items-center justify-center rounded-lg ${fill.background}`}>
-        {width >= MIN_LABELLED_PERCENT && (
+        {hasRoomForLabel(period, axis) && (
           <ChartLabel
             text={formatRupees(period.pricePerHour)}
             tone={fill.tone}
           />
         )}
       </View>
+    </View>
+  );
+}
+
+function PriceLegend({
+  fillByPrice,
+}: {
+  fillByPrice: Map<number, Fill>;
+}): ReactElement {
+  return (
+    <View aria-hidden className="flex-row flex-wrap gap-x-3 pl-9 pt-1">
+      {[...fillByPrice].map(([price, {background}]) => (
+        <View key={price} className="flex-row items-center gap-1">
+          <View className={`h-3 w-3 rounded ${background}`} />
+          <ChartLabel text={formatRupees(price)} tone="ink" />
+        </View>
+      ))}
     </View>
   );
 }
@@ -107,7 +128,7 @@ export function WeekChart({days, basePrice}: WeekChartProps): ReactElement {
   const fillByPrice = new Map(
     bandPrices.map((price, index) => [
       price,
-      BAND_FILLS[index % BAND_FILLS.length],
+      BAND_FILLS[index % BAND_FILLS.length] ?? BASE_FILL,
     ]),
   );
 
@@ -144,6 +165,9 @@ export function WeekChart({days, basePrice}: WeekChartProps): ReactElement {
             <ChartLabel key={minute} text={formatMinute(minute)} />
           ))}
         </View>
+      )}
+      {allPeriods.some(period => !hasRoomForLabel(period, axis)) && (
+        <PriceLegend fillByPrice={fillByPrice} />
       )}
     </View>
   );

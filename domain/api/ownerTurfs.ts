@@ -108,8 +108,10 @@ export const ownerTurfRoutes = {
     method: 'post',
     path: '/owner/turfs/:id/photos',
     access: 'owner',
-    summary: 'Adds the photo in the multipart field `photo`.',
+    summary:
+      'Adds the photo in the multipart field `photo`. Its URL contains `uploadId`, and a retry with the same `uploadId` adds nothing.',
     params: idParamsSchema,
+    query: z.object({uploadId: z.guid().optional()}),
     bodyFormat: 'multipart',
     response: ownerTurfSchema,
     status: 201,

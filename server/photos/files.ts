@@ -1,15 +1,19 @@
-import {randomUUID} from 'node:crypto';
+import {randomBytes} from 'node:crypto';
 import {rm, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import express, {type RequestHandler} from 'express';
 import {PHOTO_SIZES, getPhotoFilename, type PhotoSize} from './urls';
 
-/** Writes the files durably and returns the new photo's id. */
+/**
+ * Writes the files durably and returns the new photo's id: `uploadId` with a random suffix,
+ * so that no request can overwrite another's files.
+ */
 export async function writePhotoFiles(
   photoDirectory: string,
+  uploadId: string,
   images: Record<PhotoSize, Buffer>,
 ): Promise<string> {
-  const photoId = randomUUID();
+  const photoId = `${uploadId}-${randomBytes(8).toString('hex')}`;
   await Promise.all(
     PHOTO_SIZES.map(size =>
       writeFile(

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {promisify} from 'node:util';
 import type {Request, Response} from 'express';
 import multer from 'multer';
@@ -13,6 +14,12 @@ import {convertPhoto} from './images';
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 const MAX_MULTIPART_OVERHEAD_BYTES = 64 * 1024;
+
+interface UploadTarget {
+  ownerId: string;
+  turfId: string;
+  uploadId?: string;
+}
 
 const parseMultipartBody = promisify(
   multer({
@@ -58,13 +65,16 @@ async function readUploadedFile(request: Request): Promise<Buffer> {
   return request.file.buffer;
 }
 
+function isStored(turf: TurfRecord, uploadId: string): boolean {
+  return turf.photoIds.some(photoId => photoId.startsWith(uploadId));
+}
+
 function getTurfForUpload(
   db: Database,
-  ownerId: string,
-  turfId: string,
+  {ownerId, turfId, uploadId}: Required<UploadTarget>,
 ): TurfRecord {
   const turf = getOwnedTurf(db, ownerId, turfId);
-  if (turf.photoIds.length >= LIMITS.maxPhotos) {
+  if (turf.photoIds.length >= LIMITS.maxPhotos && !isStored(turf, uploadId)) {
     throw new ApiError(
       'too_many_photos',
       `A turf can have at most ${LIMITS.maxPhotos} photos`,
@@ -73,25 +83,32 @@ function getTurfForUpload(
   return turf;
 }
 
+/** A retry with the same `uploadId` adds nothing. */
 export async function addTurfPhoto(
   {db, photoDirectory}: ServerContext,
-  ownerId: string,
-  turfId: string,
+  {ownerId, turfId, uploadId = randomUUID()}: UploadTarget,
   request: Request,
 ): Promise<TurfRecord> {
+  const target = {ownerId, turfId, uploadId};
   // Checked before the body is read, and again under the write lock.
-  getTurfForUpload(db, ownerId, turfId);
+  getTurfForUpload(db, target);
   const images = await convertPhoto(await readUploadedFile(request));
-  const photoId = await writePhotoFiles(photoDirectory, images);
+  const photoId = await writePhotoFiles(photoDirectory, uploadId, images);
+  let turf: TurfRecord | undefined;
   try {
-    return await db.write(() => {
-      const stored = getTurfForUpload(db, ownerId, turfId);
-      const turf = {...stored, photoIds: [...stored.photoIds, photoId]};
-      saveTurf(db, turf);
-      return turf;
+    turf = await db.write(() => {
+      const stored = getTurfForUpload(db, target);
+      if (isStored(stored, uploadId)) {
+        return stored;
+      }
+      const edited = {...stored, photoIds: [...stored.photoIds, photoId]};
+      saveTurf(db, edited);
+      return edited;
     });
-  } catch (error) {
-    await deletePhotoFiles(photoDirectory, [photoId]);
-    throw error;
+    return turf;
+  } finally {
+    if (!turf?.photoIds.includes(photoId)) {
+      await deletePhotoFiles(photoDirectory, [photoId]);
+    }
   }
 }

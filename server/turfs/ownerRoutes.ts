@@ -37,8 +37,12 @@ export const ownerTurfHandlers: Handlers<typeof ownerTurfRoutes> = {
     await deletePhotoFiles(photoDirectory, turf.photoIds);
   },
 
-  async uploadTurfPhoto(context, {caller, params, httpRequest}) {
-    const turf = await addTurfPhoto(context, caller.id, params.id, httpRequest);
+  async uploadTurfPhoto(context, {caller, params, query, httpRequest}) {
+    const turf = await addTurfPhoto(
+      context,
+      {ownerId: caller.id, turfId: params.id, uploadId: query.uploadId},
+      httpRequest,
+    );
     return toTurfView(context.publicUrl, turf);
   },
 };

@@ -1,28 +1,16 @@
+import {randomUUID} from 'node:crypto';
 import {readdirSync} from 'node:fs';
 import sharp from 'sharp';
 import {LIMITS} from '../../domain/rules/limits';
-import {getBody, getOutcome, type ApiClient} from '../support/apiClient';
+import {getBody, getOutcome} from '../support/apiClient';
+import {
+  createImage,
+  createPhotoForm,
+  uploadPhoto,
+} from '../support/photoActions';
 import {signInOwner} from '../support/serverActions';
 import {setUpVenue} from '../support/serverFixture';
 import {editTurf} from '../support/turfActions';
-
-function createImage(width = 40, height = 30) {
-  return sharp({create: {width, height, channels: 3, background: 'green'}});
-}
-
-async function uploadPhoto(
-  owner: ApiClient,
-  turf: {id: string},
-  bytes?: Buffer,
-  field = 'photo',
-) {
-  const form = new FormData();
-  const content = new Uint8Array(
-    bytes ?? (await createImage().png().toBuffer()),
-  );
-  form.append(field, new Blob([content], {type: 'image/jpeg'}), 'photo.jpg');
-  return owner.post(`/owner/turfs/${turf.id}/photos`, form);
-}
 
 async function fetchMetadata(url: string) {
   return sharp(Buffer.from(await (await fetch(url)).arrayBuffer())).metadata();
@@ -147,6 +135,18 @@ test('keeps eight of ten concurrent uploads, and no files of the others', async 
     '422 too_many_photos',
     '422 too_many_photos',
   ]);
+  expect(readdirSync(server.context.photoDirectory)).toHaveLength(16);
+});
+
+test('a retry of the eighth photo with the same uploadId adds no photo and no file', async () => {
+  const {server, owner, turf} = await setUpVenue();
+  await Promise.all(Array.from({length: 7}, () => uploadPhoto(owner, turf)));
+  const path = `/owner/turfs/${turf.id}/photos?uploadId=${randomUUID()}`;
+  const first = await getBody(owner.post(path, await createPhotoForm()));
+
+  expect(await getBody(owner.post(path, await createPhotoForm()))).toEqual(
+    first,
+  );
   expect(readdirSync(server.context.photoDirectory)).toHaveLength(16);
 });
 

@@ -5,8 +5,10 @@ import type {
   TurfFields,
 } from '../../../../domain/api/ownerTurfs';
 import type {RouteResponse} from '../../../../domain/api/route';
-import type {PickedPhoto} from '../../../platform/types';
-import {ownerTurfService} from '../../../services/ownerTurfService';
+import {
+  ownerTurfService,
+  type PhotoUploadInput,
+} from '../../../services/ownerTurfService';
 import {deleteTurfEdit} from '../../../store/turfEdits';
 import type {ParsedTurfForm} from '../../validation/turfForm';
 import {invalidateTurfQueries, storeOwnerTurf} from './ownerTurfCache';
@@ -15,11 +17,6 @@ export type UpdatedTurf = RouteResponse<typeof ownerTurfRoutes.updateTurf>;
 
 /** Receives the turf as the server has it now. It can throw to abandon the update. */
 type PatchBuilder = (current: OwnerTurf) => Partial<TurfFields>;
-
-interface PhotoUploadInput {
-  photo: PickedPhoto;
-  onProgress(fraction: number): void;
-}
 
 /** Changes to one turf run one at a time, so that each starts from the result of the last. */
 function useTurfMutation<Result extends OwnerTurf, Input>(
@@ -61,8 +58,8 @@ export function useUpdateTurf(
 export function useUploadPhoto(
   turfId: string,
 ): UseMutationResult<OwnerTurf, Error, PhotoUploadInput> {
-  return useTurfMutation(turfId, ({photo, onProgress}) =>
-    ownerTurfService.uploadTurfPhoto(turfId, photo, onProgress),
+  return useTurfMutation(turfId, upload =>
+    ownerTurfService.uploadTurfPhoto(turfId, upload),
   );
 }
 

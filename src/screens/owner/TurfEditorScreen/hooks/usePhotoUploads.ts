@@ -51,7 +51,11 @@ export function usePhotoUploads(
   const navigation = useNavigation();
   const {photoPicker} = useAdapters();
   const {mutateAsync: uploadPhoto} = useUploadPhoto(turfId);
-  const [uploads, setUploads] = useState<PhotoUpload[]>([]);
+  const [unconfirmedUploads, setUploads] = useState<PhotoUpload[]>([]);
+  // A refetch of the turf reveals an upload whose response was lost.
+  const uploads = unconfirmedUploads.filter(
+    ({id}) => !turf?.photoUrls.some(url => url.includes(id)),
+  );
   const remainingCount =
     LIMITS.maxPhotos - (turf?.photoUrls.length ?? 0) - uploads.length;
 
@@ -73,6 +77,7 @@ export function usePhotoUploads(
         throw new ApiError('too_large', `photo has ${photo.byteCount} bytes`);
       }
       await uploadPhoto({
+        uploadId: id,
         photo,
         onProgress: progress => updateUpload(id, {progress}),
       });

@@ -50,6 +50,14 @@ export const counterFieldsSchema = z.object({
   paidMethod: z.enum(['cash', 'upi']).nullable(),
 });
 
+const timeRangeSchema = z.object({
+  start: timestampSchema,
+  end: timestampSchema,
+});
+
+/** The client's id for a request. A retry with the same id stores nothing and gets the same reply. */
+const requestIdSchema = z.guid().optional();
+
 export const blockSchema = z.object({
   id: idSchema,
   turfId: idSchema,
@@ -67,10 +75,13 @@ export const blockSchema = z.object({
       seriesId: idSchema.nullable(),
     })
     .nullable(),
+  /** The whole closure, when this is one of several blocks that it stored. */
+  closure: timeRangeSchema.nullable(),
 });
 export type Block = z.output<typeof blockSchema>;
 
 const counterTargetSchema = intervalSchema.safeExtend({
+  id: requestIdSchema,
   sport: sportCodeSchema.optional(),
   pitchId: idSchema.optional(),
   weekCount: z.int().min(1).max(LIMITS.maxRepeatWeeks).default(1),
@@ -79,13 +90,7 @@ const counterTargetSchema = intervalSchema.safeExtend({
 const counterBookingBodySchema = counterTargetSchema.safeExtend({
   ...counterFieldsSchema.partial().shape,
   customerName: nameSchema,
-  id: z.guid().optional(),
   skipClashes: z.boolean().default(false),
-});
-
-const timeRangeSchema = z.object({
-  start: timestampSchema,
-  end: timestampSchema,
 });
 
 const closureImpactSchema = z.object({
@@ -117,7 +122,10 @@ export type OwnerCalendar = z.output<typeof calendarSchema>;
 const blockTargetSchema = intervalSchema.safeExtend({
   pitchId: idSchema.optional(),
 });
-const blockBodySchema = blockTargetSchema.safeExtend({reason: reasonSchema});
+const blockBodySchema = blockTargetSchema.safeExtend({
+  id: requestIdSchema,
+  reason: reasonSchema,
+});
 
 export const ownerCalendarRoutes = {
   getCalendar: {
@@ -151,7 +159,8 @@ export const ownerCalendarRoutes = {
     method: 'post',
     path: '/owner/turfs/:id/blocks',
     access: 'owner',
-    summary: 'Blocks free time. Without `pitchId` it blocks every pitch.',
+    summary:
+      'Blocks free time. Without `pitchId` it blocks every pitch. A retry with the same `id` returns the same block.',
     params: idParamsSchema,
     body: blockBodySchema,
     response: blockSchema,
@@ -162,16 +171,18 @@ export const ownerCalendarRoutes = {
     path: '/owner/blocks/:id',
     access: 'owner',
     summary:
-      'Removes a block or counter booking. `scope=following` also removes its later weekly repeats.',
+      'Removes a block or counter booking. `scope=following` also removes its later weekly repeats, and `scope=closure` the other blocks of its closure.',
     params: idParamsSchema,
-    query: z.object({scope: z.enum(['single', 'following']).default('single')}),
+    query: z.object({
+      scope: z.enum(['single', 'following', 'closure']).default('single'),
+    }),
   },
   previewCounterBooking: {
     method: 'post',
     path: '/owner/turfs/:id/counter-bookings/preview',
     access: 'owner',
     summary:
-      'Lists each week of a counter booking and whether it clashes. Stores nothing.',
+      'Lists each week of a counter booking and whether it clashes. Weeks already stored under `id` do not clash. Stores nothing.',
     params: idParamsSchema,
     body: counterTargetSchema,
     response: createPageSchema(timeRangeSchema.extend({hasClash: z.boolean()})),
@@ -195,9 +206,11 @@ export const ownerCalendarRoutes = {
     path: '/owner/counter-bookings/:id',
     access: 'owner',
     summary:
-      "Updates one counter booking's customer, price or payment. `paidMethod` applies to an increase of `paidAmount`; without an increase it corrects the method of the whole amount.",
+      "Updates one counter booking's time, pitch, sport, customer, price or payment. A move keeps the price unless `amount` is given, and restores a booking that a closure cancelled. `paidMethod` applies to an increase of `paidAmount`; without an increase it corrects the method of the whole amount.",
     params: idParamsSchema,
-    body: counterFieldsSchema.partial(),
+    body: counterFieldsSchema
+      .extend({...intervalSchema.shape, pitchId: idSchema})
+      .partial(),
     response: blockSchema,
   },
   previewClosure: {
@@ -215,7 +228,7 @@ export const ownerCalendarRoutes = {
     path: '/owner/turfs/:id/closures',
     access: 'owner',
     summary:
-      'In one transaction, refunds bookings, releases holds, cancels counter bookings and blocks the time.',
+      'In one transaction, refunds bookings, releases holds, cancels counter bookings and blocks the time. A retry with the same `id` lists the same bookings.',
     params: idParamsSchema,
     body: blockBodySchema,
     response: closureImpactSchema,

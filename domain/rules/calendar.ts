@@ -1,7 +1,10 @@
 // Interval arithmetic for the owner's calendar.
 import type {TurfSchedule} from './schedule';
 import {getGridInterval} from './slots';
-import {MINUTE_MS, isOverlapping, type Interval} from './time';
+import {DAY_MS, HOUR_MS, MINUTE_MS, isOverlapping, type Interval} from './time';
+
+/** A day without opening hours has rows from this hour to midnight, for counter bookings. */
+const CLOSED_DAY_START_HOUR = 5;
 
 export interface CalendarRow extends Interval {
   isOpen: boolean;
@@ -37,10 +40,11 @@ export function buildCalendarRows(
   entries: Interval[],
 ): CalendarRow[] {
   const grid = getGridInterval(turf, dayStart);
-  const span = getSpan(grid ? [grid, ...entries] : entries);
-  if (!span) {
-    return [];
-  }
+  const hours = grid ?? {
+    start: dayStart + CLOSED_DAY_START_HOUR * HOUR_MS,
+    end: dayStart + DAY_MS,
+  };
+  const span = getSpan([hours, ...entries]) ?? hours;
   const slotMs = turf.slotMinutes * MINUTE_MS;
   const origin = grid?.start ?? dayStart;
   const firstStart =

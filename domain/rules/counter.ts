@@ -1,8 +1,14 @@
 // Counter bookings, which an owner may place at any time: in the past or outside the opening hours.
 import {calculatePrice} from './price';
-import type {TurfSchedule} from './schedule';
+import {listPitchesForSport, type TurfSchedule} from './schedule';
 import {getGridDayStart, getGridInterval, type GridSegment} from './slots';
-import {DAY_MS, WEEK_MS, type Interval} from './time';
+import {
+  DAY_MS,
+  WEEK_MS,
+  parseDayStart,
+  parseIstDateTime,
+  type Interval,
+} from './time';
 
 export interface CounterPayment {
   amount: number;
@@ -40,6 +46,24 @@ export function calculateOtherMethodAmount(
   return edited.paidAmount > stored.paidAmount
     ? stored.paidAmount - stored.otherMethodAmount
     : 0;
+}
+
+export function listPitchSports(turf: TurfSchedule, pitchId: string): string[] {
+  return turf.sports.filter(sport =>
+    listPitchesForSport(turf, sport).some(({id}) => id === pitchId),
+  );
+}
+
+/** The instant of `clock` in the grid of `date`: on the next day while that night's hours run. */
+export function getGridInstant(
+  turf: TurfSchedule,
+  date: string,
+  clock: string,
+): number {
+  const instant = parseIstDateTime(date, clock);
+  const isAfterMidnight =
+    getGridDayStart(turf, instant + DAY_MS) === parseDayStart(date);
+  return isAfterMidnight ? instant + DAY_MS : instant;
 }
 
 export function listWeeklyIntervals(

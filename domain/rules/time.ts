@@ -23,6 +23,10 @@ export interface Interval {
   end: number;
 }
 
+export function isSameInterval(first: Interval, second: Interval): boolean {
+  return first.start === second.start && first.end === second.end;
+}
+
 export function isOverlapping(first: Interval, second: Interval): boolean {
   return first.start < second.end && second.start < first.end;
 }

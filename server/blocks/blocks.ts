@@ -1,18 +1,24 @@
 import {randomUUID} from 'node:crypto';
 import {LIMITS} from '../../domain/rules/limits';
 import {getGridDayStart} from '../../domain/rules/slots';
-import {DAY_MS, type Interval} from '../../domain/rules/time';
+import {DAY_MS, isSameInterval, type Interval} from '../../domain/rules/time';
 import {createRejectionError} from '../bookings/quote';
 import type {DataContext} from '../context';
 import type {Database} from '../db/database';
-import {createFieldsError, createNotFoundError} from '../http/apiError';
+import {
+  ApiError,
+  createFieldsError,
+  createNotFoundError,
+} from '../http/apiError';
 import {getOwnedTurf} from '../turfs/access';
 import {findTurf, type TurfRecord} from '../turfs/queries';
 import {
   deleteBlockRows,
+  deleteClosureBlocks,
   deleteLaterRepeats,
   findBlock,
   insertBlockRow,
+  listSeriesBlocks,
   type BlockRecord,
   type NewBlock,
 } from './queries';
@@ -23,6 +29,8 @@ export interface BlockTarget extends Interval {
 }
 
 export interface BlockRequest extends BlockTarget {
+  /** The client's id for the request. */
+  id?: string;
   reason: string;
 }
 
@@ -65,6 +73,22 @@ export function assertValidTarget(turf: TurfRecord, target: BlockTarget): void {
   }
 }
 
+/** Throws unless `request` asks for the time and pitch that are stored under its id. */
+export function assertSameTarget(
+  stored: Interval & {pitchId: string | null},
+  request: BlockTarget,
+): void {
+  if (
+    !isSameInterval(stored, request) ||
+    stored.pitchId !== (request.pitchId ?? null)
+  ) {
+    throw new ApiError(
+      'id_conflict',
+      'id belongs to a request with a different time or pitch',
+    );
+  }
+}
+
 /** Stores the block in rows of at most 24 hours and returns its id. The database rejects an overlap. */
 export function insertBlock(
   {db, clock}: DataContext,
@@ -92,11 +116,16 @@ export function createBlock(
   context: DataContext,
   ownerId: string,
   turfId: string,
-  request: BlockRequest,
+  {id = randomUUID(), ...request}: BlockRequest,
 ): BlockRecord {
   const turf = getOwnedTurf(context.db, ownerId, turfId);
+  const [stored] = listSeriesBlocks(context.db, turfId, id);
+  if (stored) {
+    assertSameTarget(stored, request);
+    return stored;
+  }
   assertValidTarget(turf, request);
-  const blockId = insertBlock(context, turf, request);
+  const blockId = insertBlock(context, turf, {...request, seriesId: id});
   return getOwnedBlock(context.db, ownerId, blockId);
 }
 
@@ -104,11 +133,13 @@ export function deleteBlock(
   db: Database,
   ownerId: string,
   blockId: string,
-  scope: 'single' | 'following',
+  scope: 'single' | 'following' | 'closure',
 ): void {
   const block = getOwnedBlock(db, ownerId, blockId);
   deleteBlockRows(db, blockId);
   if (scope === 'following') {
     deleteLaterRepeats(db, block);
+  } else if (scope === 'closure') {
+    deleteClosureBlocks(db, block);
   }
 }

@@ -9,7 +9,8 @@ import {
   type CounterPayment,
 } from '../../domain/rules/counter';
 import type {Pitch} from '../../domain/rules/schedule';
-import type {Interval} from '../../domain/rules/time';
+import {getGridDayStart} from '../../domain/rules/slots';
+import {isSameInterval, type Interval} from '../../domain/rules/time';
 import {createRejectionError} from '../bookings/quote';
 import type {DataContext} from '../context';
 import {
@@ -20,11 +21,21 @@ import {
 import {getOwnedTurf} from '../turfs/access';
 import type {TurfRecord} from '../turfs/queries';
 import {getOwnedBlock, insertBlock} from './blocks';
-import {planCounterWeeks} from './counterPlan';
-import {listSeriesBlocks, saveCounterFields, type BlockRecord} from './queries';
+import {
+  assertValidDuration,
+  listSuitablePitches,
+  planCounterWeeks,
+} from './counterPlan';
+import {
+  listSeriesBlocks,
+  saveCounterFields,
+  saveCounterSchedule,
+  type BlockRecord,
+} from './queries';
 
 type Routes = typeof ownerCalendarRoutes;
 type CounterRequest = RouteRequest<Routes['createCounterBooking']>['body'];
+type PreviewRequest = RouteRequest<Routes['previewCounterBooking']>['body'];
 type CounterChanges = RouteRequest<Routes['updateCounterBooking']>['body'];
 type SeriesRequest = CounterRequest & {id: string};
 
@@ -83,8 +94,20 @@ function insertSeries(
   );
 }
 
-function isSameInterval(first: Interval, second: Interval): boolean {
-  return first.start === second.start && first.end === second.end;
+/** A week that an earlier attempt stored under the same `id` does not clash. */
+export function previewCounterBooking(
+  context: DataContext,
+  ownerId: string,
+  turfId: string,
+  {id, ...request}: PreviewRequest,
+): (Interval & {hasClash: boolean})[] {
+  const turf = getOwnedTurf(context.db, ownerId, turfId);
+  const storedWeeks = id ? listSeriesBlocks(context.db, turfId, id) : [];
+  return planCounterWeeks(context, turf, request).map(({pitch, ...week}) => ({
+    ...week,
+    hasClash:
+      !pitch && !storedWeeks.some(stored => isSameInterval(stored, week)),
+  }));
 }
 
 /** A retry with the same `id` stores nothing and returns the same weeks. */
@@ -115,6 +138,20 @@ export function createCounterBooking(
   return {blocks, skipped};
 }
 
+/** A booking may keep a pitch and sport that the turf no longer offers. */
+function assertOffered(
+  turf: TurfRecord,
+  stored: BlockRecord,
+  {pitchId, sport}: BlockRecord,
+): void {
+  if (pitchId !== stored.pitchId || sport !== stored.sport) {
+    listSuitablePitches(turf, {
+      pitchId: pitchId ?? undefined,
+      sport: sport ?? undefined,
+    });
+  }
+}
+
 export function updateCounterBooking(
   {db, clock}: DataContext,
   ownerId: string,
@@ -125,14 +162,20 @@ export function updateCounterBooking(
   if (stored.customerName === null) {
     throw createNotFoundError('Counter booking', blockId);
   }
-  const {sports} = getOwnedTurf(db, ownerId, stored.turfId);
-  if (changes.sport && ![stored.sport, ...sports].includes(changes.sport)) {
-    throw createRejectionError('sport_not_offered');
-  }
+  const turf = getOwnedTurf(db, ownerId, stored.turfId);
   const edited = {...stored, ...changes};
+  assertOffered(turf, stored, edited);
+  assertValidDuration(edited);
   const payment = validatePayment(edited);
   const otherMethodAmount = calculateOtherMethodAmount(stored, payment);
-  const booking = {...edited, ...payment, otherMethodAmount};
-  saveCounterFields(db, booking, clock.now());
-  return booking;
+  saveCounterFields(
+    db,
+    {...edited, ...payment, otherMethodAmount},
+    clock.now(),
+  );
+  if (changes.start || changes.end || changes.pitchId) {
+    const gridDay = getGridDayStart(turf, edited.start);
+    saveCounterSchedule(db, {...edited, gridDay}, clock.now());
+  }
+  return getOwnedBlock(db, ownerId, blockId);
 }

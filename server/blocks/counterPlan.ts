@@ -18,9 +18,19 @@ interface PlannedWeek extends Interval {
   pitch: Pitch | undefined;
 }
 
-function listSuitablePitches(
+export function assertValidDuration({start, end}: Interval): void {
+  if (end <= start) {
+    throw createFieldsError({end: 'The end must be after the start'});
+  }
+  if (end - start > DAY_MS) {
+    throw createFieldsError({end: 'Book at most 24 hours at a time'});
+  }
+}
+
+/** Throws when there is none. */
+export function listSuitablePitches(
   turf: TurfRecord,
-  {sport, pitchId}: WeeklyRequest,
+  {sport, pitchId}: Pick<WeeklyRequest, 'sport' | 'pitchId'>,
 ): Pitch[] {
   const sportPitches = listPitchesForSport(turf, sport);
   if (sportPitches.length === 0) {
@@ -39,9 +49,7 @@ export function planCounterWeeks(
   turf: TurfRecord,
   request: WeeklyRequest,
 ): PlannedWeek[] {
-  if (request.end - request.start > DAY_MS) {
-    throw createFieldsError({end: 'Book at most 24 hours at a time'});
-  }
+  assertValidDuration(request);
   const suitablePitches = listSuitablePitches(turf, request);
   const weeks = listWeeklyIntervals(request, request.weekCount).map(week => ({
     ...week,

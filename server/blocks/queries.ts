@@ -18,10 +18,12 @@ export interface NewBlock extends Interval, CounterPayment {
 /** A whole block, however many rows store it. */
 export interface BlockRecord extends NewBlock {
   pitchName: string | null;
-  /** 1 when the series has another week. */
+  /** 1 when the series has another block. */
   isRepeated: number;
   otherMethodAmount: number;
   cancelledAt: number | null;
+  closureStart: number | null;
+  closureEnd: number | null;
 }
 
 /** Selects, in start order, the blocks whose ids the SQL `idQuery` yields. */
@@ -31,10 +33,11 @@ export function buildBlocksQuery(idQuery: string): string {
            max(k.end_at) AS end, min(k.grid_day) AS gridDay, k.reason, k.customer_name AS customerName,
            k.customer_phone AS customerPhone, k.sport, k.amount, k.paid_amount AS paidAmount,
            k.paid_method AS paidMethod, k.other_method_amount AS otherMethodAmount, k.series_id AS seriesId,
-           k.cancelled_at AS cancelledAt,
-           EXISTS (SELECT 1 FROM blocks WHERE series_id = k.series_id AND turf_id = k.turf_id AND rowid <> k.rowid)
+           k.cancelled_at AS cancelledAt, closures.start_at AS closureStart, closures.end_at AS closureEnd,
+           EXISTS (SELECT 1 FROM blocks WHERE series_id = k.series_id AND turf_id = k.turf_id AND id <> k.id)
              AS isRepeated
     FROM blocks k LEFT JOIN pitches ON pitches.turf_id = k.turf_id AND pitches.id = k.pitch_id
+    LEFT JOIN closures ON closures.turf_id = k.turf_id AND closures.id = k.series_id
     WHERE k.id IN (${idQuery})
     GROUP BY k.id ORDER BY start, pitches.sort_index`;
 }
@@ -130,6 +133,20 @@ export function saveCounterFields(
   );
 }
 
+/** Also restores a booking that a closure cancelled. The database rejects an overlap. */
+export function saveCounterSchedule(
+  db: Database,
+  booking: BlockRecord,
+  now: number,
+): void {
+  db.run(
+    `UPDATE blocks SET pitch_id = :pitchId, start_at = :start, end_at = :end, grid_day = :gridDay,
+                       cancelled_at = NULL, updated_at = :now
+     WHERE id = :id`,
+    {...booking, now},
+  );
+}
+
 export function saveCounterCancellation(
   db: Database,
   blockId: string,
@@ -148,6 +165,13 @@ export function deleteBlockRows(db: Database, blockId: string): void {
 export function deleteLaterRepeats(db: Database, block: BlockRecord): void {
   db.run(
     'DELETE FROM blocks WHERE series_id = :seriesId AND turf_id = :turfId AND start_at > :start',
+    block,
+  );
+}
+
+export function deleteClosureBlocks(db: Database, block: BlockRecord): void {
+  db.run(
+    'DELETE FROM blocks WHERE series_id = :seriesId AND turf_id = :turfId AND customer_name IS NULL',
     block,
   );
 }

@@ -1,5 +1,5 @@
 import type {Block} from '../../domain/api/ownerCalendar';
-import {toIso} from '../../domain/rules/time';
+import {toIso, toIsoRange} from '../../domain/rules/time';
 import type {BlockRecord} from './queries';
 
 function toCounterResponse(block: BlockRecord): Block['counter'] {
@@ -17,6 +17,16 @@ function toCounterResponse(block: BlockRecord): Block['counter'] {
   };
 }
 
+function toClosureResponse({
+  isRepeated,
+  closureStart: start,
+  closureEnd: end,
+}: BlockRecord): Block['closure'] {
+  return isRepeated && start !== null && end !== null
+    ? toIsoRange({start, end})
+    : null;
+}
+
 export function toBlockResponse(block: BlockRecord): Block {
   return {
     id: block.id,
@@ -27,5 +37,6 @@ export function toBlockResponse(block: BlockRecord): Block {
     end: toIso(block.end),
     reason: block.reason,
     counter: toCounterResponse(block),
+    closure: toClosureResponse(block),
   };
 }

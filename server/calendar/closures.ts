@@ -1,12 +1,15 @@
+import {randomUUID} from 'node:crypto';
 import type {ClosureImpact} from '../../domain/api/ownerCalendar';
 import {listGaps} from '../../domain/rules/calendar';
 import {
+  assertSameTarget,
   assertValidTarget,
   insertBlock,
   type BlockRequest,
   type BlockTarget,
 } from '../blocks/blocks';
 import {
+  findBlock,
   isActiveCounterBooking,
   listOverlappingBlocks,
   saveCounterCancellation,
@@ -28,6 +31,9 @@ import {toOwnerBookingResponse} from '../ownerBookings/response';
 import {listReservations} from '../reservations/queries';
 import {getOwnedTurf} from '../turfs/access';
 import type {TurfRecord} from '../turfs/queries';
+import {findClosure, insertClosure, type ClosureRecord} from './queries';
+
+type ClosureRequest = BlockRequest & {id: string};
 
 /** What a closure cancels. Games that have already ended are not affected. */
 interface AffectedRecords {
@@ -65,14 +71,24 @@ function findAffectedRecords(
   };
 }
 
+function countHolds({holds, movingBookings}: AffectedRecords): number {
+  return holds.length + movingBookings.length;
+}
+
 function toImpactResponse(
   db: Database,
-  {bookings, holds, movingBookings, counterBookings}: AffectedRecords,
+  {
+    bookings,
+    counterBookings,
+    holdCount,
+  }: Pick<AffectedRecords, 'bookings' | 'counterBookings'> & {
+    holdCount: number;
+  },
 ): ClosureImpact {
   return {
     bookings: bookings.map(booking => toOwnerBookingResponse(db, booking)),
     refundAmount: bookings.reduce((total, {amount}) => total + amount, 0),
-    holdCount: holds.length + movingBookings.length,
+    holdCount,
     counterBookings: counterBookings.map(toBlockResponse),
   };
 }
@@ -93,7 +109,7 @@ function rejectPendingMove(context: DataContext, booking: BookingRecord): void {
 function blockFreeTime(
   context: DataContext,
   turf: TurfRecord,
-  request: BlockRequest,
+  request: ClosureRequest,
 ): void {
   const {db, clock} = context;
   const pitchIds = request.pitchId
@@ -104,7 +120,12 @@ function blockFreeTime(
       reservation => !pitchId || reservation.pitchId === pitchId,
     );
     for (const gap of listGaps(request, taken)) {
-      insertBlock(context, turf, {...gap, pitchId, reason: request.reason});
+      insertBlock(context, turf, {
+        ...gap,
+        pitchId,
+        reason: request.reason,
+        seriesId: request.id,
+      });
     }
   }
 }
@@ -117,17 +138,16 @@ export function previewClosure(
 ): ClosureImpact {
   const {db} = context;
   const turf = getOwnedTurf(db, ownerId, turfId);
-  return toImpactResponse(db, findAffectedRecords(context, turf, target));
+  const affected = findAffectedRecords(context, turf, target);
+  return toImpactResponse(db, {...affected, holdCount: countHolds(affected)});
 }
 
-export function createClosure(
+function applyClosure(
   context: DataContext,
-  ownerId: string,
-  turfId: string,
-  request: BlockRequest,
-): ClosureImpact {
+  turf: TurfRecord,
+  request: ClosureRequest,
+): ClosureRecord {
   const {db, clock} = context;
-  const turf = getOwnedTurf(db, ownerId, turfId);
   const affected = findAffectedRecords(context, turf, request);
   for (const booking of [...affected.bookings, ...affected.holds]) {
     cancelBooking(context, booking, 'owner', request.reason);
@@ -139,8 +159,38 @@ export function createClosure(
     saveCounterCancellation(db, id, clock.now());
   }
   blockFreeTime(context, turf, request);
+  const closure = {
+    ...request,
+    turfId: turf.id,
+    pitchId: request.pitchId ?? null,
+    bookingIds: affected.bookings.map(({id}) => id),
+    counterBookingIds: affected.counterBookings.map(({id}) => id),
+    holdCount: countHolds(affected),
+  };
+  insertClosure(db, closure);
+  return closure;
+}
+
+/** A retry with the same `id` changes nothing and lists the same bookings. */
+export function createClosure(
+  context: DataContext,
+  ownerId: string,
+  turfId: string,
+  {id = randomUUID(), ...request}: BlockRequest,
+): ClosureImpact {
+  const {db} = context;
+  const turf = getOwnedTurf(db, ownerId, turfId);
+  const closure =
+    findClosure(db, turfId, id) ??
+    applyClosure(context, turf, {...request, id});
+  assertSameTarget(closure, request);
   return toImpactResponse(db, {
-    ...affected,
-    bookings: affected.bookings.map(({id}) => getBooking(context, id)),
+    bookings: closure.bookingIds.map(bookingId =>
+      getBooking(context, bookingId),
+    ),
+    counterBookings: closure.counterBookingIds.flatMap(
+      blockId => findBlock(db, blockId) ?? [],
+    ),
+    holdCount: closure.holdCount,
   });
 }

@@ -4,9 +4,9 @@ import {toIsoRange} from '../../domain/rules/time';
 import {createBlock, deleteBlock} from '../blocks/blocks';
 import {
   createCounterBooking,
+  previewCounterBooking,
   updateCounterBooking,
 } from '../blocks/counterBookings';
-import {planCounterWeeks} from '../blocks/counterPlan';
 import {toBlockResponse} from '../blocks/response';
 import {getBooking} from '../bookings/access';
 import {createNotFoundError} from '../http/apiError';
@@ -53,12 +53,9 @@ export const ownerCalendarHandlers: Handlers<typeof ownerCalendarRoutes> = {
     db.write(() => deleteBlock(db, caller.id, params.id, query.scope)),
 
   previewCounterBooking(context, {caller, params, body}) {
-    const turf = getOwnedTurf(context.db, caller.id, params.id);
+    const weeks = previewCounterBooking(context, caller.id, params.id, body);
     return {
-      items: planCounterWeeks(context, turf, body).map(week => ({
-        ...toIsoRange(week),
-        hasClash: week.pitch === undefined,
-      })),
+      items: weeks.map(week => ({...week, ...toIsoRange(week)})),
       nextCursor: null,
     };
   },

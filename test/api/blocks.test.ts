@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {MINUTE_MS} from '../../domain/rules/time';
 import {getBody, getOutcome} from '../support/apiClient';
 import {FRIDAY, SATURDAY, toIstInstant} from '../support/clock';
@@ -122,5 +123,23 @@ test("an owner cannot delete another owner's block", async () => {
 
   expect(await getOutcome(otherOwner.delete(`/owner/blocks/${block.id}`))).toBe(
     '404 not_found',
+  );
+});
+
+test('a retry with the same id returns the same block', async () => {
+  const {owner, turf} = await setUpVenue();
+  const fields = {...THREE_DAYS, id: randomUUID()};
+  const block = await getBody(requestBlock(owner, turf, fields));
+
+  expect(await getBody(requestBlock(owner, turf, fields))).toEqual(block);
+});
+
+test('a repeated id is refused for a different time', async () => {
+  const {owner, turf} = await setUpVenue();
+  const id = randomUUID();
+  await getBody(requestBlock(owner, turf, {...EVENING, id}));
+
+  expect(await getOutcome(requestBlock(owner, turf, {...THREE_DAYS, id}))).toBe(
+    '409 id_conflict',
   );
 });

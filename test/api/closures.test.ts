@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {getBody, getOutcome} from '../support/apiClient';
 import {FRIDAY, toIstInstant} from '../support/clock';
 import {
@@ -164,4 +165,28 @@ test('a repeated closure refunds once and keeps the time blocked', async () => {
   expect(await getOutcome(requestHold(player, turf, EVENING))).toBe(
     '409 slot_taken',
   );
+});
+
+test('a retry with the same id lists the same refunds and customers', async () => {
+  const {server, owner, turf, player} = await setUpVenue();
+  await bookSlots(server, player, turf, EVENING);
+  await bookAtCounter(owner, turf, buildRange('20:00', '21:00'));
+  const fields = {...CLOSURE, id: randomUUID()};
+  const impact = await createClosure(owner, turf, fields);
+
+  expect(impact.refundAmount).toBe(120_000);
+  expect(await createClosure(owner, turf, fields)).toEqual(impact);
+});
+
+test('a closure around an older block reopens in one request and leaves that block', async () => {
+  const {owner, turf} = await setUpVenue(TWO_PITCHES);
+  const olderBlock = await getBody(
+    requestBlock(owner, turf, {...EVENING, pitchId: 'north'}),
+  );
+  await createClosure(owner, turf, CLOSURE);
+  const [firstPart] = (await getCalendar(owner, turf)).blocks;
+  await getBody(owner.delete(`/owner/blocks/${firstPart.id}?scope=closure`));
+
+  expect(firstPart.closure).toEqual(CLOSURE);
+  expect((await getCalendar(owner, turf)).blocks).toEqual([olderBlock]);
 });

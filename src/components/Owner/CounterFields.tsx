@@ -64,6 +64,7 @@ function AmountField({form, name, label}: AmountFieldProps): ReactElement {
             value={field.value}
             onChange={paise =>
               form.setValue(name, paise, {
+                shouldDirty: true,
                 shouldTouch: true,
                 shouldValidate: fieldState.invalid,
               })
@@ -84,7 +85,7 @@ export function PaymentFields({form}: {form: CounterForm}): ReactElement {
     const {amount, paidAmount} = form.getValues();
     const isPaid = option !== 'unpaid';
     form.setValue('paidAmount', isPaid ? paidAmount || amount : 0);
-    form.setValue('paidMethod', isPaid ? option : null);
+    form.setValue('paidMethod', isPaid ? option : null, {shouldDirty: true});
   };
 
   return (

@@ -4,9 +4,8 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
-import {ConfirmSheet} from './ConfirmSheet';
+import {ConfirmDiscardSheet} from './ConfirmDiscardSheet';
 
 /** Asks before the screen is left while `isDirty`. */
 export function DiscardChangesSheet({
@@ -14,7 +13,6 @@ export function DiscardChangesSheet({
 }: {
   isDirty: boolean;
 }): ReactElement {
-  const {t} = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null,
@@ -26,15 +24,10 @@ export function DiscardChangesSheet({
   });
 
   return (
-    <ConfirmSheet
-      isDestructive
+    <ConfirmDiscardSheet
       isOpen={blockedAction !== null}
       onClose={() => setBlockedAction(null)}
       onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
-      title={t('common.discard.title')}
-      message={t('common.discard.message')}
-      confirmLabel={t('common.discard.confirm')}
-      cancelLabel={t('common.discard.cancel')}
     />
   );
 }

@@ -2,6 +2,7 @@ import type {Block} from '../../../domain/api/ownerCalendar';
 import {toIsoRange, type Interval} from '../../../domain/rules/time';
 
 export interface CounterBooking extends Block {
+  pitchId: string;
   counter: NonNullable<Block['counter']>;
 }
 

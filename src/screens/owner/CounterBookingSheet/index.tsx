@@ -1,17 +1,22 @@
-import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
-import Trash from 'iconsax-react-nativejs/dist/esm/Trash';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../../components/Button/Button';
+import {ConfirmDiscardSheet} from '../../../components/Sheet/ConfirmDiscardSheet';
 import {Sheet} from '../../../components/Sheet/Sheet';
 import {getAmountDue, type CounterBooking} from '../../../utils/helpers/blocks';
 import {CounterBookingDetails} from './components/CounterBookingDetails';
 import {EditStep} from './components/EditStep';
+import {MoveStep} from './components/MoveStep';
 import {PaymentStep} from './components/PaymentStep';
 import {RemovalStep} from './components/RemovalStep';
 
-const STEPS = {payment: PaymentStep, edit: EditStep, removal: RemovalStep};
+const STEPS = {
+  payment: PaymentStep,
+  move: MoveStep,
+  edit: EditStep,
+  removal: RemovalStep,
+};
 
 interface CounterBookingSheetProps {
   /** The sheet is open while this is set. */
@@ -26,8 +31,25 @@ export function CounterBookingSheet({
 }: CounterBookingSheetProps): ReactElement {
   const {t} = useTranslation();
   const [step, setStep] = useState<keyof typeof STEPS | null>(null);
-  if (!booking && step) {
+  const [isDirty, setIsDirty] = useState(false);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  const leaveStep = (): void => {
     setStep(null);
+    setIsDirty(false);
+    setIsConfirmingDiscard(false);
+  };
+  const handleClose = (): void => {
+    if (!step) {
+      onClose();
+    } else if (isDirty) {
+      setIsConfirmingDiscard(true);
+    } else {
+      leaveStep();
+    }
+  };
+  if (!booking && step) {
+    leaveStep();
   }
   const Step = step && STEPS[step];
 
@@ -41,19 +63,24 @@ export function CounterBookingSheet({
       )}
       <View className="flex-row gap-2">
         <Button
-          label={t('calendar.edit.open')}
-          icon={Edit2}
+          label={t('calendar.move.open')}
           variant="tonal"
           isCompact
-          className="flex-1"
+          className="grow"
+          onPress={() => setStep('move')}
+        />
+        <Button
+          label={t('calendar.edit.open')}
+          variant="tonal"
+          isCompact
+          className="grow"
           onPress={() => setStep('edit')}
         />
         <Button
           label={t('calendar.removal.open')}
-          icon={Trash}
           variant="danger"
           isCompact
-          className="flex-1"
+          className="grow"
           onPress={() => setStep('removal')}
         />
       </View>
@@ -63,15 +90,20 @@ export function CounterBookingSheet({
   return (
     <Sheet
       isOpen={!!booking}
-      onClose={step ? () => setStep(null) : onClose}
+      onClose={handleClose}
       title={t(`calendar.${step ?? 'counter'}.title`)}
       footer={!step && actions}>
       {booking &&
         (Step ? (
-          <Step booking={booking} onDone={onClose} />
+          <Step booking={booking} onDone={onClose} onDirtyChange={setIsDirty} />
         ) : (
           <CounterBookingDetails booking={booking} />
         ))}
+      <ConfirmDiscardSheet
+        isOpen={isConfirmingDiscard}
+        onClose={() => setIsConfirmingDiscard(false)}
+        onConfirm={leaveStep}
+      />
     </Sheet>
   );
 }

@@ -1,6 +1,7 @@
 import {useMutation, type UseMutationResult} from '@tanstack/react-query';
 import type {ownerCalendarRoutes} from '../../../../domain/api/ownerCalendar';
 import type {RouteInput, RouteResponse} from '../../../../domain/api/route';
+import {hasErrorCode} from '../../../models/ApiError';
 import {invalidateQueries} from '../../../services/cache/invalidateQueries';
 import {queryClient} from '../../../services/cache/queryClient';
 import {queryKeys} from '../../../services/cache/queryKeys';
@@ -12,6 +13,21 @@ export type CalendarMutation<Name extends keyof Routes> = UseMutationResult<
   Error,
   RouteInput<Routes[Name]>
 >;
+
+/** Whether the server may have stored the request `requestId` although no response has arrived. */
+export function isOutcomeUnknown(
+  {
+    variables,
+    isPending,
+    error,
+  }: CalendarMutation<'createBlock'> | CalendarMutation<'createClosure'>,
+  requestId: string,
+): boolean {
+  return (
+    variables?.body.id === requestId &&
+    (isPending || hasErrorCode(error, 'offline', 'timeout', 'internal_error'))
+  );
+}
 
 /** A change to a turf's calendar. It stays pending until the mounted queries show its result. */
 export function useCalendarMutation<Result, Input>(

@@ -1,10 +1,9 @@
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {LIMITS} from '../../../../domain/rules/limits';
-import type {PitchRun} from '../../../../domain/rules/selection';
 import {parseInterval, type Interval} from '../../../../domain/rules/time';
 import {queryKeys} from '../../../services/cache/queryKeys';
 import {ownerCalendarService} from '../../../services/ownerCalendarService';
-import {toBlockTarget} from '../../helpers/blocks';
+import type {BlockTarget} from '../../helpers/blocks';
 import {
   useCalendarMutation,
   type CalendarMutation,
@@ -23,7 +22,8 @@ export function useUpdateCounterBooking(
 }
 
 interface WeeklyClashOptions {
-  firstWeek: PitchRun;
+  /** With the id of the request that will store it. */
+  firstWeek: BlockTarget & {id: string};
   weekCount: number;
   isEnabled: boolean;
 }
@@ -33,7 +33,7 @@ export function useWeeklyClashes(
   turfId: string,
   {firstWeek, weekCount, isEnabled}: WeeklyClashOptions,
 ): UseQueryResult<Interval[]> {
-  const body = {...toBlockTarget(firstWeek), weekCount: LIMITS.maxRepeatWeeks};
+  const body = {...firstWeek, weekCount: LIMITS.maxRepeatWeeks};
   return useQuery({
     queryKey: queryKeys.weeklyPreview(turfId, body),
     queryFn: () =>

@@ -1,12 +1,14 @@
 import CloudDrizzle from 'iconsax-react-nativejs/dist/esm/CloudDrizzle';
-import {useState, type ReactElement} from 'react';
+import {useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {v4 as createUuid} from 'uuid';
 import {formatRupees} from '../../../../../domain/rules/format';
 import {parseInterval} from '../../../../../domain/rules/time';
 import {ListRow} from '../../../../components/List/ListRow';
 import {ReasonField} from '../../../../components/Owner/ReasonField';
 import {ConfirmSheet} from '../../../../components/Sheet/ConfirmSheet';
 import {formatPeriod} from '../../../../utils/helpers/ownerLabels';
+import {isOutcomeUnknown} from '../../../../utils/hooks/Owner/useCalendarMutation';
 import {useCreateClosure} from '../../../../utils/hooks/Owner/useClosure';
 import {useReasonForm} from '../../../../utils/hooks/Owner/useReasonForm';
 import type {Closure} from '../types';
@@ -29,11 +31,18 @@ export function ClosureConfirmSheet({
   const {t} = useTranslation();
   const form = useReasonForm(t('calendar.reason.quick.rain'));
   const creation = useCreateClosure(turfId);
-  // The live preview empties as soon as the closure is stored, before the mutation settles.
+  const {start, end, pitchId} = closure.target;
+  // One id per target, so that a retry after a lost response lists the same bookings.
+  const target = useMemo(
+    () => ({id: createUuid(), start, end, pitchId}),
+    [start, end, pitchId],
+  );
+  // The live preview empties as soon as the closure is stored, before its response arrives.
   const [submittedImpact, setSubmittedImpact] = useState(closure.impact);
-  const {bookings, refundAmount, counterBookings} = creation.isPending
+  const impact = isOutcomeUnknown(creation, target.id)
     ? submittedImpact
     : closure.impact;
+  const {bookings, refundAmount, counterBookings} = impact;
   const sentences = [
     t('calendar.closure.confirm.online', {
       count: bookings.length,
@@ -44,10 +53,10 @@ export function ClosureConfirmSheet({
   ];
 
   const createClosure = form.handleSubmit(({reason}) => {
-    setSubmittedImpact(closure.impact);
+    setSubmittedImpact(impact);
     creation.mutate(
-      {params: {id: turfId}, body: {...closure.target, reason}},
-      {onSuccess: impact => onCreated({...closure, impact})},
+      {params: {id: turfId}, body: {...target, reason}},
+      {onSuccess: result => onCreated({...closure, impact: result})},
     );
   });
 

@@ -1,6 +1,6 @@
 import CloudDrizzle from 'iconsax-react-nativejs/dist/esm/CloudDrizzle';
 import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {formatRupees} from '../../../../../domain/rules/format';
 import {parseInterval} from '../../../../../domain/rules/time';
@@ -8,11 +8,11 @@ import {Button} from '../../../../components/Button/Button';
 import {Card} from '../../../../components/Card/Card';
 import {ListRow} from '../../../../components/List/ListRow';
 import {Notice} from '../../../../components/Notice/Notice';
-import {CallList} from '../../../../components/Owner/CallList';
 import {Screen} from '../../../../components/Screen/Screen';
 import {AppText} from '../../../../components/Text/AppText';
 import {SectionTitle} from '../../../../components/Text/SectionTitle';
 import {formatPeriod} from '../../../../utils/helpers/ownerLabels';
+import {CancelledBookingList} from '../../CancelledBookingList';
 import type {Closure} from '../types';
 
 interface ClosureResultProps {
@@ -25,6 +25,9 @@ export function ClosureResult({
   onDone,
 }: ClosureResultProps): ReactElement {
   const {t} = useTranslation();
+  const [blocks, setBlocks] = useState(impact.counterBookings);
+  const removeBlock = (blockId: string): void =>
+    setBlocks(blocks.filter(({id}) => id !== blockId));
   return (
     <Screen
       title={t('calendar.closure.result.title')}
@@ -46,10 +49,10 @@ export function ClosureResult({
           })}
         />
       </Card>
-      {impact.counterBookings.length > 0 && (
+      {blocks.length > 0 && (
         <Card>
           <SectionTitle title={t('calendar.callList.title')} />
-          <CallList blocks={impact.counterBookings} />
+          <CancelledBookingList blocks={blocks} onMoved={removeBlock} />
         </Card>
       )}
       <AppText variant="small" tone="soft" className="text-center">

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useEffect, type ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../../components/Button/Button';
@@ -13,7 +13,11 @@ import {useUpdateCounterBooking} from '../../../../utils/hooks/Owner/useCounterB
 import {counterFormResolver} from '../../../../utils/validation/counterForm';
 import type {StepProps} from '../types';
 
-export function EditStep({booking, onDone}: StepProps): ReactElement {
+export function EditStep({
+  booking,
+  onDone,
+  onDirtyChange,
+}: StepProps): ReactElement {
   const {t} = useTranslation();
   const {customerName, customerPhone, amount, paidAmount, paidMethod} =
     booking.counter;
@@ -28,6 +32,8 @@ export function EditStep({booking, onDone}: StepProps): ReactElement {
     },
   });
   const update = useUpdateCounterBooking(booking.turfId);
+  const {isDirty} = form.formState;
+  useEffect(() => onDirtyChange?.(isDirty), [isDirty, onDirtyChange]);
 
   const saveChanges = form.handleSubmit(body =>
     update.mutate(

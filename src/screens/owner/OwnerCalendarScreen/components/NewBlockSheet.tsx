@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState, type ReactElement} from 'react';
+import {useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {v4 as createUuid} from 'uuid';
 import {formatDayTimeRange} from '../../../../../domain/rules/format';
 import {isOverlapping} from '../../../../../domain/rules/time';
 import {Button} from '../../../../components/Button/Button';
@@ -13,6 +14,7 @@ import {AppText} from '../../../../components/Text/AppText';
 import {toBlockTarget} from '../../../../utils/helpers/blocks';
 import {showToast} from '../../../../utils/helpers/toast';
 import {useCreateBlock} from '../../../../utils/hooks/Owner/useBlocks';
+import {isOutcomeUnknown} from '../../../../utils/hooks/Owner/useCalendarMutation';
 import {useReasonForm} from '../../../../utils/hooks/Owner/useReasonForm';
 import type {SelectionSheetProps} from '../types';
 import type {CalendarEntry} from '../utils/entries';
@@ -31,17 +33,26 @@ export function NewBlockSheet({
   const [isAllPitches, setIsAllPitches] = useState(false);
   const form = useReasonForm();
   const creation = useCreateBlock(turf.id);
-  const {pitchId, ...range} = toBlockTarget(selection);
+  // One id per target, so that a retry after a lost response returns the same block.
+  const target = useMemo(
+    () => ({
+      ...toBlockTarget(selection),
+      id: createUuid(),
+      pitchId: isAllPitches ? undefined : selection.pitchId,
+    }),
+    [selection, isAllPitches],
+  );
+  // While the outcome is unknown, `entries` may already include this block.
   const needsClosure =
     isAllPitches &&
-    !creation.isPending &&
+    !isOutcomeUnknown(creation, target.id) &&
     entries.some(entry => isOverlapping(entry, selection));
 
   const saveBlock = form.handleSubmit(({reason}) =>
     creation.mutate(
       {
         params: {id: turf.id},
-        body: {...range, reason, pitchId: isAllPitches ? undefined : pitchId},
+        body: {...target, reason},
       },
       {
         onSuccess: () => {
@@ -53,7 +64,11 @@ export function NewBlockSheet({
   );
   const openClosure = (): void => {
     onDone();
-    navigation.navigate('Closure', {turfId: turf.id, ...range});
+    navigation.navigate('Closure', {
+      turfId: turf.id,
+      start: target.start,
+      end: target.end,
+    });
   };
 
   return (

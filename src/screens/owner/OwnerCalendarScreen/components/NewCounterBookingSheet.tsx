@@ -3,9 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {v4 as createUuid} from 'uuid';
 import {formatDayTimeRange} from '../../../../../domain/rules/format';
 import {Button} from '../../../../components/Button/Button';
-import {Chip} from '../../../../components/Chip/Chip';
-import {ChipRow} from '../../../../components/Chip/ChipRow';
-import {getSportGlyph} from '../../../../components/Icon/sportGlyphs';
 import {ErrorNotice} from '../../../../components/Notice/ErrorNotice';
 import {
   CustomerFields,
@@ -19,7 +16,7 @@ import {
   useCreateCounterBooking,
   useWeeklyClashes,
 } from '../../../../utils/hooks/Owner/useCounterBookings';
-import {useSportLabel} from '../../../../utils/hooks/Turf/useSports';
+import {CounterSportChips} from '../../CounterSportChips';
 import type {CounterDraft} from '../hooks/useCounterDraft';
 import type {SelectionSheetProps} from '../types';
 import {ClashNotice} from './ClashNotice';
@@ -35,21 +32,19 @@ export function NewCounterBookingSheet({
   onDone,
 }: SelectionSheetProps & {draft: CounterDraft}): ReactElement {
   const {t} = useTranslation();
-  const getSportLabel = useSportLabel();
   const [weekCount, setWeekCount] = useState(1);
   const isWeekly = weekCount > 1;
   const creation = useCreateCounterBooking(turf.id);
-  // Paused while saving, because a refetch would report the new weeks as clashes.
-  const clashes = useWeeklyClashes(turf.id, {
-    firstWeek: selection,
-    weekCount,
-    isEnabled: isWeekly && !creation.isPending,
-  });
   // One id per selection, so that a retry after a lost response returns the same booking.
   const target = useMemo(
     () => ({id: createUuid(), ...toBlockTarget(selection)}),
     [selection],
   );
+  const clashes = useWeeklyClashes(turf.id, {
+    firstWeek: target,
+    weekCount,
+    isEnabled: isWeekly,
+  });
   const clashCount = isWeekly ? (clashes.data?.length ?? 0) : 0;
 
   const saveBooking = form.handleSubmit(fields =>
@@ -104,24 +99,11 @@ export function NewCounterBookingSheet({
         tone="soft"
         className="-mt-2">{`${formatDayTimeRange(selection)} · ${pitchName}`}</AppText>
       <CustomerFields form={form} autoFocus />
-      {sports.length > 1 && (
-        <ChipRow>
-          {sports.map(code => (
-            <Chip
-              key={code}
-              label={getSportLabel(code)}
-              icon={getSportGlyph(code)}
-              isSelected={code === sport}
-              onPress={() => selectSport(code)}
-            />
-          ))}
-        </ChipRow>
-      )}
+      <CounterSportChips sports={sports} sport={sport} onChange={selectSport} />
       <PaymentFields form={form} />
       <WeeklyRepeatFields
         firstWeek={selection}
         weekCount={weekCount}
-
         onChange={setWeekCount}
       />
     </Sheet>

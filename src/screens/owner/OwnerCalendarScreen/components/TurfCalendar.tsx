@@ -16,7 +16,7 @@ import {listEntries, type CalendarEntry} from '../utils/entries';
 import {CalendarGrid} from './CalendarGrid';
 import {CalendarHeader} from './CalendarHeader';
 import {CancelledCustomers} from './CancelledCustomers';
-import {ClosedDay} from './ClosedDay';
+import {ClosedDayNotice} from './ClosedDayNotice';
 import {DateBar} from './DateBar';
 import {SelectionBar} from './SelectionBar';
 import {UnblockSheet} from './UnblockSheet';
@@ -54,7 +54,6 @@ export function TurfCalendar({
   const {selection, pressSlot, clearSelection} = useSelection(date, entries);
   const [openBlockId, setOpenBlockId] = useState<string | null>(null);
   const openBlock = calendar?.blocks.find(({id}) => id === openBlockId);
-  const hasGrid = !!calendar && calendar.rows.length > 0;
 
   const openEntry = useCallback(
     (entry: CalendarEntry) => {
@@ -69,7 +68,7 @@ export function TurfCalendar({
 
   return (
     <Screen
-      isScrollable={!hasGrid}
+      isScrollable={!calendar}
       header={
         <View className="gap-2 pb-2">
           <CalendarHeader
@@ -86,6 +85,9 @@ export function TurfCalendar({
               onDateChange(value === currentDate ? undefined : value)
             }
           />
+          {calendar?.rows.every(row => !row.isOpen) && (
+            <ClosedDayNotice turfId={turf.id} date={date} />
+          )}
           {calendar && (
             <CancelledCustomers blocks={calendar.closedCounterBookings} />
           )}
@@ -101,7 +103,7 @@ export function TurfCalendar({
           />
         )
       }>
-      {hasGrid ? (
+      {calendar ? (
         <CalendarGrid
           key={date}
           calendar={calendar}
@@ -117,7 +119,7 @@ export function TurfCalendar({
         <QueryView
           query={query}
           skeleton={<SkeletonList count={8} itemClassName="h-12 rounded-xl" />}>
-          {() => <ClosedDay turfId={turf.id} date={date} />}
+          {() => null}
         </QueryView>
       )}
       <CounterBookingSheet

@@ -1,8 +1,9 @@
 import Lock1 from 'iconsax-react-nativejs/dist/esm/Lock1';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Block} from '../../../../../domain/api/ownerCalendar';
 import {parseInterval} from '../../../../../domain/rules/time';
+import {SwitchRow} from '../../../../components/Control/SwitchRow';
 import {ListRow} from '../../../../components/List/ListRow';
 import {ConfirmSheet} from '../../../../components/Sheet/ConfirmSheet';
 import {formatPeriod} from '../../../../utils/helpers/ownerLabels';
@@ -23,17 +24,20 @@ export function UnblockSheet({
 }: UnblockSheetProps): ReactElement {
   const {t} = useTranslation();
   const removal = useDeleteBlock(turfId);
+  const [isOnlyPart, setIsOnlyPart] = useState(false);
+  const wholeClosure = isOnlyPart ? null : block?.closure;
 
   const closeSheet = (): void => {
     removal.reset();
+    setIsOnlyPart(false);
     onClose();
   };
   const removeBlock = (id: string): void =>
     removal.mutate(
-      {params: {id}, query: {}},
+      {params: {id}, query: {scope: wholeClosure ? 'closure' : 'single'}},
       {
         onSuccess: () => {
-          onClose();
+          closeSheet();
           showToast('success', t('calendar.unblock.done'));
         },
       },
@@ -43,18 +47,31 @@ export function UnblockSheet({
     <ConfirmSheet
       isOpen={!!block}
       title={t('calendar.unblock.title')}
-      message={t('calendar.unblock.message')}
+      message={t(
+        `calendar.unblock.${block?.closure ? 'closureMessage' : 'message'}`,
+      )}
       confirmLabel={t('calendar.unblock.confirm')}
       cancelLabel={t('calendar.unblock.cancel')}
       isLoading={removal.isPending}
-      error={removal.error}
+      error={removal.variables?.params.id === block?.id ? removal.error : null}
       onConfirm={() => block && removeBlock(block.id)}
       onClose={closeSheet}>
       {block && (
         <ListRow
           icon={Lock1}
           title={block.reason}
-          description={`${formatPeriod(parseInterval(block))}\n${block.pitchName ?? t('calendar.allPitches')}`}
+          description={
+            wholeClosure
+              ? formatPeriod(parseInterval(wholeClosure))
+              : `${formatPeriod(parseInterval(block))}\n${block.pitchName ?? t('calendar.allPitches')}`
+          }
+        />
+      )}
+      {block?.closure && (
+        <SwitchRow
+          title={t('calendar.unblock.onlyPart')}
+          isOn={isOnlyPart}
+          onChange={setIsOnlyPart}
         />
       )}
     </ConfirmSheet>

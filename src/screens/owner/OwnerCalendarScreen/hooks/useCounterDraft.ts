@@ -1,8 +1,10 @@
 import {useEffect, useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import type {OwnerTurf} from '../../../../../domain/api/ownerTurfs';
-import {calculateListedPrice} from '../../../../../domain/rules/counter';
-import {listPitchesForSport} from '../../../../../domain/rules/schedule';
+import {
+  calculateListedPrice,
+  listPitchSports,
+} from '../../../../../domain/rules/counter';
 import type {PitchRun} from '../../../../../domain/rules/selection';
 import {
   counterFormResolver,
@@ -24,9 +26,7 @@ export function useCounterDraft(
   selection: PitchRun,
 ): CounterDraft {
   const [selectedSport, selectSport] = useState<string>();
-  const sports = turf.sports.filter(code =>
-    listPitchesForSport(turf, code).some(({id}) => id === selection.pitchId),
-  );
+  const sports = listPitchSports(turf, selection.pitchId);
   const sport = sports.find(code => code === selectedSport) ?? sports[0];
   const listedPrice = sport
     ? calculateListedPrice(turf, sport, selection.pitchId, selection)

@@ -8,12 +8,12 @@ import type {RouteTable} from './route';
 const tokensSchema = z.object({
   accessToken: z.string(),
   refreshToken: z.string(),
+  /** Can only end the session, so a device may keep it after an offline sign-out. */
+  signOutToken: z.string(),
 });
 export type Tokens = z.output<typeof tokensSchema>;
 
-const refreshTokenBodySchema = z.object({
-  refreshToken: z.string().min(1).max(512),
-});
+const tokenSchema = z.string().min(1).max(512);
 
 export const authRoutes = {
   requestOtp: {
@@ -48,14 +48,23 @@ export const authRoutes = {
     access: 'public',
     summary:
       'Rotates the tokens. A refresh token stays valid until its successor is first used.',
-    body: refreshTokenBodySchema,
+    body: z.object({refreshToken: tokenSchema}),
     response: tokensSchema,
   },
   signOut: {
     method: 'post',
     path: '/auth/sign-out',
     access: 'public',
-    summary: 'Ends the session and deletes its push token.',
-    body: refreshTokenBodySchema,
+    summary:
+      'Ends the session of either token and deletes its push token. `signOutToken` grants nothing else.',
+    body: z
+      .object({
+        refreshToken: tokenSchema.optional(),
+        signOutToken: tokenSchema.optional(),
+      })
+      .refine(body => body.refreshToken ?? body.signOutToken, {
+        path: ['refreshToken'],
+        message: 'Send refreshToken or signOutToken',
+      }),
   },
 } as const satisfies RouteTable;

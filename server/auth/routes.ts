@@ -47,5 +47,5 @@ export const authHandlers: Handlers<typeof authRoutes> = {
   },
 
   signOut: (context, {body}) =>
-    context.db.write(() => endSession(context, body.refreshToken)),
+    context.db.write(() => endSession(context, body)),
 };

@@ -54,11 +54,13 @@ export function rotateTokens(
 
 export function endSession(
   {db, tokenCodec}: SessionContext,
-  refreshToken: string,
+  {refreshToken = '', signOutToken = ''}: Partial<Tokens>,
 ): void {
-  const claims = tokenCodec.verifyRefreshToken(refreshToken);
-  if (claims) {
-    deleteSession(db, claims.sessionId);
+  const sessionId =
+    tokenCodec.verifyRefreshToken(refreshToken)?.sessionId ??
+    tokenCodec.verifySignOutToken(signOutToken);
+  if (sessionId) {
+    deleteSession(db, sessionId);
   }
 }
 

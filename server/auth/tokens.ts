@@ -17,6 +17,8 @@ export interface TokenCodec {
   /** Returns the session id, or null when the token is invalid or expired. */
   verifyAccessToken(token: string, now: number): string | null;
   verifyRefreshToken(token: string): RefreshClaims | null;
+  /** Returns the session id, or null when the token is invalid. */
+  verifySignOutToken(token: string): string | null;
   hashOtpValue(value: string): string;
 }
 
@@ -35,6 +37,10 @@ export function createTokenCodec(secret: string): TokenCodec {
     return `${sessionId}.${generation}.${calculateHmac(secret, `refresh:${sessionId}:${generation}`)}`;
   }
 
+  function buildSignOutToken(sessionId: string): string {
+    return `${sessionId}.${calculateHmac(secret, `signOut:${sessionId}`)}`;
+  }
+
   return {
     issueTokens: (claims, now) => ({
       accessToken: signJwt({
@@ -43,6 +49,7 @@ export function createTokenCodec(secret: string): TokenCodec {
         exp: Math.floor((now + ACCESS_TOKEN_LIFETIME_MS) / SECOND_MS),
       }),
       refreshToken: buildRefreshToken(claims),
+      signOutToken: buildSignOutToken(claims.sessionId),
     }),
 
     verifyAccessToken(token, now) {
@@ -59,6 +66,13 @@ export function createTokenCodec(secret: string): TokenCodec {
       const claims = {sessionId, generation: Number(generation)};
       return isEqualInConstantTime(token, buildRefreshToken(claims))
         ? claims
+        : null;
+    },
+
+    verifySignOutToken(token) {
+      const [sessionId = ''] = token.split('.');
+      return isEqualInConstantTime(token, buildSignOutToken(sessionId))
+        ? sessionId
         : null;
     },
 

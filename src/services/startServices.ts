@@ -1,7 +1,9 @@
+import {onlineManager} from '@tanstack/react-query';
 import type {PlatformAdapters} from '../platform/types';
 import {httpClient} from './api/httpClient';
 import {watchConnectivity} from './connectivity';
 import {setSecretStore} from './session/credentials';
+import {sendPendingSignOuts} from './session/pendingSignOuts';
 import {restoreSession, unloadSession} from './session/sessionLifecycle';
 
 /** Connects the services to the platform and restores the session. Returns the function that stops them. */
@@ -18,7 +20,10 @@ export function startServices({
     crashReporter.reportError(error);
     unloadSession('signedOut');
   });
+  void sendPendingSignOuts();
+  const unsubscribeSignOuts = onlineManager.subscribe(sendPendingSignOuts);
   return () => {
+    unsubscribeSignOuts();
     unwatchConnectivity();
     unloadSession('restoring');
   };

@@ -77,6 +77,33 @@ test('sign-out invalidates the access token immediately', async () => {
   expect(await getOutcome(player.get('/me'))).toBe('401 unauthenticated');
 });
 
+describe('sign-out token', () => {
+  test('ends the session', async () => {
+    const {server, player} = await setUpSession();
+    const {signOutToken} = player.tokens;
+    await server.anonymous.post('/auth/sign-out', {signOutToken});
+    expect(await getOutcome(player.get('/me'))).toBe('401 unauthenticated');
+  });
+
+  test('cannot be exchanged for other tokens', async () => {
+    const {player, refreshTokens} = await setUpSession();
+    const refreshToken = player.tokens.signOutToken;
+    expect(await getOutcome(refreshTokens({refreshToken}))).toBe(
+      '401 unauthenticated',
+    );
+  });
+
+  test('ends nothing without its signature', async () => {
+    const {server, player} = await setUpSession();
+    const signOutToken = player.tokens.signOutToken.replace(
+      /\..*/,
+      '.unsigned',
+    );
+    await server.anonymous.post('/auth/sign-out', {signOutToken});
+    expect(await getOutcome(player.get('/me'))).toBe('200');
+  });
+});
+
 test('a push token moves to the user who registered it last', async () => {
   const {server, player} = await setUpSession();
   const nextPlayer = await signInUser(server);

@@ -135,17 +135,37 @@ describe('sign-out', () => {
     await waitFor(() => expect(phone.notifier.scheduled).toEqual([]));
   });
 
-  test('ends the session on the server', async () => {
-    const {server, phone} = await setUpCachedBooking();
-    const {refreshToken} = JSON.parse((await phone.secrets.readSecret())!);
+  describe('ends the session on the server', () => {
+    async function setUpSession() {
+      const {server, phone} = await setUpCachedBooking();
+      const {refreshToken} = JSON.parse((await phone.secrets.readSecret())!);
+      const expectSessionToEnd = () =>
+        waitFor(async () =>
+          expect(
+            await server.anonymous.post('/auth/refresh', {refreshToken}),
+          ).toMatchObject({status: 401}),
+        );
+      return {phone, expectSessionToEnd};
+    }
 
-    await signOut();
+    test('at once while online', async () => {
+      const {expectSessionToEnd} = await setUpSession();
 
-    await waitFor(async () =>
-      expect(
-        await server.anonymous.post('/auth/refresh', {refreshToken}),
-      ).toMatchObject({status: 401}),
-    );
+      await signOut();
+
+      await expectSessionToEnd();
+    });
+
+    test('when the network returns, even after a restart', async () => {
+      const {phone, expectSessionToEnd} = await setUpSession();
+      setAirplaneMode(true);
+      await signOut();
+      phone.restartApp();
+
+      setAirplaneMode(false);
+
+      await expectSessionToEnd();
+    });
   });
 
   test("the next user sees none of the previous user's bookings or reminders offline", async () => {

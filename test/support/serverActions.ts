@@ -48,6 +48,7 @@ export async function signInUser(
     if (server.clock.now() - issuedAt > TOKEN_RENEWAL_AGE_MS) {
       const {status, body} = await anonymous.post('/auth/refresh', {
         refreshToken: tokens.refreshToken,
+        signOutToken: tokens.signOutToken,
       });
       if (status === 200) {
         Object.assign(tokens, body);

@@ -9,12 +9,13 @@ export async function createStoredSession(
   server: TestServer,
   user: {id: string},
 ) {
-  const {accessToken, refreshToken} = await server.db.write(() =>
+  const {accessToken, refreshToken, signOutToken} = await server.db.write(() =>
     startSession(server.context, user.id),
   );
   return JSON.stringify({
     accessToken,
     refreshToken,
+    signOutToken,
     userId: user.id,
     issuedAt: server.clock.now(),
   });

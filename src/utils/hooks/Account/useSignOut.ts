@@ -1,15 +1,19 @@
 import {useMutation, type UseMutationResult} from '@tanstack/react-query';
-import {authService} from '../../../services/authService';
 import {readStoredCredentials} from '../../../services/session/credentials';
+import {
+  queueSignOut,
+  sendPendingSignOuts,
+} from '../../../services/session/pendingSignOuts';
 import {endSession} from '../../../services/session/sessionLifecycle';
 
 /** The device is cleared before the server is told, so sign-out also works offline. */
 async function signOut(): Promise<void> {
   const credentials = await readStoredCredentials();
-  await endSession();
   if (credentials) {
-    await authService.signOut({body: {refreshToken: credentials.refreshToken}});
+    await queueSignOut(credentials.signOutToken);
   }
+  await endSession();
+  await sendPendingSignOuts();
 }
 
 export function useSignOut(): UseMutationResult<void, Error, void> {

@@ -1,8 +1,11 @@
 import {getStateFromPath, type LinkingOptions} from '@react-navigation/native';
+import {Linking} from 'react-native';
 import type {StackParams} from '../models/navigation';
+import {takeInterruptedReturnUrl} from '../store/paymentStore';
 
 /** The server serves the web app under this path. Links on phones omit it. */
 const BASE_PATH = '/app';
+const URL_PREFIX = 'pitchlight://';
 
 function addBasePath(path: string): string {
   return path.startsWith(BASE_PATH)
@@ -10,8 +13,17 @@ function addBasePath(path: string): string {
     : `${BASE_PATH}/${path.replace(/^\//, '')}`;
 }
 
+/** A phone can kill the app while a UPI app is in front. It then opens where the gateway would return. */
+async function getLaunchUrl(): Promise<string | null> {
+  const returnPath = takeInterruptedReturnUrl()?.split(`${BASE_PATH}/`).pop();
+  const paymentUrl = returnPath ? URL_PREFIX + returnPath : null;
+  return (await Linking.getInitialURL()) ?? paymentUrl;
+}
+
 export const linking: LinkingOptions<StackParams> = {
-  prefixes: ['pitchlight://'],
+  prefixes: [URL_PREFIX],
+  // The default gives up after 150 ms, which loses the link on a slow cold start.
+  getInitialURL: getLaunchUrl,
   getStateFromPath: (path, config) =>
     getStateFromPath(addBasePath(path), config),
 

@@ -14,6 +14,7 @@ export const usePlaceStore = create(
   persist((): PlaceState => ({chosenPlace: null}), {
     name: 'place',
     storage: createJSONStorage(() => userStorage),
+    skipHydration: true,
   }),
 );
 

@@ -42,7 +42,7 @@ describe('payment sheet', () => {
   async function openPaymentSheet() {
     const {server, player, turf} = await setUpVenue();
     const hold = await getBody(requestHold(player, turf, EVENING));
-    await renderApp(server, {
+    const phone = await renderApp(server, {
       user: player,
       path: `checkout/${hold.id}`,
       adapters: {PaymentSheet},
@@ -50,7 +50,15 @@ describe('payment sheet', () => {
     fireEvent.press(await screen.findByText('Pay ₹1,200'));
     await screen.findByText(SHEET_BUTTON);
     const {code, payment} = await reloadBooking(player, hold);
-    return {server, code, orderId: payment.gatewayOrderId};
+    return {
+      server,
+      player,
+      turf,
+      phone,
+      hold,
+      code,
+      orderId: payment.gatewayOrderId,
+    };
   }
 
   test('is replaced by Confirmation when the webhook arrives', async () => {
@@ -69,6 +77,44 @@ describe('payment sheet', () => {
 
     expect(await screen.findByText('Checking your payment')).toBeOnTheScreen();
     expect(screen.queryByText(SHEET_BUTTON)).not.toBeOnTheScreen();
+  });
+
+  test('leads back to the payment being checked after the app is killed', async () => {
+    const {phone} = await openPaymentSheet();
+
+    phone.restartApp();
+
+    expect(await screen.findByText('Checking your payment')).toBeOnTheScreen();
+  });
+
+  test('leaves a note on Home at the next launch once it is closed', async () => {
+    const {phone, turf} = await openPaymentSheet();
+    fireEvent.press(screen.getByText(SHEET_BUTTON));
+
+    phone.restartApp();
+
+    expect(
+      await screen.findByText(`Checking payment · ${turf.name}`),
+    ).toBeOnTheScreen();
+  });
+
+  test('keeps a retried payment as being checked after another order is opened', async () => {
+    const {server, player, turf, phone, hold, orderId} =
+      await openPaymentSheet();
+    await server.gateway.payOrder(orderId, {status: 'failed'});
+    fireEvent.press(screen.getByText(SHEET_BUTTON));
+    fireEvent.press(await screen.findByText('Retry'));
+    await screen.findByText(SHEET_BUTTON);
+    const otherHold = await getBody(
+      requestHold(player, turf, buildRange('17:00', '18:00')),
+    );
+    phone.restartApp(`checkout/${otherHold.id}`);
+    fireEvent.press(await screen.findByText('Pay ₹1,200'));
+    await screen.findByText(SHEET_BUTTON);
+
+    phone.restartApp(`checkout/${hold.id}`);
+
+    expect(await screen.findByText('Checking your payment')).toBeOnTheScreen();
   });
 
   test('stays open when the hold ends', async () => {

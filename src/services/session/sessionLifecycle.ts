@@ -1,5 +1,7 @@
 import type {User} from '../../../domain/api/account';
 import type {Tokens} from '../../../domain/api/auth';
+import {usePaymentStore} from '../../store/paymentStore';
+import {usePlaceStore} from '../../store/placeStore';
 import {getServerNow, serverClockStore} from '../../store/serverClock';
 import {
   readStoredRole,
@@ -61,7 +63,12 @@ export async function restoreSession(): Promise<void> {
     return;
   }
   setCredentials(credentials);
-  await openOfflineCache(credentials.userId);
+  // Metro loads a module on first use, so hydration on import would follow the first render.
+  await Promise.all([
+    openOfflineCache(credentials.userId),
+    usePlaceStore.persist.rehydrate(),
+    usePaymentStore.persist.rehydrate(),
+  ]);
   useSessionStore.setState({
     userId: credentials.userId,
     role: await readStoredRole(),

@@ -1,5 +1,7 @@
-import type {ReactNode} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {useEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {endGatewayVisit} from '../../../store/paymentStore';
 import type {PaymentFlow} from '../../../utils/hooks/Payment/usePaymentFlow';
 import {useAdapters} from '../../../utils/hooks/useAdapters';
 
@@ -7,6 +9,13 @@ import {useAdapters} from '../../../utils/hooks/useAdapters';
 export function GatewaySheet({flow}: {flow: PaymentFlow}): ReactNode {
   const {t} = useTranslation();
   const {PaymentSheet} = useAdapters();
+  const navigation = useNavigation();
+
+  // A confirmation replaces the screen without a call to `closeGateway`.
+  useEffect(
+    () => navigation.addListener('beforeRemove', endGatewayVisit),
+    [navigation],
+  );
   return (
     flow.order && (
       <PaymentSheet

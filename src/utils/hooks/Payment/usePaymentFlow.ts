@@ -3,10 +3,10 @@ import type {CheckoutOrder, Payment} from '../../../../domain/api/payments';
 import {invalidateQueries} from '../../../services/cache/invalidateQueries';
 import {queryKeys} from '../../../services/cache/queryKeys';
 import {paymentService} from '../../../services/paymentService';
-import {usePaymentStore} from '../../../store/paymentStore';
+import {beginGatewayVisit, endGatewayVisit} from '../../../store/paymentStore';
+import {useOrderPhase, type OrderPhase} from './useOrderPhase';
 
-/** `checking`: an order exists, so the player may have paid. Only the webhook can tell. */
-export type PaymentPhase = 'unpaid' | 'opening' | 'checking' | 'failed';
+export type PaymentPhase = OrderPhase | 'opening';
 
 export interface PaymentFlow {
   phase: PaymentPhase;
@@ -23,44 +23,27 @@ export function usePaymentFlow(
   bookingId: string,
   payment: Payment | null,
 ): PaymentFlow {
-  const lastAttempt = usePaymentStore(state => state.lastAttempt);
+  const orderPhase = useOrderPhase(payment);
   const refetchBooking = (): void =>
     invalidateQueries(queryKeys.booking(bookingId));
   const opening = useMutation({
     mutationFn: async (failedAttemptCount: number) => {
       const order = await paymentService.payBooking({params: {id: bookingId}});
-      // Resolves once the state is stored, which must precede a redirect.
-      await usePaymentStore.setState({
-        lastAttempt: {orderId: order.orderId, failedAttemptCount},
-      });
+      // Stored before the gateway opens, because the app can be unloaded from then on.
+      await beginGatewayVisit(order, failedAttemptCount);
       return order;
     },
     onSettled: refetchBooking,
   });
 
-  function getPhase(): PaymentPhase {
-    if (opening.isPending || opening.isSuccess) {
-      return 'opening';
-    }
-    if (!payment?.gatewayOrderId) {
-      return 'unpaid';
-    }
-    const earlierFailureCount =
-      lastAttempt?.orderId === payment.gatewayOrderId
-        ? lastAttempt.failedAttemptCount
-        : 0;
-    return payment.failedAttemptCount > earlierFailureCount
-      ? 'failed'
-      : 'checking';
-  }
-
   return {
-    phase: getPhase(),
+    phase: opening.isPending || opening.isSuccess ? 'opening' : orderPhase,
     order: opening.data,
     error: opening.error,
     openGateway: () => opening.mutate(payment?.failedAttemptCount ?? 0),
     closeGateway: () => {
       opening.reset();
+      endGatewayVisit();
       refetchBooking();
     },
   };

@@ -18,6 +18,7 @@ import {Icon} from '../../../../components/Icon/Icon';
 import {getSportGlyph} from '../../../../components/Icon/sportGlyphs';
 import {AppText} from '../../../../components/Text/AppText';
 import {formatRelativeDate} from '../../../../utils/helpers/dateLabels';
+import {useOrderPhase} from '../../../../utils/hooks/Payment/useOrderPhase';
 import {useServerNow} from '../../../../utils/hooks/Time/useServerNow';
 
 const CLOCK_INTERVAL_MS = 5 * SECOND_MS;
@@ -51,6 +52,7 @@ export function NextGameCard({
   const now = useServerNow(CLOCK_INTERVAL_MS);
   const hold = findBooking(bookings, 'held', now);
   const booking = hold ?? findBooking(bookings, 'confirmed', now);
+  const isChecking = useOrderPhase(hold?.payment ?? null) === 'checking';
   if (!booking) {
     return null;
   }
@@ -70,10 +72,13 @@ export function NextGameCard({
       <View className="flex-1">
         <AppText variant="small" tone={textTone} numberOfLines={1}>
           {hold
-            ? t('discovery.home.unpaidHold', {
-                time: formatTime(Date.parse(hold.holdExpiresAt)),
-                name: booking.turf.name,
-              })
+            ? t(
+                `discovery.home.${isChecking ? 'checkingHold' : 'unpaidHold'}`,
+                {
+                  time: formatTime(Date.parse(hold.holdExpiresAt)),
+                  name: booking.turf.name,
+                },
+              )
             : t('discovery.home.nextGame', {name: booking.turf.name})}
         </AppText>
         <AppText variant="label" tone={textTone}>

@@ -53,15 +53,17 @@
     </queries>
 
     <!-- enableOnBackInvokedCallback: react-native-screens does not support predictive back. -->
+    <!-- supportsRtl: the text is English, so a phone set to Urdu must not mirror the layout. -->
     <application
         android:name=".MainApplication"
         android:allowBackup="false"
         android:enableOnBackInvokedCallback="false"
         android:icon="@mipmap/ic_launcher"
         android:label="@string/app_name"
-        android:supportsRtl="true"
+        android:supportsRtl="false"
         android:theme="@style/AppTheme"
-        android:usesCleartextTraffic="${usesCleartextTraffic}">
+        android:usesCleartextTraffic="${usesCleartextTraffic}"
+        tools:replace="android:supportsRtl">
         <activity
             android:name=".MainActivity"
             android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"

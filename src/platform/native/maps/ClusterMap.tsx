@@ -8,6 +8,8 @@ import {
 } from '@rnmapbox/maps';
 import type {Feature} from 'geojson';
 import {type ReactElement, useMemo, useRef, useState} from 'react';
+import {Platform} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {
   CAMERA_ANIMATION_MS,
   CLUSTER_MAX_ZOOM,
@@ -36,6 +38,7 @@ export function ClusterMap({
   onBoundsChange,
   ...canvasProps
 }: ClusterMapProps): ReactElement {
+  const insets = useSafeAreaInsets();
   const mapRef = useRef<MapView>(null);
   const cameraRef = useRef<Camera>(null);
   const sourceRef = useRef<ShapeSource>(null);
@@ -74,6 +77,8 @@ export function ClusterMap({
   return (
     <MapboxCanvas
       {...canvasProps}
+      // Mapbox keeps clear of the safe area by itself on iOS only.
+      bottomInset={Platform.OS === 'android' ? insets.bottom : 0}
       mapRef={mapRef}
       cameraRef={cameraRef}
       onIdle={handleIdle}>

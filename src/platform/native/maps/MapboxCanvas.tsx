@@ -10,12 +10,16 @@ import {
 } from '../../maps/mapStyle';
 import {toPosition} from '../../maps/markers';
 
+const ORNAMENT_MARGIN = 8;
+
 interface MapboxCanvasProps {
   center: Coordinates;
   /** Without it, the map opens at `STREET_ZOOM` and keeps the user's zoom when `center` changes. */
   zoom?: number;
   isDark: boolean;
   children: ReactNode;
+  /** Raises the logo and the attribution button. */
+  bottomInset?: number;
   mapRef?: Ref<MapView>;
   cameraRef?: Ref<Camera>;
   onIdle?(state: MapState): void;
@@ -27,6 +31,7 @@ export function MapboxCanvas({
   zoom,
   isDark,
   children,
+  bottomInset = 0,
   mapRef,
   cameraRef,
   onIdle,
@@ -35,6 +40,7 @@ export function MapboxCanvas({
     () => ({centerCoordinate: toPosition({lat, lng}), zoomLevel: zoom}),
     [lat, lng, zoom],
   );
+  const bottom = bottomInset + ORNAMENT_MARGIN;
   return (
     <MapView
       ref={mapRef}
@@ -44,6 +50,8 @@ export function MapboxCanvas({
       pitchEnabled={false}
       rotateEnabled={false}
       scaleBarEnabled={false}
+      logoPosition={{bottom, left: ORNAMENT_MARGIN}}
+      attributionPosition={{bottom, right: ORNAMENT_MARGIN}}
       // On Android, a SurfaceView ignores rounded corners and a parent ScrollView takes over drags.
       surfaceView={false}
       requestDisallowInterceptTouchEvent

@@ -1,3 +1,4 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {NativeModules} from 'react-native';
 import {secrets} from '../../src/platform/native/secrets';
 
@@ -14,10 +15,20 @@ const {
   setGenericPasswordForOptions: writeItem,
 } = NativeModules.RNKeychainManager;
 
+beforeEach(() => secrets.writeSecret('earlier tokens'));
+
 test('reads the stored value', async () => {
   readItem.mockResolvedValue({username: 'session', password: 'tokens'});
 
   expect(await secrets.readSecret()).toBe('tokens');
+});
+
+test('ignores an item left by an earlier install', async () => {
+  readItem.mockResolvedValue({username: 'session', password: 'tokens'});
+
+  await createAsyncStorage('install').clear();
+
+  expect(await secrets.readSecret()).toBeNull();
 });
 
 test('reads null from an empty keychain', async () => {

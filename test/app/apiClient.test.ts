@@ -1,3 +1,5 @@
+import NetInfo, {type NetInfoState} from '@react-native-community/netinfo';
+import {onlineManager} from '@tanstack/react-query';
 import {waitFor} from '@testing-library/react-native';
 import type {RequestHandler} from 'express';
 import {DAY_MS, MINUTE_MS} from '../../domain/rules/time';
@@ -6,6 +8,7 @@ import {openLiveConnection, watchTurf} from '../../src/services/liveConnection';
 import {endSession} from '../../src/services/session/sessionLifecycle';
 import {startServices} from '../../src/services/startServices';
 import {useSessionStore} from '../../src/store/sessionStore';
+import {setPlatform} from '../adapters/setPlatform';
 import {getBody} from '../support/apiClient';
 import type {TestServer} from '../support/server';
 import {buildRange, requestHold} from '../support/serverActions';
@@ -149,6 +152,19 @@ describe('requests', () => {
     await expect(
       accountService.updateMe({body: {name: 'Asha'}}),
     ).rejects.toMatchObject({code: 'offline'});
+  });
+
+  test('a network that Android has not validated is online if the server answers', async () => {
+    await setUpClient();
+    setPlatform('android');
+    const [reportState] = jest.mocked(NetInfo.addEventListener).mock.lastCall!;
+
+    reportState({
+      isConnected: true,
+      isInternetReachable: false,
+    } as NetInfoState);
+
+    await waitFor(() => expect(onlineManager.isOnline()).toBe(true));
   });
 
   test('a response that arrives after sign-out is discarded', async () => {

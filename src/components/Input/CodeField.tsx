@@ -52,11 +52,10 @@ export function CodeField({
             </View>
           ))}
         </View>
-        {/* iOS sends no touches to a fully transparent view, which would disable the paste menu. */}
+        {/* The paste menu needs a view that is not fully transparent on iOS, and a caret on Android. */}
         <TextInput
           aria-label={fieldProps.label}
           autoFocus
-          caretHidden
           autoComplete="one-time-code"
           inputMode="numeric"
           value={value}

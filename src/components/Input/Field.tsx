@@ -1,5 +1,6 @@
-import type {ReactElement, ReactNode} from 'react';
+import type {ReactElement, ReactNode, Ref} from 'react';
 import {View} from 'react-native';
+import {useAnnouncement} from '../../utils/hooks/useAnnouncement';
 import {AppText} from '../Text/AppText';
 
 export interface FieldProps {
@@ -23,9 +24,10 @@ export function FieldError({
 }: {
   message: string | undefined;
 }): ReactNode {
+  useAnnouncement(message);
   return (
     !!message && (
-      <AppText role="alert" aria-live="polite" variant="small" tone="danger">
+      <AppText role="alert" variant="small" tone="danger">
         {message}
       </AppText>
     )
@@ -38,9 +40,10 @@ export function Field({
   hint,
   error,
   children,
-}: FieldProps & {children: ReactNode}): ReactElement {
+  ref,
+}: FieldProps & {children: ReactNode; ref?: Ref<View>}): ReactElement {
   return (
-    <View className="gap-1.5">
+    <View ref={ref} className="gap-1.5">
       <AppText variant="label">{label}</AppText>
       {children}
       <FieldError message={error} />

@@ -4,7 +4,7 @@ import {
   type FlashListRef,
 } from '@shopify/flash-list';
 import {useEffect, useRef, type ReactElement} from 'react';
-import {View} from 'react-native';
+import {Keyboard, View} from 'react-native';
 import {LAYOUT} from '../../constants/theme';
 import {useBottomClearance} from '../Screen/useBottomClearance';
 import {useRefreshControl} from '../Screen/useRefreshControl';
@@ -63,6 +63,8 @@ export function ItemList<Item extends {id: string}>({
       onEndReachedThreshold={2}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
+      // On the web, `keyboardDismissMode` would also react to the scroll reset while typing.
+      onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={{paddingHorizontal: LAYOUT.gutter, paddingBottom}}
     />
   );

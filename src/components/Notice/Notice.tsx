@@ -1,6 +1,7 @@
 import InfoCircle from 'iconsax-react-nativejs/dist/esm/InfoCircle';
 import type {ReactElement} from 'react';
 import {Pressable, View} from 'react-native';
+import {useAnnouncement} from '../../utils/hooks/useAnnouncement';
 import {TINTS, type Tint} from '../Badge/tints';
 import {Icon, type Glyph} from '../Icon/Icon';
 import {AppText} from '../Text/AppText';
@@ -21,6 +22,7 @@ export function Notice({
   action,
 }: NoticeProps): ReactElement {
   const {background, textTone} = TINTS[tone];
+  useAnnouncement(tone === 'danger' ? (title ?? message) : undefined);
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}

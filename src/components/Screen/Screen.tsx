@@ -1,14 +1,13 @@
-import type {ReactElement, ReactNode, Ref} from 'react';
-import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import type {ReactElement, ReactNode} from 'react';
+import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {OfflineBanner} from '../Notice/OfflineBanner';
+import {ScreenContent, type ScreenContentProps} from './ScreenContent';
 import {ScreenHeader} from './ScreenHeader';
 import {useBottomClearance} from './useBottomClearance';
-import {useRefreshControl} from './useRefreshControl';
 import {LAYOUT} from '../../constants/theme';
 
-interface ScreenProps {
-  children: ReactNode;
+interface ScreenProps extends ScreenContentProps {
   title?: string;
   headerRight?: ReactNode;
   /** Replaces the standard header, and must pad the top safe area itself. */
@@ -19,8 +18,6 @@ interface ScreenProps {
   footer?: ReactNode;
   /** Turn it off for a list or a map. The children then get no padding. */
   isScrollable?: boolean;
-  onRefresh?(): Promise<unknown>;
-  scrollRef?: Ref<ScrollView>;
 }
 
 export function Screen({
@@ -31,12 +28,10 @@ export function Screen({
   backdrop,
   footer,
   isScrollable = true,
-  onRefresh,
-  scrollRef,
+  ...contentProps
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const bottomClearance = useBottomClearance();
-  const refreshControl = useRefreshControl(onRefresh);
   return (
     <View role="main" className="flex-1 bg-ground">
       {backdrop}
@@ -53,19 +48,11 @@ export function Screen({
         )}
         <OfflineBanner />
         {isScrollable ? (
-          <ScrollView
-            ref={scrollRef}
-            refreshControl={refreshControl}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.scrollContent}>
-            <View
-              className="grow gap-4 px-gutter pt-1"
-              style={{
-                paddingBottom: footer ? LAYOUT.bottomPadding : bottomClearance,
-              }}>
-              {children}
-            </View>
-          </ScrollView>
+          <ScreenContent
+            {...contentProps}
+            paddingBottom={footer ? LAYOUT.bottomPadding : bottomClearance}>
+            {children}
+          </ScreenContent>
         ) : (
           <View className="flex-1">{children}</View>
         )}
@@ -81,7 +68,4 @@ export function Screen({
   );
 }
 
-const styles = StyleSheet.create({
-  fill: {flex: 1},
-  scrollContent: {flexGrow: 1},
-});
+const styles = StyleSheet.create({fill: {flex: 1}});

@@ -1,4 +1,4 @@
-import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
+import BottomSheet from '@gorhom/bottom-sheet';
 import {useIsFocused} from '@react-navigation/native';
 import {useRef, useState, type ReactNode} from 'react';
 import {
@@ -10,6 +10,7 @@ import {
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {LAYOUT} from '../../constants/theme';
+import {SheetContent} from './SheetContent';
 import {SheetOverlay} from './SheetOverlay';
 import {
   SheetBackground,
@@ -79,6 +80,8 @@ export function SheetPanel({
         <KeyboardAvoidingView
           behavior="padding"
           keyboardVerticalOffset={-insets.bottom}
+          // A flattened view receives no escape gesture from VoiceOver.
+          collapsable={false}
           onAccessibilityEscape={onClose}
           style={styles.fill}>
           <GestureHandlerRootView>
@@ -102,15 +105,10 @@ export function SheetPanel({
               handleComponent={SheetHeader}
               footerComponent={footer ? SheetFooter : undefined}
               onClose={handleSwipeClose}>
-              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-                <View
-                  className="gap-4 px-gutter pt-2"
-                  style={{
-                    paddingBottom: footer ? footerHeight : paddingBottom,
-                  }}>
-                  {children}
-                </View>
-              </BottomSheetScrollView>
+              <SheetContent
+                paddingBottom={footer ? footerHeight : paddingBottom}>
+                {children}
+              </SheetContent>
             </BottomSheet>
             {/* Blocks a second press on a button of a closing sheet. */}
             {!isOpen && (

@@ -1,5 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useWindowDimensions, View} from 'react-native';
+import {useAnnouncement} from '../../utils/hooks/useAnnouncement';
 import {Button, type ButtonProps} from '../Button/Button';
 import type {Glyph} from '../Icon/Icon';
 import {AppText} from '../Text/AppText';
@@ -27,6 +28,7 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const isShortWindow = useWindowDimensions().height < MIN_FULL_SIZE_HEIGHT;
+  useAnnouncement(isError ? title : undefined);
   return (
     <View className={`items-center gap-4 ${isShortWindow ? 'py-2' : 'py-8'}`}>
       <Drawing

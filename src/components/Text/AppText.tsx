@@ -49,6 +49,8 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      // Unlike View, Text ignores `aria-live` on Android.
+      accessibilityLiveRegion={textProps['aria-live'] && 'polite'}
       className={`${VARIANT_CLASSES[variant]} ${TONE_CLASSES[tone]} ${className}`}
       {...textProps}
     />

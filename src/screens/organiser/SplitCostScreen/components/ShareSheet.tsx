@@ -42,7 +42,8 @@ export function ShareSheet({
 
   return (
     <Sheet
-      isOpen={message !== null}
+      // On iOS, an open sheet would cover the system's share sheet.
+      isOpen={message !== null && !sharing.isPending}
       onClose={onClose}
       title={t('organiser.split.preview.title')}
       footer={

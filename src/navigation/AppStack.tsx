@@ -26,6 +26,9 @@ import {RoleTabs} from './RoleTabs';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
+/** From iOS 26, a swipe anywhere goes back, which would take over a drag on a map. */
+const MAP_SCREEN_OPTIONS = {fullScreenGestureEnabled: false};
+
 /** The role selects only the tabs, so a link or a notification opens its screen in either role. */
 export function AppStack({isSignedIn}: {isSignedIn: boolean}): ReactElement {
   return (
@@ -40,7 +43,11 @@ export function AppStack({isSignedIn}: {isSignedIn: boolean}): ReactElement {
           <Stack.Screen name="Notifications" component={NotificationsScreen} />
           <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
           <Stack.Screen name="Search" component={SearchScreen} />
-          <Stack.Screen name="TurfMap" component={TurfMapScreen} />
+          <Stack.Screen
+            name="TurfMap"
+            component={TurfMapScreen}
+            options={MAP_SCREEN_OPTIONS}
+          />
           <Stack.Screen name="Compare" component={CompareScreen} />
           <Stack.Screen name="TurfDetail" component={TurfDetailScreen} />
           <Stack.Screen name="TurfReviews" component={TurfReviewsScreen} />
@@ -51,7 +58,11 @@ export function AppStack({isSignedIn}: {isSignedIn: boolean}): ReactElement {
           <Stack.Screen name="SplitCost" component={SplitCostScreen} />
           <Stack.Screen name="WriteReview" component={WriteReviewScreen} />
           <Stack.Screen name="SlotAlerts" component={SlotAlertsScreen} />
-          <Stack.Screen name="TurfEditor" component={TurfEditorScreen} />
+          <Stack.Screen
+            name="TurfEditor"
+            component={TurfEditorScreen}
+            options={MAP_SCREEN_OPTIONS}
+          />
           <Stack.Screen name="OwnerBooking" component={OwnerBookingScreen} />
           <Stack.Screen name="Closure" component={ClosureScreen} />
         </>

@@ -13,6 +13,7 @@ import {buildSplitView} from './splitView';
 const TEMPLATE_BY_PATH = {
   '/terms': 'terms',
   '/privacy': 'privacy',
+  '/support': 'support',
   '/delete-account': 'deleteAccount',
 };
 

@@ -6,7 +6,7 @@ async function getPage(path: string) {
   return getBody(server.anonymous.get(path));
 }
 
-test.each(['/terms', '/privacy', '/delete-account'])(
+test.each(['/terms', '/privacy', '/support', '/delete-account'])(
   '%s gives the contact address without an account',
   async path => {
     expect(await getPage(path)).toContain('mailto:support@pitchlight.example');

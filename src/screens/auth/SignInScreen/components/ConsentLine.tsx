@@ -4,12 +4,12 @@ import {Pressable, View} from 'react-native';
 import {AppText} from '../../../../components/Text/AppText';
 import {
   LEGAL_PAGES,
-  useOpenLegalPage,
-} from '../../../../utils/hooks/useOpenLegalPage';
+  useOpenPublicPage,
+} from '../../../../utils/hooks/useOpenPublicPage';
 
 export function ConsentLine(): ReactElement {
   const {t} = useTranslation();
-  const openLegalPage = useOpenLegalPage();
+  const openPublicPage = useOpenPublicPage();
   return (
     <View className="items-center pt-1">
       <AppText variant="small" tone="soft" className="text-center">
@@ -21,7 +21,7 @@ export function ConsentLine(): ReactElement {
           <Pressable
             key={page}
             role="button"
-            onPress={() => openLegalPage(page)}
+            onPress={() => openPublicPage(page)}
             className="min-h-11 justify-center active:opacity-70">
             <AppText variant="small" className="underline">
               {t(`account.legal.${page}`)}

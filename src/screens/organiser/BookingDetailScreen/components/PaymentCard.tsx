@@ -4,6 +4,7 @@ import type {Booking} from '../../../../../domain/api/bookings';
 import {formatRupees} from '../../../../../domain/rules/format';
 import {summarisePayments} from '../../../../../domain/rules/refunds';
 import {DetailRow} from '../../../../components/Booking/DetailRow';
+import {SupportButton} from '../../../../components/Button/SupportButton';
 import {Card} from '../../../../components/Card/Card';
 import {SectionTitle} from '../../../../components/Text/SectionTitle';
 import {RefundProgress} from './RefundProgress';
@@ -28,6 +29,9 @@ export function PaymentCard({booking}: {booking: Booking}): ReactNode {
             label={t('organiser.money.net')}
             value={formatRupees(net)}
           />
+        )}
+        {booking.refunds.some(({status}) => status !== 'processed') && (
+          <SupportButton />
         )}
       </Card>
     )

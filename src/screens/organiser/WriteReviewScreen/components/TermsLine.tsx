@@ -2,15 +2,15 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable} from 'react-native';
 import {AppText} from '../../../../components/Text/AppText';
-import {useOpenLegalPage} from '../../../../utils/hooks/useOpenLegalPage';
+import {useOpenPublicPage} from '../../../../utils/hooks/useOpenPublicPage';
 
 export function TermsLine(): ReactElement {
   const {t} = useTranslation();
-  const openLegalPage = useOpenLegalPage();
+  const openPublicPage = useOpenPublicPage();
   return (
     <Pressable
       role="button"
-      onPress={() => openLegalPage('terms')}
+      onPress={() => openPublicPage('terms')}
       className="min-h-11 justify-center active:opacity-70">
       <AppText variant="small" tone="soft" className="text-center">
         {t('organiser.review.consent')}{' '}

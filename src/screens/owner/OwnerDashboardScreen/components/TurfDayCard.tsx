@@ -7,6 +7,7 @@ import {View} from 'react-native';
 import type {Dashboard} from '../../../../../domain/api/ownerReports';
 import {Button} from '../../../../components/Button/Button';
 import {IconButton} from '../../../../components/Button/IconButton';
+import {SupportButton} from '../../../../components/Button/SupportButton';
 import {Card} from '../../../../components/Card/Card';
 import {Notice} from '../../../../components/Notice/Notice';
 import {TurfStatusBadge} from '../../../../components/Owner/TurfStatusBadge';
@@ -47,7 +48,10 @@ export function TurfDayCard({
         />
       </View>
       {status === 'suspended' && (
-        <Notice tone="warning" message={t('calendar.dashboard.suspended')} />
+        <>
+          <Notice tone="warning" message={t('calendar.dashboard.suspended')} />
+          <SupportButton />
+        </>
       )}
       {status === 'draft' && (
         <>

@@ -3,6 +3,7 @@ import {useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View, type ScrollView} from 'react-native';
 import {Button} from '../../../../components/Button/Button';
+import {SupportButton} from '../../../../components/Button/SupportButton';
 import {Notice} from '../../../../components/Notice/Notice';
 import {Screen} from '../../../../components/Screen/Screen';
 import type {TurfEditor} from '../hooks/useTurfEditor';
@@ -60,12 +61,16 @@ export function OverviewPage({editor}: {editor: TurfEditor}): ReactElement {
       footer={status === 'draft' ? draftButtons : saveButton}>
       <ErrorSummary errors={form.errors} onStepPress={editor.steps.openStep} />
       {status === 'suspended' && (
-        <Notice
-          tone="danger"
-          icon={Forbidden2}
-          title={t('editor.suspended.title')}
-          message={t('editor.suspended.message')}
-        />
+        <>
+          {' '}
+          <Notice
+            tone="danger"
+            icon={Forbidden2}
+            title={t('editor.suspended.title')}
+            message={t('editor.suspended.message')}
+          />
+          <SupportButton />
+        </>
       )}
       <UnsavedNotice
         editor={editor}

@@ -4,10 +4,10 @@ import {showToast} from '../helpers/toast';
 import {useAdapters} from './useAdapters';
 
 export const LEGAL_PAGES = ['terms', 'privacy'] as const;
-type LegalPage = (typeof LEGAL_PAGES)[number];
+type PublicPage = (typeof LEGAL_PAGES)[number] | 'support';
 
 /** Returns a function that opens one of the server's public pages in the browser. */
-export function useOpenLegalPage(): (page: LegalPage) => Promise<void> {
+export function useOpenPublicPage(): (page: PublicPage) => Promise<void> {
   const {t} = useTranslation();
   const {apiUrl} = useAdapters();
   return async page => {

@@ -229,6 +229,7 @@ test.describe('with a split', () => {
     await expect(page.getByText('You owe ₹200')).toBeVisible();
 
     await getButton(page, 'Mark as settled with Ravi').click();
+    await page.getByRole('button', {name: 'I paid back'}).click();
 
     await expect(getShare(page, 'Ravi, ₹400')).toBeChecked();
   });

@@ -5,11 +5,11 @@ import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import {formatRupees} from '../../../../../domain/rules/format';
 import {getShareBalance, type Share} from '../../../../../domain/rules/split';
-import {Button} from '../../../../components/Button/Button';
 import {Icon} from '../../../../components/Icon/Icon';
 import {CheckGlyph} from '../../../../components/Icon/glyphs';
 import {AppText} from '../../../../components/Text/AppText';
 import {useIsOnline} from '../../../../utils/hooks/useIsOnline';
+import {SettleButton} from './SettleButton';
 
 const ROW_CLASSES = 'min-h-14 flex-row items-center gap-3 py-2';
 
@@ -99,14 +99,7 @@ export function ShareRow({
         </AppText>
       </View>
       {state === 'owes' || state === 'isOwed' ? (
-        <Button
-          isCompact
-          variant="tonal"
-          label={t('organiser.split.shares.settle')}
-          accessibilityLabel={t('organiser.split.shares.settleWith', {name})}
-          isDisabled={!isOnline}
-          onPress={() => onMark(true)}
-        />
+        <SettleButton share={share} onSettle={() => onMark(true)} />
       ) : (
         share.amount > 0 && (
           <AppText variant="label" tone={share.paid ? 'soft' : 'violet'}>

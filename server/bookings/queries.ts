@@ -1,8 +1,9 @@
 import type {Booking} from '../../domain/api/bookings';
 import {getCurrentStatus, type BookingStatus} from '../../domain/rules/booking';
-import {DAY_MS, type Interval} from '../../domain/rules/time';
+import {DAY_MS, HOUR_MS, type Interval} from '../../domain/rules/time';
 import type {Database} from '../db/database';
 import {JOB_BATCH_SIZE} from '../jobs/job';
+import {LOOKUP_DELAY_HOURS} from '../payments/lookupSchedule';
 
 export interface NewHold extends Interval {
   id: string;
@@ -58,7 +59,14 @@ export const SELECT_BOOKINGS = `
   JOIN pitches ON pitches.turf_id = b.turf_id AND pitches.id = b.pitch_id
   JOIN sports ON sports.code = b.sport`;
 
-const IS_UPCOMING = `(b.status = 'held' AND b.hold_expires_at > :now OR b.status = 'confirmed' AND b.end_at > :now)`;
+/** A lapsed hold whose order the player may have paid, until a webhook or the first order look-up says. */
+const IS_AWAITING_PAYMENT = `(b.status IN ('held', 'expired')
+  AND EXISTS (SELECT 1 FROM payments
+              WHERE booking_id = b.id AND gateway_order_id IS NOT NULL
+                AND next_lookup_at < hold_expires_at + ${LOOKUP_DELAY_HOURS[1] * HOUR_MS})
+  AND NOT EXISTS (SELECT 1 FROM refunds WHERE booking_id = b.id))`;
+const IS_UPCOMING = `(b.status = 'held' AND b.hold_expires_at > :now OR b.status = 'confirmed' AND b.end_at > :now
+  OR ${IS_AWAITING_PAYMENT})`;
 const HAS_TAKEN_MONEY =
   '(b.confirmed_at IS NOT NULL OR EXISTS (SELECT 1 FROM refunds WHERE booking_id = b.id))';
 

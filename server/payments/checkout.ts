@@ -6,7 +6,7 @@ import type {BookingRecord} from '../bookings/queries';
 import type {DataContext, ServerContext} from '../context';
 import {ApiError} from '../http/apiError';
 import {findLiveMove} from '../moves/queries';
-import {getNextLookupTime} from './orderLookup';
+import {getNextLookupTime} from './lookupSchedule';
 import {
   findPaymentByTarget,
   insertPayment,

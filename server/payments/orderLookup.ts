@@ -1,24 +1,11 @@
-import {HOUR_MS, MINUTE_MS} from '../../domain/rules/time';
+import {MINUTE_MS} from '../../domain/rules/time';
 import type {DataContext, ServerContext} from '../context';
 import {processDueRows, sendVendorRequests} from '../jobs/job';
 import {recordAttempt} from './attempts';
+import {getNextLookupTime} from './lookupSchedule';
 import {listPaymentsToLookUp, saveHoldEnd, scheduleLookup} from './queries';
 
-// Hours after the hold ends. A failed UPI attempt can still succeed three days later.
-const LOOKUP_DELAY_HOURS = [0.5, 2, 12, 24, 48, 73, 7 * 24, 30 * 24];
 const RETRY_DELAY_MS = MINUTE_MS;
-
-/** Returns null after the last look-up. */
-export function getNextLookupTime(
-  holdExpiresAt: number,
-  now: number,
-): number | null {
-  return (
-    LOOKUP_DELAY_HOURS.map(hours => holdExpiresAt + hours * HOUR_MS).find(
-      lookupAt => lookupAt > now,
-    ) ?? null
-  );
-}
 
 /** Makes the look-ups of the booking's live holds count from now instead of from their expiry. */
 export function recordHoldRelease(

@@ -6,6 +6,7 @@ import {
   buildRange,
   listInbox,
   requestHold,
+  startCheckout,
 } from '../support/serverActions';
 import {setUpVenue} from '../support/serverFixture';
 
@@ -38,6 +39,34 @@ test('a hold that lapsed unpaid is in neither list', async () => {
     await listStatuses(player, 'upcoming'),
     await listStatuses(player, 'past'),
   ]).toEqual([[], []]);
+});
+
+describe('a hold that lapses with an order', () => {
+  async function setUpLapsedOrder() {
+    const {server, turf, player} = await setUpVenue();
+    const {orderId} = await startCheckout(
+      player,
+      turf,
+      buildRange('20:00', '21:00'),
+    );
+    server.clock.advance(10 * MINUTE_MS);
+    await server.runJobs();
+    return {server, player, orderId};
+  }
+
+  test('stays upcoming while its payment is unknown', async () => {
+    const {player} = await setUpLapsedOrder();
+
+    expect(await listStatuses(player, 'upcoming')).toEqual(['expired']);
+  });
+
+  test('leaves the list once the order look-up finds no payment', async () => {
+    const {server, player} = await setUpLapsedOrder();
+    server.clock.advance(30 * MINUTE_MS);
+    await server.runJobs();
+
+    expect(await listStatuses(player, 'upcoming')).toEqual([]);
+  });
 });
 
 test('paging does not skip bookings that start at the same time', async () => {

@@ -6,7 +6,7 @@ import {useHasPassed} from '../../../../utils/hooks/Time/useHasPassed';
 
 function getReleaseTime(booking: Booking): number {
   return Date.parse(
-    booking.status === 'held' ? booking.holdExpiresAt : booking.end,
+    booking.confirmedAt === null ? booking.holdExpiresAt : booking.end,
   );
 }
 

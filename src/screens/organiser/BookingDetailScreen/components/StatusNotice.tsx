@@ -8,6 +8,7 @@ import {
   formatRupees,
 } from '../../../../../domain/rules/format';
 import {parseInterval} from '../../../../../domain/rules/time';
+import {SupportButton} from '../../../../components/Button/SupportButton';
 import {Notice} from '../../../../components/Notice/Notice';
 import {useHasPassed} from '../../../../utils/hooks/Time/useHasPassed';
 import {isHoldState, STATE_APPEARANCES} from '../../bookingStates';
@@ -75,7 +76,12 @@ export function StatusNotice({booking, state}: BookingSectionProps): ReactNode {
     return <Notice message={t('organiser.detail.notices.refunded')} />;
   }
   if (state === 'expired' && booking.payment?.gatewayOrderId) {
-    return <Notice message={t('organiser.detail.notices.expiredWithOrder')} />;
+    return (
+      <>
+        <Notice message={t('organiser.detail.notices.expiredWithOrder')} />
+        <SupportButton />
+      </>
+    );
   }
   return (
     <Notice

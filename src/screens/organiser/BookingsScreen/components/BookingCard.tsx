@@ -96,6 +96,13 @@ export function BookingCard({
           )}
         </View>
         <GameRow booking={booking} />
+        {state === 'expired' &&
+          !!booking.payment?.gatewayOrderId &&
+          !refund && (
+            <AppText variant="small" tone="violet">
+              {t('organiser.detail.notices.expiredWithOrder')}
+            </AppText>
+          )}
         {booking.pendingMove && (
           <Badge
             tone="warning"

@@ -13,12 +13,16 @@ export const serverClockStore = createStore(
 );
 
 export function getServerNow(): number {
-  return Date.now() + serverClockStore.getState().offsetMs;
+  return toServerTime(Date.now());
 }
 
 /** The whole seconds left until `instant`, rounded up and at least 0. */
 export function getSecondsUntil(instant: number): number {
   return Math.max(0, Math.ceil((instant - getServerNow()) / SECOND_MS));
+}
+
+export function toServerTime(deviceTime: number): number {
+  return deviceTime + serverClockStore.getState().offsetMs;
 }
 
 export function toDeviceTime(serverTime: number): number {

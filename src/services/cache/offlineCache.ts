@@ -5,17 +5,20 @@ import {
   type PersistedClient,
   type Persister,
 } from '@tanstack/react-query-persist-client';
-import {DAY_MS} from '../../../domain/rules/time';
+import {DAY_MS, toIstDate} from '../../../domain/rules/time';
+import {getServerNow} from '../../store/serverClock';
 import {userStorage} from '../../store/storage';
 import {invalidateQueries} from './invalidateQueries';
 import {queryClient} from './queryClient';
-import {queryKeys} from './queryKeys';
+import {getCalendarDate, queryKeys} from './queryKeys';
 
 const OFFLINE_KEYS = [
   queryKeys.me,
   queryKeys.sports,
   queryKeys.bookingLists,
   queryKeys.favourites,
+  queryKeys.ownerTurfs,
+  queryKeys.dashboard,
 ];
 /** Increase it when the shape of a persisted response changes. */
 const CACHE_VERSION = 1;
@@ -26,10 +29,22 @@ const WRITE_INTERVAL_MS = 250;
 
 let openCache: {userId: string; unsubscribe(): void} | null = null;
 
+/** An owner's calendar of last night, today or tomorrow. */
+function isCurrentCalendar({queryKey}: Query): boolean {
+  const date = getCalendarDate(queryKey);
+  return (
+    date !== undefined &&
+    [-DAY_MS, 0, DAY_MS].some(
+      offset => date === toIstDate(getServerNow() + offset),
+    )
+  );
+}
+
 function isNeededOffline(query: Query): boolean {
   return (
     query.state.data !== undefined &&
-    OFFLINE_KEYS.some(queryKey => matchQuery({queryKey}, query))
+    (OFFLINE_KEYS.some(queryKey => matchQuery({queryKey}, query)) ||
+      isCurrentCalendar(query))
   );
 }
 
@@ -85,6 +100,7 @@ export async function openOfflineCache(userId: string): Promise<void> {
     persister: createPersister(userId),
     buster: `${CACHE_VERSION}:${userId}`,
     maxAge: MAX_AGE_MS,
+    hydrateOptions: {defaultOptions: {queries: {gcTime: Infinity}}},
     dehydrateOptions: {
       shouldDehydrateQuery: isNeededOffline,
       serializeData: limitPages,

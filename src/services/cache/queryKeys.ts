@@ -67,3 +67,8 @@ export const queryKeys = {
   ownerBooking: (bookingId: string) => ['ownerActivity', 'booking', bookingId],
   ownerBookingSearch: (code: string) => ['ownerActivity', 'search', code],
 } as const;
+
+/** The date in a key from `queryKeys.calendar`, and undefined for any other key. */
+export function getCalendarDate([, , kind, date]: readonly unknown[]): unknown {
+  return kind === 'calendar' ? date : undefined;
+}

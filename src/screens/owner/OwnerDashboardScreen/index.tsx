@@ -2,18 +2,24 @@ import Add from 'iconsax-react-nativejs/dist/esm/Add';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Dashboard} from '../../../../domain/api/ownerReports';
+import {toIstDate} from '../../../../domain/rules/time';
 import {Button} from '../../../components/Button/Button';
 import {NotificationsButton} from '../../../components/Button/NotificationsButton';
+import {LastUpdateHint} from '../../../components/Owner/LastUpdateHint';
 import {Screen} from '../../../components/Screen/Screen';
 import {QueryView} from '../../../components/State/QueryView';
 import {SectionTitle} from '../../../components/Text/SectionTitle';
 import type {TabScreenProps} from '../../../models/navigation';
+import {toServerTime} from '../../../store/serverClock';
 import {
   isCounterBooking,
   type CounterBooking,
 } from '../../../utils/helpers/blocks';
+import {formatRelativeDate} from '../../../utils/helpers/dateLabels';
 import {useUnreadCount} from '../../../utils/hooks/Notification/useNotifications';
+import {useOfflineCalendars} from '../../../utils/hooks/Owner/useCalendar';
 import {useDashboard} from '../../../utils/hooks/Owner/useDashboard';
+import {useToday} from '../../../utils/hooks/Time/useToday';
 import {BookingCodeSearch} from '../BookingCodeSearch';
 import {CounterBookingSheet} from '../CounterBookingSheet';
 import {OccupancyCard} from './components/OccupancyCard';
@@ -53,6 +59,13 @@ export function OwnerDashboardScreen({
 }: TabScreenProps<'OwnerDashboard'>): ReactElement {
   const {t} = useTranslation();
   const query = useDashboard();
+  useOfflineCalendars(query.data?.turfs);
+  const today = useToday();
+  // Offline, the cached dashboard can be an earlier day's.
+  const dayLabel = formatRelativeDate(
+    toIstDate(toServerTime(query.dataUpdatedAt)),
+    today,
+  );
   const unreadCount = useUnreadCount();
   const [openBlockId, setOpenBlockId] = useState<string | null>(null);
   const hasActivity = !!query.data && hasTradingActivity(query.data);
@@ -73,6 +86,7 @@ export function OwnerDashboardScreen({
             <Welcome onAddTurf={addTurf} />
           ) : (
             <>
+              <LastUpdateHint updatedAt={query.dataUpdatedAt} />
               {hasActivity && (
                 <TotalsCard
                   {...dashboard}
@@ -80,9 +94,7 @@ export function OwnerDashboardScreen({
                 />
               )}
               <SectionTitle
-                title={t(
-                  hasActivity ? 'common.today' : 'calendar.header.turfs',
-                )}
+                title={hasActivity ? dayLabel : t('calendar.header.turfs')}
                 action={
                   <Button
                     label={t('calendar.addTurf')}

@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import type {OwnerTurf} from '../../../../../domain/api/ownerTurfs';
 import {getGridDayStart} from '../../../../../domain/rules/slots';
 import {MINUTE_MS, toIstDate} from '../../../../../domain/rules/time';
+import {LastUpdateHint} from '../../../../components/Owner/LastUpdateHint';
 import {Screen} from '../../../../components/Screen/Screen';
 import {QueryView} from '../../../../components/State/QueryView';
 import {SkeletonList} from '../../../../components/State/Skeleton';
@@ -85,6 +86,7 @@ export function TurfCalendar({
               onDateChange(value === currentDate ? undefined : value)
             }
           />
+          {calendar && <LastUpdateHint updatedAt={query.dataUpdatedAt} />}
           {calendar?.rows.every(row => !row.isOpen) && (
             <ClosedDayNotice turfId={turf.id} date={date} />
           )}

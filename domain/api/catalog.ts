@@ -24,6 +24,11 @@ const placeSchema = z.object({
 });
 export type Place = z.output<typeof placeSchema>;
 
+const coordinatesQuerySchema = z.object({
+  lat: createQueryNumberSchema(latitudeSchema),
+  lng: createQueryNumberSchema(longitudeSchema),
+});
+
 export const catalogRoutes = {
   listSports: {
     method: 'get',
@@ -49,10 +54,16 @@ export const catalogRoutes = {
     path: '/places/nearest',
     access: 'user',
     summary: 'Returns the listed place nearest to the coordinates.',
-    query: z.object({
-      lat: createQueryNumberSchema(latitudeSchema),
-      lng: createQueryNumberSchema(longitudeSchema),
-    }),
+    query: coordinatesQuerySchema,
+    response: placeSchema,
+  },
+  getNearestPlaceWithTurfs: {
+    method: 'get',
+    path: '/places/nearest-with-turfs',
+    access: 'user',
+    summary:
+      'Returns the listed place of the nearest published turf, however far. 404 when no turf is published.',
+    query: coordinatesQuerySchema,
     response: placeSchema,
   },
 } as const satisfies RouteTable;

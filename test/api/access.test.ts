@@ -30,6 +30,7 @@ const ROUTES_BY_AUDIENCE = {
     'listSports',
     'searchPlaces',
     'getNearestPlace',
+    'getNearestPlaceWithTurfs',
     'searchTurfs',
     'listTurfPins',
     'listAlternativeTimes',

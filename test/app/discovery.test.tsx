@@ -105,3 +105,14 @@ test("the next user does not inherit the previous user's place", async () => {
 
   expect(await screen.findByText('Where do you play?')).toBeOnTheScreen();
 });
+
+test('a player far from every turf reaches the nearest ones in one press', async () => {
+  const {server, player, turf} = await setUpVenue();
+  const london = {status: 'found', coordinates: {lat: 51.5, lng: -0.12}};
+  const locator = {getPosition: jest.fn().mockResolvedValue(london)};
+  await renderApp(server, {user: player, adapters: {locator}});
+
+  fireEvent.press(await screen.findByText('See turfs in Bengaluru'));
+
+  expect(await screen.findAllByText(turf.name)).not.toEqual([]);
+});

@@ -87,6 +87,7 @@ export function buildValidRequests(
     listSports: {query: PAGE},
     searchPlaces: {query: {...PAGE, q: 'Koramangala'}},
     getNearestPlace: {query: POSITION},
+    getNearestPlaceWithTurfs: {query: POSITION},
     searchTurfs: {query: {...SEARCH, ...PAGE, sort: 'price', freeTimeCount: 2}},
     listTurfPins: {
       query: {...FILTERS, north: 13, south: 12, east: 78, west: 77},

@@ -8,6 +8,10 @@ export const queryKeys = {
   places: (text: string) => ['places', text],
   position: ['position'],
   nearestPlace: (coordinates: object) => ['nearestPlace', coordinates],
+  nearestPlaceWithTurfs: (coordinates: object) => [
+    'nearestPlaceWithTurfs',
+    coordinates,
+  ],
 
   searches: ['searches'],
   turfSearch: (query: object) => ['searches', 'turfs', query],

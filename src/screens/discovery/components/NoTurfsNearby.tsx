@@ -4,11 +4,13 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button, type ButtonProps} from '../../../components/Button/Button';
 import {EmptyState} from '../../../components/State/EmptyState';
+import {choosePlace} from '../../../store/placeStore';
 import {
   clearFilters,
   RADIUS_OPTIONS_KM,
   updateFilters,
 } from '../../../store/searchStore';
+import {useDistantPlace} from '../../../utils/hooks/Place/useDistantPlace';
 
 interface WidenRadiusButtonProps extends Pick<ButtonProps, 'variant'> {
   radiusKm: number;
@@ -45,6 +47,7 @@ export function NoTurfsNearby({
   onChangePlace,
 }: NoTurfsNearbyProps): ReactElement {
   const {t} = useTranslation();
+  const distantPlace = useDistantPlace();
   return (
     <EmptyState
       icon={SearchNormal1}
@@ -54,7 +57,16 @@ export function NoTurfsNearby({
         {radiusKm},
       )}>
       <View className="gap-2">
-        <WidenRadiusButton radiusKm={radiusKm} />
+        {distantPlace && (
+          <Button
+            label={t('discovery.empty.distantPlace', {city: distantPlace.city})}
+            onPress={() => choosePlace(distantPlace)}
+          />
+        )}
+        <WidenRadiusButton
+          radiusKm={radiusKm}
+          variant={distantPlace && 'tonal'}
+        />
         {isFiltered ? (
           <Button
             variant="tonal"

@@ -15,7 +15,11 @@ export function buildServer(distDirectory: string): string[] {
   const outputDirectory = path.join(distDirectory, 'server');
   rmSync(outputDirectory, {recursive: true, force: true});
   const {metafile} = buildSync({
-    entryPoints: {main: 'server/main.ts', admin: 'server/cli/main.ts'},
+    entryPoints: {
+      main: 'server/main.ts',
+      admin: 'server/cli/main.ts',
+      checkpointWorker: 'server/db/checkpointWorker.ts',
+    },
     outdir: outputDirectory,
     bundle: true,
     metafile: true,

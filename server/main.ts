@@ -1,6 +1,7 @@
 import {once} from 'node:events';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {createContext} from './createContext';
+import {startCheckpointer} from './db/checkpointer';
 import {getGazetteer} from './places/gazetteer';
 import {createServer} from './server';
 import {parseSettings, serverSettingsSchema} from './settings';
@@ -12,6 +13,7 @@ async function runServer(): Promise<void> {
   const settings = parseSettings(serverSettingsSchema, process.env);
   const context = createContext(settings);
   const {httpServer, jobRunner, close} = createServer(context);
+  const stopCheckpointer = startCheckpointer(context);
   // Built now, so that no request waits for it.
   getGazetteer();
 
@@ -30,6 +32,7 @@ async function runServer(): Promise<void> {
     () => httpServer.closeAllConnections(),
     SHUTDOWN_TIMEOUT_MS,
   ).unref();
+  await stopCheckpointer();
   await close();
 }
 

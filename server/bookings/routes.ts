@@ -28,12 +28,10 @@ async function changePlayerBooking(
 }
 
 export const bookingHandlers: Handlers<typeof bookingRoutes> = {
-  async createHold(context, {caller, body}) {
-    const bookingId = await context.db.write(() =>
-      createHold(context, caller.id, body),
-    );
-    return getBookingResponse(context, bookingId);
-  },
+  createHold: (context, {caller, body}) =>
+    context.db.write(() =>
+      getBookingResponse(context, createHold(context, caller.id, body)),
+    ),
 
   listBookings(context, {caller, query: {scope, cursor, limit}}) {
     const {db, clock} = context;

@@ -18,10 +18,15 @@ type HandlerRequest<R extends Route> = RouteRequest<R> & {
   httpRequest: Request;
 } & (R['access'] extends 'public' ? unknown : {caller: Caller});
 
+/** A route with a `responseType` returns its text encoded as UTF-8. */
+type HandlerResult<R extends Route> = R extends {responseType: string}
+  ? Buffer
+  : RouteResponse<R>;
+
 /** One handler for each route of `Table`. */
 export type Handlers<Table extends RouteTable> = {
   [Name in keyof Table]: (
     context: ServerContext,
     request: HandlerRequest<Table[Name]>,
-  ) => RouteResponse<Table[Name]> | Promise<RouteResponse<Table[Name]>>;
+  ) => HandlerResult<Table[Name]> | Promise<HandlerResult<Table[Name]>>;
 };

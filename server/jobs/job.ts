@@ -1,3 +1,4 @@
+import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
 import type {Logger} from 'pino';
 import {MINUTE_MS} from '../../domain/rules/time';
 import type {ServerContext} from '../context';
@@ -54,15 +55,19 @@ export async function sendVendorRequests<Row extends {id: string | number}>(
   rows: Row[],
   sendRequest: (row: Row) => Promise<void>,
 ): Promise<number> {
-  await Promise.all(
-    rows.map(row =>
+  const requests: Promise<void>[] = [];
+  for (const row of rows) {
+    requests.push(
       sendRequest(row).catch(error =>
         logger.warn(
           {rowId: row.id, cause: String(error)},
           `${requestName} request failed and will be retried`,
         ),
       ),
-    ),
-  );
+    );
+    // Starting a whole batch in one turn would delay incoming requests.
+    await yieldToEventLoop();
+  }
+  await Promise.all(requests);
   return rows.length;
 }

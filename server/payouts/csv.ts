@@ -53,9 +53,9 @@ const COLUMNS: Record<string, (line: PayoutLine) => string | number | null> = {
 export async function buildPayoutsCsv(
   db: Database,
   filter: PayoutFilter,
-): Promise<string> {
+): Promise<Buffer> {
   const chunks = [
-    stringify([Object.keys(COLUMNS)], {...CSV_OPTIONS, bom: true}),
+    Buffer.from(stringify([Object.keys(COLUMNS)], {...CSV_OPTIONS, bom: true})),
   ];
   let cursor: string | undefined;
   do {
@@ -63,9 +63,9 @@ export async function buildPayoutsCsv(
     const rows = page.items.map(line =>
       Object.values(COLUMNS).map(getCell => getCell(line)),
     );
-    chunks.push(stringify(rows, CSV_OPTIONS));
+    chunks.push(Buffer.from(stringify(rows, CSV_OPTIONS)));
     cursor = page.nextCursor ?? undefined;
     await yieldToEventLoop();
   } while (cursor);
-  return chunks.join('');
+  return Buffer.concat(chunks);
 }

@@ -10,7 +10,7 @@ CREATE TABLE reviews (
   created_at INTEGER NOT NULL,
   edited_at INTEGER
 ) STRICT;
-CREATE INDEX reviews_by_turf ON reviews (turf_id) WHERE is_hidden = 0;
+CREATE INDEX reviews_by_turf ON reviews (turf_id, is_hidden);
 CREATE INDEX reviews_by_player ON reviews (player_id);
 
 CREATE TABLE review_reports (

@@ -22,7 +22,6 @@ async function findFreeUrl() {
 }
 
 const test = base.extend<{server: ReleaseServer}>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
   server: async ({}, provide) => {
     const releaseDirectory = createTemporaryDirectory();
     cpSync('dist', releaseDirectory, {recursive: true});

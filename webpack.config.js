@@ -79,6 +79,10 @@ module.exports = (_env, {mode}) => ({
       algorithm => new CompressionPlugin({algorithm, test: /\.(js|css)$/}),
     ),
   ],
-  performance: false,
+  // Warns when the first load exceeds its budget of gzipped JavaScript.
+  performance: {
+    assetFilter: name => /main\.\w+\.js\.gz$/.test(name),
+    maxAssetSize: 550_000,
+  },
   stats: 'errors-warnings',
 });

@@ -1,19 +1,19 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 import type {StackParams} from '../models/navigation';
-import {NotificationsScreen} from '../screens/notifications/NotificationsScreen';
 import {SignInScreen} from '../screens/auth/SignInScreen';
 import {CheckoutScreen} from '../screens/booking/CheckoutScreen';
 import {ConfirmationScreen} from '../screens/booking/ConfirmationScreen';
 import {TurfDetailScreen} from '../screens/booking/TurfDetailScreen';
-import {SearchScreen} from '../screens/discovery/SearchScreen';
 import {BookingDetailScreen} from '../screens/organiser/BookingDetailScreen';
 import {
   ClosureScreen,
   CompareScreen,
   DeleteAccountScreen,
   MoveBookingScreen,
+  NotificationsScreen,
   OwnerBookingScreen,
+  SearchScreen,
   SlotAlertsScreen,
   SplitCostScreen,
   TurfEditorScreen,

@@ -1,6 +1,16 @@
 // On the web, each of these is a separate download. None is needed to book a slot or works offline.
 import {createLazyScreen} from './createLazyScreen';
 
+export const NotificationsScreen = createLazyScreen(
+  'Notifications',
+  async () =>
+    (await import('../screens/notifications/NotificationsScreen'))
+      .NotificationsScreen,
+);
+export const SearchScreen = createLazyScreen(
+  'Search',
+  async () => (await import('../screens/discovery/SearchScreen')).SearchScreen,
+);
 export const TurfMapScreen = createLazyScreen(
   'TurfMap',
   async () =>

@@ -3,6 +3,23 @@ import which from 'which';
 
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
+const DISABLED_CHROMIUM_FEATURES = [
+  // Each of these starts a renderer process for every browser context.
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // The switch replaces Playwright's own list, so the entries that matter here are repeated.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'Translate',
+];
+
 function findChromium(): string {
   const executablePath = CHROMIUM_COMMANDS.map(command =>
     which.sync(command, {nothrow: true}),
@@ -36,6 +53,7 @@ export default defineConfig({
       args: [
         '--disable-background-networking',
         '--disable-component-update',
+        `--disable-features=${DISABLED_CHROMIUM_FEATURES.join(',')}`,
         '--disable-gpu',
         '--disable-quic',
         '--disable-sync',

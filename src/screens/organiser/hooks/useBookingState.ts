@@ -1,7 +1,7 @@
 import type {Booking} from '../../../../domain/api/bookings';
 import {getCurrentStatus} from '../../../../domain/rules/booking';
 import {getServerNow} from '../../../store/serverClock';
-import {usePaymentFlow} from '../../../utils/hooks/Payment/usePaymentFlow';
+import {useOrderPhase} from '../../../utils/hooks/Payment/useOrderPhase';
 import {useHasPassed} from '../../../utils/hooks/Time/useHasPassed';
 import type {BookingState} from '../bookingStates';
 
@@ -11,14 +11,14 @@ export function useBookingState(booking: Booking): BookingState {
   const end = Date.parse(booking.end);
   // Re-renders when the status changes by time alone.
   useHasPassed(booking.status === 'held' ? holdExpiresAt : end);
-  const {phase} = usePaymentFlow(booking.id, booking.payment);
+  const phase = useOrderPhase(booking.payment);
   const status = getCurrentStatus(
     {status: booking.status, holdExpiresAt, end},
     getServerNow(),
   );
 
   if (status === 'held') {
-    return phase === 'opening' ? 'checking' : phase;
+    return phase;
   }
   return status === 'cancelled' && booking.confirmedAt === null
     ? 'released'

@@ -46,7 +46,7 @@ export function createUserGuards(context: ServerContext): RequestHandler[] {
 
 /** Unlike `response.json`, does not parse and rebuild the content type for each response. */
 function sendJson(response: Response, status: number, value: unknown): void {
-  const body = JSON.stringify(value);
+  const body = Buffer.isBuffer(value) ? value : JSON.stringify(value);
   response
     .writeHead(status, {
       'Content-Type': 'application/json; charset=utf-8',

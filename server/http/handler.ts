@@ -18,10 +18,8 @@ type HandlerRequest<R extends Route> = RouteRequest<R> & {
   httpRequest: Request;
 } & (R['access'] extends 'public' ? unknown : {caller: Caller});
 
-/** A route with a `responseType` returns its text encoded as UTF-8. */
-type HandlerResult<R extends Route> = R extends {responseType: string}
-  ? Buffer
-  : RouteResponse<R>;
+/** A Buffer is a response body that is already serialised. */
+type HandlerResult<R extends Route> = RouteResponse<R> | Buffer;
 
 /** One handler for each route of `Table`. */
 export type Handlers<Table extends RouteTable> = {

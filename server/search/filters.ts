@@ -61,14 +61,14 @@ export function parseFilters(
 }
 
 /** Applies every filter that does not depend on availability. */
-export function isCandidate(
+export function matchesFilter(
   filter: TurfFilter,
-  {turf, searchText}: IndexedTurf,
+  {turf, searchText, sports}: IndexedTurf,
 ): boolean {
   const {matchesText, sport, facilities} = filter;
   return (
     (!matchesText || matchesText(searchText)) &&
-    (sport ? turf.sports.includes(sport) : turf.sports.length > 0) &&
+    (sport ? sports.includes(sport) : sports.length > 0) &&
     (!facilities ||
       facilities.every(facility => turf.facilities.includes(facility))) &&
     // Owners cannot book their own turfs.

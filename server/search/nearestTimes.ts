@@ -1,7 +1,7 @@
 import {getLastBookableDayStart} from '../../domain/rules/availability';
 import {DAY_MS, HOUR_MS} from '../../domain/rules/time';
 import type {TurfIndex} from '../turfs/turfIndex';
-import {createRunSearch, type TurfFilter} from './filters';
+import {createRunSearch, matchesFilter, type TurfFilter} from './filters';
 import {
   findRunAt,
   iterateSlotStarts,
@@ -66,7 +66,10 @@ export async function listAlternativeStarts(
   const getOffset = (start: number): number => Math.abs(start - requestedStart);
   let maxOffsetMs = MAX_ALTERNATIVE_OFFSET_MS;
 
-  await visitInSlices(listCandidates(index, filter, circle), ({entry}) => {
+  await visitInSlices(listCandidates(index, circle), ({entry}) => {
+    if (!matchesFilter(filter, entry)) {
+      return;
+    }
     const search = createRunSearch(filter, entry);
     const window = {
       start: requestedStart - maxOffsetMs,

@@ -1,45 +1,28 @@
 import type {TurfPin, searchRoutes} from '../../domain/api/search';
-import type {FreeTime, turfRoutes} from '../../domain/api/turfs';
+import type {turfRoutes} from '../../domain/api/turfs';
 import type {Bounds} from '../../domain/rules/geo';
 import {parseIstDateTime, toIstClock, toIstDate} from '../../domain/rules/time';
 import type {Handlers} from '../http/handler';
-import {mapPage} from '../http/paging';
 import {
   getAvailabilityEntry,
   getAvailabilityIndex,
 } from '../reservations/availabilityIndex';
 import type {TurfIndex} from '../turfs/turfIndex';
-import {toTurfCard} from '../turfs/views';
+import {serialiseCardPage} from './cards';
 import {
   createRunSearch,
   findOffer,
-  isCandidate,
+  matchesFilter,
   parseFilters,
   type TurfFilter,
 } from './filters';
-import {listSuggestedRuns, toFreeTime} from './freeRuns';
+import {toFreeTime} from './freeRuns';
 import {listAlternativeStarts, listNearestRuns} from './nearestTimes';
-import {listEntriesInBounds, visitInSlices} from './scans';
-import {searchTurfs, type SearchResult} from './search';
+import {listPointsInBounds, visitInSlices} from './scans';
+import {searchTurfs} from './search';
 
 type SearchRoutes = typeof searchRoutes &
   Pick<typeof turfRoutes, 'listFreeTimes'>;
-
-/** A card's times are all for one sport: the one searched for, or else the turf's first. */
-function listCardTimes(
-  filter: TurfFilter,
-  {entry, run}: SearchResult,
-  count: number,
-): FreeTime[] | undefined {
-  if (count === 0 || entry.turf.ownerId === filter.callerId) {
-    return undefined;
-  }
-  const sport = run?.sport ?? filter.sport ?? entry.turf.sports[0];
-  const search = createRunSearch(filter, entry, sport);
-  return listSuggestedRuns(search, run?.start ?? filter.now, count).map(
-    toFreeTime,
-  );
-}
 
 async function listPins(
   index: TurfIndex,
@@ -47,8 +30,8 @@ async function listPins(
   bounds: Bounds,
 ): Promise<TurfPin[]> {
   const pins: TurfPin[] = [];
-  await visitInSlices(listEntriesInBounds(index, bounds), entry => {
-    const offer = isCandidate(filter, entry) && findOffer(filter, entry);
+  await visitInSlices(listPointsInBounds(index, bounds), ({item: entry}) => {
+    const offer = matchesFilter(filter, entry) && findOffer(filter, entry);
     if (offer) {
       const {id, name, lat, lng} = entry.turf;
       pins.push({id, name, lat, lng, amount: offer.amount});
@@ -65,12 +48,11 @@ export const searchHandlers: Handlers<SearchRoutes> = {
       filter,
       query,
     );
-    return mapPage(page, result =>
-      toTurfCard(context.publicUrl, result.entry.turf, {
-        distanceKm: Math.round(result.distanceKm * 100) / 100,
-        match: result.run && toFreeTime(result.run),
-        freeTimes: listCardTimes(filter, result, query.freeTimeCount),
-      }),
+    return serialiseCardPage(
+      context.publicUrl,
+      filter,
+      page,
+      query.freeTimeCount,
     );
   },
 

@@ -4,15 +4,13 @@ import type {AreaFilters} from '../../domain/api/search';
 import {
   getCircleBounds,
   getDistanceKm,
-  isInBounds,
   type Bounds,
 } from '../../domain/rules/geo';
-import type {SortedPointList} from '../turfs/sortedPointList';
+import type {Point, SortedPointList} from '../turfs/sortedPointList';
 import type {IndexedTurf, TurfIndex} from '../turfs/turfIndex';
-import {isCandidate, type TurfFilter} from './filters';
 
-const FIRST_RING_WIDTH_KM = 1.5;
-const RING_GROWTH_FACTOR = 1.5;
+const FIRST_RING_WIDTH_KM = 0.6;
+const SPARSE_RING_SIZE = 10;
 const KEY_BATCH_SIZE = 32;
 const VISITS_PER_TURN = 250;
 
@@ -23,43 +21,39 @@ export interface Candidate {
   distanceKm: number;
 }
 
-export function listEntriesInBounds(
+export function listPointsInBounds(
   index: TurfIndex,
   bounds: Bounds,
-): IndexedTurf[] {
-  return index.byLatitude.listKeyRange(bounds, bounds.south, bounds.north);
+  excludedBounds?: Bounds,
+): Point<IndexedTurf>[] {
+  return index.byLatitude.listKeyRange(
+    bounds,
+    bounds.south,
+    bounds.north,
+    excludedBounds,
+  );
 }
 
-function filterCandidates(
-  entries: IndexedTurf[],
-  filter: TurfFilter,
+function toCandidates(
+  points: Point<IndexedTurf>[],
   circle: Circle,
 ): Candidate[] {
-  const candidates: Candidate[] = [];
-  for (const entry of entries) {
-    const distanceKm = isCandidate(filter, entry)
-      ? getDistanceKm(circle, entry)
-      : Infinity;
-    if (distanceKm <= circle.radiusKm) {
-      candidates.push({entry, distanceKm});
-    }
-  }
-  return candidates;
+  return points
+    .map(point => ({
+      entry: point.item,
+      distanceKm: getDistanceKm(circle, point),
+    }))
+    .filter(({distanceKm}) => distanceKm <= circle.radiusKm);
 }
 
-export function listCandidates(
-  index: TurfIndex,
-  filter: TurfFilter,
-  circle: Circle,
-): Candidate[] {
+export function listCandidates(index: TurfIndex, circle: Circle): Candidate[] {
   const bounds = getCircleBounds(circle, circle.radiusKm);
-  return filterCandidates(listEntriesInBounds(index, bounds), filter, circle);
+  return toCandidates(listPointsInBounds(index, bounds), circle);
 }
 
-/** The candidates in `circle` beyond `fromKm`, nearest first, found in widening rings. */
+/** The turfs in `circle` beyond `fromKm`, nearest first, found ring by ring. */
 export function* iterateByDistance(
   index: TurfIndex,
-  filter: TurfFilter,
   circle: Circle,
   fromKm: number,
 ): Generator<Candidate> {
@@ -70,35 +64,34 @@ export function* iterateByDistance(
   while (innerKm < circle.radiusKm) {
     const outerKm = Math.min(innerKm + widthKm, circle.radiusKm);
     const bounds = getCircleBounds(circle, outerKm);
-    const newEntries = listEntriesInBounds(index, bounds).filter(
-      ({lat, lng}) => !scannedBounds || !isInBounds(lat, lng, scannedBounds),
-    );
-    candidates = candidates.concat(
-      filterCandidates(newEntries, filter, circle),
-    );
-    yield* candidates
-      .filter(({distanceKm}) => distanceKm > innerKm && distanceKm <= outerKm)
-      .sort((first, second) => first.distanceKm - second.distanceKm);
+    const newPoints = listPointsInBounds(index, bounds, scannedBounds);
+    // Turfs in the corners of the bounds wait for a later ring.
+    candidates = candidates
+      .concat(toCandidates(newPoints, circle))
+      .filter(({distanceKm}) => distanceKm > innerKm);
+    const ring = candidates.filter(({distanceKm}) => distanceKm <= outerKm);
+    yield* ring.sort((first, second) => first.distanceKm - second.distanceKm);
     scannedBounds = bounds;
     innerKm = outerKm;
-    widthKm *= RING_GROWTH_FACTOR;
+    if (ring.length < SPARSE_RING_SIZE) {
+      widthKm *= 2;
+    }
   }
 }
 
-/** The candidates in `circle` whose key in `list` is at least `minKey`, in key order. Keys must be integers. */
+/** The turfs in `circle` whose key in `list` is at least `minKey`, in key order. Keys must be integers. */
 export function* iterateByKey(
   list: SortedPointList<IndexedTurf>,
-  filter: TurfFilter,
   circle: Circle,
   minKey: number,
 ): Generator<Candidate> {
   const bounds = getCircleBounds(circle, circle.radiusKm);
   let batch = list.listBatchAfter(bounds, minKey - 1, KEY_BATCH_SIZE);
   while (batch.length > 0) {
-    yield* filterCandidates(batch, filter, circle);
+    yield* toCandidates(batch, circle);
     batch = list.listBatchAfter(
       bounds,
-      list.getKey(batch.at(-1)!),
+      list.getKey(batch.at(-1)!.item),
       KEY_BATCH_SIZE,
     );
   }

@@ -4,7 +4,7 @@ import {PAISE_PER_RUPEE} from '../../domain/rules/price';
 import {HOUR_MS} from '../../domain/rules/time';
 import {buildPage, parseCursor} from '../http/paging';
 import type {TurfIndex} from '../turfs/turfIndex';
-import {findOffer, type TurfFilter} from './filters';
+import {findOffer, matchesFilter, type TurfFilter} from './filters';
 import type {FreeRun} from './freeRuns';
 import {
   iterateByDistance,
@@ -47,20 +47,20 @@ function planScan(
   if (query.sort === 'distance') {
     const fromKm = (cursorRank - 1) / METRES_PER_KM;
     return {
-      candidates: iterateByDistance(index, filter, query, fromKm),
+      candidates: iterateByDistance(index, query, fromKm),
       getMinRank: getDistanceMetres,
     };
   }
   if (query.sort === 'rating') {
     return {
-      candidates: iterateByKey(index.byRatingRank, filter, query, cursorRank),
+      candidates: iterateByKey(index.byRatingRank, query, cursorRank),
       getMinRank: ({entry}) => entry.ratingRank,
     };
   }
   const hourCount =
     filter.dayStart === undefined ? 1 : filter.durationMs / HOUR_MS;
   return {
-    candidates: iterateByKey(index.byLowestHourlyPrice, filter, query, 0),
+    candidates: iterateByKey(index.byLowestHourlyPrice, query, 0),
     // One rupee lower, because an amount is rounded.
     getMinRank: ({entry}) =>
       entry.lowestHourlyPrice * hourCount - PAISE_PER_RUPEE,
@@ -85,7 +85,7 @@ export async function searchTurfs(
       return false;
     }
     const {entry, distanceKm} = candidate;
-    const offer = findOffer(filter, entry);
+    const offer = matchesFilter(filter, entry) && findOffer(filter, entry);
     if (!offer) {
       return true;
     }

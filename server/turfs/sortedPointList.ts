@@ -5,6 +5,10 @@ import {
 } from '../../domain/rules/geo';
 import {findFirstIndex} from '../binarySearch';
 
+export interface Point<Item> extends Coordinates {
+  item: Item;
+}
+
 /**
  * Items in ascending order of a numeric key. Coordinates are copied into parallel number arrays,
  * so that a scan skips the items outside its bounds without loading them from memory.
@@ -40,17 +44,23 @@ export class SortedPointList<Item extends Coordinates> {
   }
 
   /** The items inside `bounds` with a key from `minKey` to `maxKey`. */
-  listKeyRange(bounds: Bounds, minKey: number, maxKey: number): Item[] {
+  listKeyRange(
+    bounds: Bounds,
+    minKey: number,
+    maxKey: number,
+    excludedBounds?: Bounds,
+  ): Point<Item>[] {
     return this.scanRange(
       bounds,
       this.countKeysBelow(minKey),
       this.countKeysUpTo(maxKey),
       Infinity,
+      excludedBounds,
     );
   }
 
   /** The next `count` items inside `bounds` with a key above `key`, and any that tie with the last. */
-  listBatchAfter(bounds: Bounds, key: number, count: number): Item[] {
+  listBatchAfter(bounds: Bounds, key: number, count: number): Point<Item>[] {
     return this.scanRange(
       bounds,
       this.countKeysUpTo(key),
@@ -64,15 +74,21 @@ export class SortedPointList<Item extends Coordinates> {
     startIndex: number,
     endIndex: number,
     count: number,
-  ): Item[] {
+    excludedBounds?: Bounds,
+  ): Point<Item>[] {
     const {items, keys, lats, lngs} = this;
-    const matches: Item[] = [];
+    const matches: Point<Item>[] = [];
     for (let index = startIndex; index < endIndex; index++) {
       if (matches.length >= count && keys[index] !== keys[index - 1]) {
         break;
       }
-      if (isInBounds(lats[index]!, lngs[index]!, bounds)) {
-        matches.push(items[index]!);
+      const lat = lats[index]!;
+      const lng = lngs[index]!;
+      if (
+        isInBounds(lat, lng, bounds) &&
+        !(excludedBounds && isInBounds(lat, lng, excludedBounds))
+      ) {
+        matches.push({item: items[index]!, lat, lng});
       }
     }
     return matches;

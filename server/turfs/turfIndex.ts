@@ -16,17 +16,21 @@ import {SortedPointList} from './sortedPointList';
 const MAX_RATING_HUNDREDTHS = 500;
 const MAX_RATING_COUNT = 1e9;
 
+/** Repeats the fields that a scan reads, so that rejecting a turf does not load `turf` from memory. */
 export interface IndexedTurf {
   lat: number;
   lng: number;
   ratingRank: number;
   lowestHourlyPrice: number;
   searchText: string;
+  sports: string[];
   /** Unique, so it breaks every tie in a sort order. */
   rowNumber: number;
   turf: PublishedTurf;
   /** Maintained by `getAvailabilityIndex`, like `liveEventSequence`. */
   reservations: ReservationSnapshot | undefined;
+  /** Set by the first search that lists the turf. */
+  cardJson: string | undefined;
 }
 
 export interface TurfIndex {
@@ -96,6 +100,7 @@ function loadEntries(db: Database, changes: TurfChange[]): IndexedTurf[] {
     if (!turf || rowNumber === null) {
       return [];
     }
+    const sports = internValue(turf.sports);
     const searchText = buildSearchText(
       `${turf.name} ${turf.address} ${turf.city}`,
     );
@@ -105,15 +110,17 @@ function loadEntries(db: Database, changes: TurfChange[]): IndexedTurf[] {
       ratingRank: getRatingRank(turf),
       lowestHourlyPrice: getLowestHourlyPrice(turf),
       searchText,
+      sports,
       rowNumber,
       turf: {
         ...turf,
-        sports: internValue(turf.sports),
+        sports,
         facilities: internValue(turf.facilities),
         openingHours: internValue(turf.openingHours),
         priceBands: turf.priceBands.map(internValue),
       },
       reservations: undefined,
+      cardJson: undefined,
     };
   });
 }

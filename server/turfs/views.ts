@@ -17,11 +17,7 @@ export function toTurfView(
   };
 }
 
-export function toTurfCard(
-  publicUrl: string,
-  turf: PublishedTurf,
-  searchFields: Pick<TurfCard, 'distanceKm' | 'match' | 'freeTimes'> = {},
-): TurfCard {
+export function toTurfCard(publicUrl: string, turf: PublishedTurf): TurfCard {
   return {
     id: turf.id,
     name: turf.name,
@@ -35,8 +31,5 @@ export function toTurfCard(
     pricePerHourBySport: turf.pricePerHourBySport,
     ratingAvg: turf.ratingAvg,
     ratingCount: turf.ratingCount,
-    distanceKm: searchFields.distanceKm,
-    match: searchFields.match,
-    freeTimes: searchFields.freeTimes,
   };
 }

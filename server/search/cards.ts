@@ -1,0 +1,44 @@
+import type {Page} from '../../domain/api/fields';
+import type {FreeTime, TurfCard} from '../../domain/api/turfs';
+import {toTurfCard} from '../turfs/views';
+import {createRunSearch, type TurfFilter} from './filters';
+import {listSuggestedRuns, toFreeTime} from './freeRuns';
+import type {SearchResult} from './search';
+
+/** A card's times are all for one sport: the one searched for, or else the turf's first. */
+function listCardTimes(
+  filter: TurfFilter,
+  {entry, run}: SearchResult,
+  count: number,
+): FreeTime[] | undefined {
+  if (count === 0 || entry.turf.ownerId === filter.callerId) {
+    return undefined;
+  }
+  const sport = run?.sport ?? filter.sport ?? entry.turf.sports[0];
+  const search = createRunSearch(filter, entry, sport);
+  return listSuggestedRuns(search, run?.start ?? filter.now, count).map(
+    toFreeTime,
+  );
+}
+
+/** The JSON of a page of turf cards. The fields that no search changes are serialised once per turf. */
+export function serialiseCardPage(
+  publicUrl: string,
+  filter: TurfFilter,
+  {items, nextCursor}: Page<SearchResult>,
+  freeTimeCount: number,
+): Buffer {
+  const cards = items.map(result => {
+    const {entry, distanceKm, run} = result;
+    entry.cardJson ??= JSON.stringify(toTurfCard(publicUrl, entry.turf));
+    const searchFields: Partial<TurfCard> = {
+      distanceKm: Math.round(distanceKm * 100) / 100,
+      match: run && toFreeTime(run),
+      freeTimes: listCardTimes(filter, result, freeTimeCount),
+    };
+    return `${entry.cardJson.slice(0, -1)},${JSON.stringify(searchFields).slice(1)}`;
+  });
+  return Buffer.from(
+    `{"items":[${cards.join(',')}],"nextCursor":${JSON.stringify(nextCursor)}}`,
+  );
+}

@@ -1,0 +1,38 @@
+import {
+  buildTurfPath,
+  getButton,
+  submitGatewayPage,
+} from '../e2e/support/booking';
+import {captureSheet, captureState} from './support/captureState';
+import {test} from './support/fixtures';
+
+test('turf and reviews', async ({openScreen, scenes}) => {
+  const page = await openScreen(scenes.player, `turfs/${scenes.arena.id}`);
+  await captureState(page, 'turf', {isLong: true});
+  await captureSheet(page, /, Booked$/, 'slot-alert-sheet');
+  await getButton(page, 'See all reviews').click();
+  await captureState(page, 'reviews');
+  await captureSheet(page, 'Report review', 'report-sheet');
+});
+
+test('checkout and confirmation', async ({openScreen, scenes}) => {
+  const page = await openScreen(
+    scenes.payer,
+    buildTurfPath(scenes.arena, scenes.freeRange),
+  );
+  await captureState(page, 'turf-selection');
+  await getButton(page, 'Book').click();
+  const payLabel = await page.getByRole('button', {name: /^Pay/}).innerText();
+  await captureState(page, 'checkout');
+
+  await getButton(page, payLabel).click();
+  await submitGatewayPage(page, 'Fail payment');
+  await getButton(page, 'Retry').waitFor();
+  await captureState(page, 'checkout-failed');
+  await captureSheet(page, 'Back', 'leave-checkout-sheet');
+
+  await getButton(page, 'Retry').click();
+  await submitGatewayPage(page, payLabel);
+  await page.getByText('You’re booked').waitFor();
+  await captureState(page, 'confirmation', {isLong: true});
+});

@@ -1,7 +1,8 @@
-import {getStateFromPath, type LinkingOptions} from '@react-navigation/native';
+import {getPathFromState, getStateFromPath, type LinkingOptions} from '@react-navigation/native';
 import {Linking} from 'react-native';
 import type {StackParams} from '../models/navigation';
 import {takeInterruptedReturnUrl} from '../store/paymentStore';
+import {useSessionStore} from '../store/sessionStore';
 
 /** The server serves the web app under this path. Links on phones omit it. */
 const BASE_PATH = '/app';
@@ -20,12 +21,25 @@ async function getLaunchUrl(): Promise<string | null> {
   return (await Linking.getInitialURL()) ?? paymentUrl;
 }
 
+/** The link that led to sign-in. A browser keeps it as the address, so that it survives a reload. */
+let pendingPath: string | undefined;
+
 export const linking: LinkingOptions<StackParams> = {
   prefixes: [URL_PREFIX],
   // The default gives up after 150 ms, which loses the link on a slow cold start.
   getInitialURL: getLaunchUrl,
-  getStateFromPath: (path, config) =>
-    getStateFromPath(addBasePath(path), config),
+  getStateFromPath: (path, config) => {
+    if (useSessionStore.getState().status !== 'signedIn') {
+      pendingPath = addBasePath(path);
+    }
+    return getStateFromPath(addBasePath(path), config);
+  },
+  getPathFromState: (state, config) => {
+    if (useSessionStore.getState().status === 'signedIn') {
+      pendingPath = undefined;
+    }
+    return pendingPath ?? getPathFromState(state, config);
+  },
 
   config: {
     path: BASE_PATH,

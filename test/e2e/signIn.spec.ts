@@ -29,11 +29,13 @@ test('a new user enters a phone number, the code and a name, and Home asks for t
   await expect.poll(() => locationSpy.jsonValue()).toEqual({callCount: 1});
 });
 
-test('a link opened while signed out opens after sign-in', async ({
+test('a link opened while signed out survives a reload and opens after sign-in', async ({
   server,
   openApp,
 }) => {
   const page = await openApp({path: 'profile/deletion'});
+  await page.getByLabel('Phone number').waitFor();
+  await page.reload();
 
   await signUp(page, server);
 

@@ -28,6 +28,21 @@ test('a notification that arrives while the inbox is open is listed and shown as
   ).toBeVisible();
 });
 
+test('pressing the toast of a notification opens its booking', async ({
+  server,
+  player,
+  turf,
+  openApp,
+}) => {
+  const page = await openApp({user: player, path: 'notifications'});
+  await expect(page.getByText('Nothing here yet')).toBeVisible();
+  const booking = await bookSlots(server, player, turf, EVENING);
+
+  await page.getByRole('alert').getByRole('button').click();
+
+  await expect(page).toHaveURL(`bookings/${booking.id}`);
+});
+
 test('pressing a notification marks it read and opens its booking', async ({
   server,
   player,

@@ -1,8 +1,9 @@
+import ArrowRight2 from 'iconsax-react-nativejs/dist/esm/ArrowRight2';
 import Danger from 'iconsax-react-nativejs/dist/esm/Danger';
 import InfoCircle from 'iconsax-react-nativejs/dist/esm/InfoCircle';
 import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
 import type {ReactElement, ReactNode} from 'react';
-import {View} from 'react-native';
+import {Pressable, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {
   type ToastConfig,
@@ -16,7 +17,13 @@ import {AppText} from '../Text/AppText';
 const TOP_OFFSET = 68;
 
 function renderToast(
-  {text1, text2, isVisible}: ToastConfigParams<unknown>,
+  {
+    text1,
+    text2,
+    isVisible,
+    hide,
+    props: {onOpen},
+  }: ToastConfigParams<{onOpen?(): void}>,
   icon: Glyph,
   backgroundClass: string,
 ): ReactNode {
@@ -39,6 +46,20 @@ function renderToast(
               </AppText>
             )}
           </View>
+          {onOpen && (
+            <>
+              <Icon glyph={ArrowRight2} size={18} color="onInk" />
+              <Pressable
+                role="button"
+                aria-label={text1}
+                onPress={() => {
+                  hide();
+                  onOpen();
+                }}
+                className="absolute inset-0 rounded-[20px] active:bg-on-ink/20"
+              />
+            </>
+          )}
         </View>
       </View>
     )

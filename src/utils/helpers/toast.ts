@@ -8,7 +8,8 @@ export function showToast(
   type: ToastType,
   text: string,
   detail?: string,
+  onOpen?: () => void,
 ): void {
-  Toast.show({type, text1: text, text2: detail});
+  Toast.show({type, text1: text, text2: detail, props: {onOpen}});
   AccessibilityInfo.announceForAccessibility(text);
 }

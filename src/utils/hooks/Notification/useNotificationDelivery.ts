@@ -17,6 +17,7 @@ import {getNotificationPath} from '../../helpers/notificationPath';
 import {showToast} from '../../helpers/toast';
 import {useAdapters} from '../useAdapters';
 import {inboxQuery} from './useNotifications';
+import {useOpenNotificationPath} from './useOpenNotificationPath';
 
 /** After days away, the older ones stay in the inbox only. */
 const MAX_SHOWN_COUNT = 3;
@@ -33,8 +34,10 @@ async function showNotification(
   notification: Notification,
   notifier: Notifier | null,
   openBookingId: string | undefined,
+  openPath: (path: string) => void,
 ): Promise<void> {
   const {id, userId, type, title, body, bookingId} = notification;
+  const path = getNotificationPath(notification) ?? '/notifications';
   const isPermitted =
     notifier !== null && (await requestNotificationPermission(notifier));
   if (userId !== useSessionStore.getState().userId) {
@@ -43,13 +46,12 @@ async function showNotification(
   if (!isPermitted) {
     // A toast would cover the screen that already shows the change.
     if (bookingId !== openBookingId) {
-      showToast('info', title, body);
+      showToast('info', title, body, () => openPath(path));
     }
     return;
   }
   // The device shows its own scheduled reminder, which works offline.
   if (type !== 'reminder') {
-    const path = getNotificationPath(notification) ?? '/notifications';
     await notifier.showNotification({id, title, body, path});
   }
 }
@@ -58,6 +60,7 @@ async function showNotification(
 export function useNotificationDelivery(): void {
   const {notifier, pushChannel} = useAdapters();
   const navigation = useContext(NavigationContainerRefContext);
+  const openPath = useOpenNotificationPath();
   const {data: latestNotifications} = useInfiniteQuery({
     ...inboxQuery,
     select: data => data.pages[0]?.items,
@@ -80,10 +83,15 @@ export function useNotificationDelivery(): void {
         navigation?.getCurrentRoute()?.params ?? {};
       const alerts = newNotifications.filter(shouldAlert);
       for (const notification of alerts.slice(0, MAX_SHOWN_COUNT).reverse()) {
-        await showNotification(notification, notifier, routeParams.bookingId);
+        await showNotification(
+          notification,
+          notifier,
+          routeParams.bookingId,
+          openPath,
+        );
       }
     },
-    [navigation, notifier],
+    [navigation, notifier, openPath],
   );
 
   useEffect(() => {

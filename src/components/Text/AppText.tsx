@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {Text, type TextProps} from 'react-native';
 
 const VARIANT_CLASSES = {
@@ -40,10 +40,20 @@ interface AppTextProps extends TextProps {
   tone?: TextTone;
 }
 
+const TIME_SPACE_PATTERN = /(\d) (?=[ap]m\b)/g;
+
+/** Uses a non-breaking space in `7:00 pm`, so that a line never starts with `pm`. */
+function joinTimes(children: ReactNode): ReactNode {
+  return typeof children === 'string'
+    ? children.replace(TIME_SPACE_PATTERN, '$1\u00A0')
+    : children;
+}
+
 export function AppText({
   variant = 'body',
   tone = 'ink',
   className = '',
+  children,
   ...textProps
 }: AppTextProps): ReactElement {
   return (
@@ -52,7 +62,8 @@ export function AppText({
       // Unlike View, Text ignores `aria-live` on Android.
       accessibilityLiveRegion={textProps['aria-live'] && 'polite'}
       className={`${VARIANT_CLASSES[variant]} ${TONE_CLASSES[tone]} ${className}`}
-      {...textProps}
-    />
+      {...textProps}>
+      {joinTimes(children)}
+    </Text>
   );
 }

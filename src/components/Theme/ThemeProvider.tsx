@@ -23,8 +23,9 @@ export function ThemeProvider({children}: PropsWithChildren): ReactElement {
       <StatusBar
         barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'}
       />
-      <View className="flex-1 items-center bg-ground">
-        <View className="w-full max-w-column flex-1 overflow-hidden">
+      <View
+        className={`flex-1 items-center ${scheme === 'dark' ? 'bg-night' : 'bg-line'}`}>
+        <View className="w-full max-w-column flex-1 overflow-hidden bg-ground">
           {children}
         </View>
       </View>

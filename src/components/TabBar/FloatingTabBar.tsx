@@ -12,6 +12,7 @@ import {View} from 'react-native';
 import {LAYOUT, SHADOWS} from '../../constants/theme';
 import type {TabParams} from '../../models/navigation';
 import type {Glyph} from '../Icon/Icon';
+import {TabBarFade} from './TabBarFade';
 import {TabBarItem} from './TabBarItem';
 
 const TAB_ICONS: Record<keyof TabParams, Glyph> = {
@@ -31,29 +32,29 @@ export function FloatingTabBar({
   insets,
 }: BottomTabBarProps): ReactElement {
   const {t} = useTranslation();
+  const bottom = insets.bottom + LAYOUT.tabBarMargin;
   return (
-    <View
-      role="tablist"
-      className="absolute left-gutter right-gutter flex-row rounded-full border border-line bg-surface p-[7px]"
-      style={[
-        SHADOWS.floating,
-        {
-          height: LAYOUT.tabBarHeight,
-          bottom: insets.bottom + LAYOUT.tabBarMargin,
-        },
-      ]}>
-      {state.routes.map((route, index) => {
-        const name = route.name as keyof TabParams;
-        return (
-          <TabBarItem
-            key={route.key}
-            label={t(`common.tabs.${name}`)}
-            icon={TAB_ICONS[name]}
-            isActive={index === state.index}
-            onPress={() => navigation.navigate(name, route.params)}
-          />
-        );
-      })}
-    </View>
+    <>
+      <TabBarFade
+        height={bottom + LAYOUT.tabBarHeight + LAYOUT.bottomPadding}
+      />
+      <View
+        role="tablist"
+        className="absolute left-gutter right-gutter flex-row rounded-full border border-line bg-surface p-[7px]"
+        style={[SHADOWS.floating, {height: LAYOUT.tabBarHeight, bottom}]}>
+        {state.routes.map((route, index) => {
+          const name = route.name as keyof TabParams;
+          return (
+            <TabBarItem
+              key={route.key}
+              label={t(`common.tabs.${name}`)}
+              icon={TAB_ICONS[name]}
+              isActive={index === state.index}
+              onPress={() => navigation.navigate(name, route.params)}
+            />
+          );
+        })}
+      </View>
+    </>
   );
 }

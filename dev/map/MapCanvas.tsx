@@ -52,6 +52,8 @@ export function MapCanvas({
       ),
     );
 
+  const buttonVariant = isDark ? 'filled' : 'surface';
+
   return (
     <View
       // With `hidden`, a browser scrolls the canvas when a marker at its edge takes focus.
@@ -79,11 +81,13 @@ export function MapCanvas({
       <View className="absolute right-3 top-1/2 -mt-12 gap-2">
         <IconButton
           icon={Add}
+          variant={buttonVariant}
           label="Zoom in"
           onPress={() => animateCamera(zoomCamera(viewport, 1))}
         />
         <IconButton
           icon={Minus}
+          variant={buttonVariant}
           label="Zoom out"
           onPress={() => animateCamera(zoomCamera(viewport, -1))}
         />

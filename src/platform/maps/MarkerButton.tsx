@@ -27,12 +27,12 @@ export function MarkerButton({
       <Pressable
         role="button"
         aria-label={t('platform.mapCluster', {pinCount: marker.pinCount})}
-        className="rounded-full bg-lime/60 p-1.5 active:opacity-70"
+        className="rounded-full bg-lime/40 p-1.5 active:opacity-70"
         onPress={() => onClusterPress(marker)}>
-        <View className="h-10 min-w-10 items-center justify-center rounded-full bg-on-lime px-2">
+        <View className="h-10 min-w-10 items-center justify-center rounded-full border-2 border-on-lime bg-lime px-2">
           <Text
             maxFontSizeMultiplier={MAX_FONT_SCALE}
-            className="font-semibold text-sm text-lime">
+            className="font-semibold text-sm text-on-lime">
             {marker.pinCount}
           </Text>
         </View>
@@ -50,11 +50,11 @@ export function MarkerButton({
       onPress={() => onPinPress(marker.id)}>
       <View
         style={SHADOWS.floating}
-        className={`rounded-full px-3 py-1.5 ${isSelected ? 'border-2 border-on-lime bg-lime' : 'border border-outline bg-surface'}`}>
+        className={`rounded-full px-3 py-1.5 ${isSelected ? 'border-2 border-on-lime bg-lime' : 'bg-ink'}`}>
         <Text
           numberOfLines={1}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          className={`font-semibold text-sm ${isSelected ? 'text-on-lime' : 'text-violet'}`}>
+          className={`font-semibold text-sm ${isSelected ? 'text-on-lime' : 'text-on-ink'}`}>
           {marker.label}
         </Text>
       </View>

@@ -1,14 +1,23 @@
-import type {ReactElement} from 'react';
+import type {ComponentProps, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {Turf} from '../../../../../domain/api/turfs';
 import {Icon, type Glyph} from '../../../../components/Icon/Icon';
 import {AppText} from '../../../../components/Text/AppText';
 
+interface CellAppearance extends Pick<
+  ComponentProps<typeof AppText>,
+  'variant' | 'tone'
+> {
+  /** An icon before the value. */
+  mark?: ComponentProps<typeof Icon>;
+}
+
 export interface ComparisonAttribute {
   label: string;
   icon: Glyph;
   formatValue(turf: Turf): string;
+  getAppearance?(turf: Turf): CellAppearance;
   /** The turfs with the highest score are highlighted, unless all scores are equal. */
   getScore?(turf: Turf): number;
 }
@@ -21,7 +30,13 @@ export function ComparisonRow({
   attribute: ComparisonAttribute;
 }): ReactElement {
   const {t} = useTranslation();
-  const {label, icon, formatValue, getScore = () => 0} = attribute;
+  const {
+    label,
+    icon,
+    formatValue,
+    getAppearance,
+    getScore = () => 0,
+  } = attribute;
   const scores = turfs.map(getScore);
   const bestScore = new Set(scores).size > 1 ? Math.max(...scores) : null;
   return (
@@ -36,6 +51,7 @@ export function ComparisonRow({
         {turfs.map(turf => {
           const value = formatValue(turf);
           const isBest = getScore(turf) === bestScore;
+          const {mark, variant, tone} = getAppearance?.(turf) ?? {};
           return (
             <View
               key={turf.id}
@@ -49,8 +65,11 @@ export function ComparisonRow({
               )}
               className="flex-1">
               <View
-                className={`rounded-xl px-2 py-1 ${isBest ? 'bg-lime-tint' : ''}`}>
-                <AppText variant={isBest ? 'label' : 'body'}>{value}</AppText>
+                className={`flex-row items-center gap-1 rounded-xl px-2 py-1 ${isBest ? 'bg-lime-tint' : ''}`}>
+                {mark && <Icon {...mark} size={16} />}
+                <AppText variant={variant} tone={tone} className="shrink">
+                  {value}
+                </AppText>
               </View>
             </View>
           );

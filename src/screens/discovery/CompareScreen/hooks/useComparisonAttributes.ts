@@ -9,7 +9,11 @@ import {formatDistance, formatRupees} from '../../../../../domain/rules/format';
 import {getDistanceKm} from '../../../../../domain/rules/geo';
 import {getBasePrice} from '../../../../../domain/rules/price';
 import {FACILITY_GLYPHS} from '../../../../components/Icon/facilityGlyphs';
-import {StarGlyph} from '../../../../components/Icon/glyphs';
+import {
+  CheckGlyph,
+  CloseGlyph,
+  StarGlyph,
+} from '../../../../components/Icon/glyphs';
 import {useOrigin} from '../../../../utils/hooks/Place/useOrigin';
 import {useSportLabel} from '../../../../utils/hooks/Turf/useSports';
 import type {ComparisonAttribute} from '../components/ComparisonRow';
@@ -34,12 +38,14 @@ export function useComparisonAttributes(
         ? t('discovery.compare.sportPrice', {sport: getSportLabel(sport)})
         : t('discovery.compare.lowestPrice'),
       icon: Wallet3,
+      getAppearance: () => ({variant: 'cardTitle', tone: 'violet'}),
       formatValue: turf => formatRupees(getBasePrice(turf, sport)),
       getScore: turf => -getBasePrice(turf, sport),
     },
     {
       label: t('discovery.attributes.rating'),
       icon: StarGlyph,
+      getAppearance: () => ({variant: 'label'}),
       formatValue: turf =>
         turf.ratingCount > 0
           ? `${turf.ratingAvg.toFixed(1)} (${turf.ratingCount})`
@@ -49,12 +55,17 @@ export function useComparisonAttributes(
     origin && {
       label: t('discovery.attributes.distance'),
       icon: Routing,
+      getAppearance: () => ({variant: 'label'}),
       formatValue: turf => formatDistance(getDistanceKm(origin, turf)),
       getScore: turf => -getDistanceKm(origin, turf),
     },
     ...FACILITIES.map((facility): ComparisonAttribute => ({
       label: t(`common.facilities.${facility}`),
       icon: FACILITY_GLYPHS[facility],
+      getAppearance: turf =>
+        turf.facilities.includes(facility)
+          ? {mark: {glyph: CheckGlyph, color: 'success'}}
+          : {mark: {glyph: CloseGlyph, color: 'soft'}, tone: 'soft'},
       formatValue: turf =>
         t(
           turf.facilities.includes(facility)

@@ -1,13 +1,11 @@
 import type {ReactElement, ReactNode} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import {useAnnouncement} from '../../utils/hooks/useAnnouncement';
 import {Button, type ButtonProps} from '../Button/Button';
 import type {Glyph} from '../Icon/Icon';
+import {useIsShortWindow} from '../Screen/useIsShortWindow';
 import {AppText} from '../Text/AppText';
 import {Drawing} from './Drawing';
-
-/** In a shorter window the drawing shrinks, so that the action stays in view. */
-const MIN_FULL_SIZE_HEIGHT = 680;
 
 interface EmptyStateProps {
   /** The subject of the drawing. */
@@ -27,7 +25,7 @@ export function EmptyState({
   isError = false,
   children,
 }: EmptyStateProps): ReactElement {
-  const isShortWindow = useWindowDimensions().height < MIN_FULL_SIZE_HEIGHT;
+  const isShortWindow = useIsShortWindow();
   useAnnouncement(isError ? title : undefined);
   return (
     <View className={`items-center gap-4 ${isShortWindow ? 'py-2' : 'py-8'}`}>

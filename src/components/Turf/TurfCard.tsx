@@ -29,6 +29,8 @@ interface TurfCardProps {
   sport?: string;
   isFavourite: boolean;
   isCompared?: boolean;
+  /** Shortens the photo, which then has no room for the Compare chip. */
+  isCompact?: boolean;
   onOpen(turf: TurfCardData, freeTime?: FreeTime): void;
   onToggleFavourite(turf: TurfCardData): void;
   /** Adds the Compare chip. */
@@ -41,6 +43,7 @@ export const TurfCard = memo(function TurfCardContent({
   sport,
   isFavourite,
   isCompared = false,
+  isCompact = false,
   onOpen,
   onToggleFavourite,
   onToggleCompare,
@@ -54,7 +57,10 @@ export const TurfCard = memo(function TurfCardContent({
         onPress={() => onOpen(turf, turf.match)}
         className="rounded-2xl active:opacity-80">
         <View>
-          <Photo uri={turf.coverPhotoUrl} className="h-36 rounded-2xl" />
+          <Photo
+            uri={turf.coverPhotoUrl}
+            className={`rounded-2xl ${isCompact ? 'h-24' : 'h-36'}`}
+          />
           <View className="absolute bottom-2 left-2 flex-row gap-2 rounded-full bg-night/70 px-2.5 py-1.5">
             {turf.sports.slice(0, MAX_SPORT_ICONS).map(code => (
               <Icon

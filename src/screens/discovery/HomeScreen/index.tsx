@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {ChipRow} from '../../../components/Chip/ChipRow';
 import {Screen} from '../../../components/Screen/Screen';
+import {useIsShortWindow} from '../../../components/Screen/useIsShortWindow';
 import type {TabScreenProps} from '../../../models/navigation';
 import {
   clearFilters,
@@ -50,6 +51,13 @@ export function HomeScreen({navigation}: TabScreenProps<'Home'>): ReactElement {
     limit: TOP_RATED_COUNT,
   });
 
+  // A short window has room for the nearest turf's free times or for this card, but not for both.
+  const isNextGameFirst =
+    !useIsShortWindow() ||
+    placePicker.isPlaceRequired ||
+    upcomingBookings.some(({status}) => status === 'held');
+  const nextGameCard = <NextGameCard bookings={upcomingBookings} />;
+
   const openSearch = (
     changes: Partial<SearchFilters>,
     params?: {autoFocus: boolean},
@@ -77,7 +85,7 @@ export function HomeScreen({navigation}: TabScreenProps<'Home'>): ReactElement {
           <SportChips />
         </ChipRow>
       </View>
-      <NextGameCard bookings={upcomingBookings} />
+      {isNextGameFirst && nextGameCard}
       {placePicker.isPlaceRequired ? (
         <PlaceRequired onChoosePlace={placePicker.openPicker} />
       ) : (
@@ -95,6 +103,7 @@ export function HomeScreen({navigation}: TabScreenProps<'Home'>): ReactElement {
               onSeeAll={() => openSearch({sort: 'distance'})}
             />
           )}
+          {!isNextGameFirst && nextGameCard}
           {!nearbyQuery.isLoadingError && (
             <TopRatedTurfs
               query={topRatedQuery}

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, useWindowDimensions, View} from 'react-native';
+import {useIsShortWindow} from '../../../../components/Screen/useIsShortWindow';
 import {QueryView} from '../../../../components/State/QueryView';
 import {
   TurfCard,
@@ -23,6 +24,7 @@ export function NearbyTurfs({
   const {t} = useTranslation();
   const openTurf = useOpenTurf(sport);
   const {favouriteIds, toggleFavourite} = useFavouriteToggle();
+  const isShortWindow = useIsShortWindow();
   const contentWidth =
     Math.min(useWindowDimensions().width, LAYOUT.columnWidth) -
     2 * LAYOUT.gutter;
@@ -46,6 +48,7 @@ export function NearbyTurfs({
                 <TurfCard
                   turf={turf}
                   sport={sport}
+                  isCompact={isShortWindow}
                   isFavourite={favouriteIds.has(turf.id)}
                   onOpen={openTurf}
                   onToggleFavourite={toggleFavourite}

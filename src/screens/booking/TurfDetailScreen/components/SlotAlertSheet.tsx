@@ -115,7 +115,7 @@ export const SlotAlertSheet = memo(function SlotAlertSheetContent({
             label={formatDuration(minutes)}
             isSelected={minutes === selected?.minutes}
             onPress={() => setChosenMinutes(minutes)}
-            className="grow"
+            className="min-w-[26%] grow"
           />
         ))}
       </View>

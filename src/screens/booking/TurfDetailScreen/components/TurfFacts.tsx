@@ -7,6 +7,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {Turf} from '../../../../../domain/api/turfs';
 import {Card} from '../../../../components/Card/Card';
+import {FacilityLabel} from '../../../../components/Facility/FacilityLabel';
 import {ListRow} from '../../../../components/List/ListRow';
 import {SectionTitle} from '../../../../components/Text/SectionTitle';
 import {useSportLabel} from '../../../../utils/hooks/Turf/useSports';
@@ -34,6 +35,13 @@ export const TurfFacts = memo(function TurfFactsContent({
     <View className="gap-3 pt-2">
       <SectionTitle title={t('booking.facts.title')} />
       <Card isPadded={false} className="px-4 py-2">
+        {turf.facilities.length > 0 && (
+          <View className="flex-row flex-wrap gap-1.5 py-2">
+            {turf.facilities.map(facility => (
+              <FacilityLabel key={facility} facility={facility} />
+            ))}
+          </View>
+        )}
         <ListRow
           icon={Tag}
           title={t('booking.facts.prices')}

@@ -4,7 +4,6 @@ import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import type {Turf, TurfCard} from '../../../../../domain/api/turfs';
 import {formatDistance} from '../../../../../domain/rules/format';
-import {FacilityLabel} from '../../../../components/Facility/FacilityLabel';
 import {RatingSummary} from '../../../../components/Rating/RatingSummary';
 import {AppText} from '../../../../components/Text/AppText';
 import {ContactButtons} from '../../../../components/Turf/ContactButtons';
@@ -57,13 +56,6 @@ export const TurfOverview = memo(function TurfOverviewContent({
           </Pressable>
         </View>
       </View>
-      {card.facilities.length > 0 && (
-        <View className="flex-row flex-wrap gap-1.5">
-          {card.facilities.map(facility => (
-            <FacilityLabel key={facility} facility={facility} />
-          ))}
-        </View>
-      )}
       <ContactButtons turf={turf ?? card} />
     </View>
   );

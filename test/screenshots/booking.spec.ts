@@ -1,8 +1,4 @@
-import {
-  buildTurfPath,
-  getButton,
-  submitGatewayPage,
-} from '../e2e/support/booking';
+import {getButton, submitGatewayPage} from '../e2e/support/booking';
 import {captureSheet, captureState} from './support/captureState';
 import {test} from './support/fixtures';
 
@@ -18,7 +14,7 @@ test('turf and reviews', async ({openScreen, scenes}) => {
 test('checkout and confirmation', async ({openScreen, scenes}) => {
   const page = await openScreen(
     scenes.payer,
-    buildTurfPath(scenes.arena, scenes.freeRange),
+    `turfs/${scenes.arena.id}?${new URLSearchParams(scenes.freeRange)}`,
   );
   await captureState(page, 'turf-selection');
   await getButton(page, 'Book').click();

@@ -10,7 +10,7 @@ export default defineConfig({
     require.resolve('./support/startDemoServer'),
   ],
   globalTeardown: require.resolve('./support/composeStrips'),
-  timeout: 300_000,
+  timeout: 180_000,
   // Reanimated skips its animations, so a state is final as soon as it is laid out.
   use: {...config.use, contextOptions: {reducedMotion: 'reduce'}},
 });

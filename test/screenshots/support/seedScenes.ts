@@ -1,7 +1,7 @@
 import {seedDemoData} from '../../../dev/server/demo/seedDemoData';
 import type {Booking} from '../../../domain/api/bookings';
 import {getBody, type ApiClient} from '../../support/apiClient';
-import {FRIDAY, SATURDAY, toIstInstant} from '../../support/clock';
+import {SATURDAY, toIstInstant} from '../../support/clock';
 import type {TestServer} from '../../support/server';
 import {
   bookSlots,
@@ -106,7 +106,7 @@ export async function seedScenes(server: TestServer) {
   const freeTimeQuery = new URLSearchParams({
     sport: 'football',
     duration: '90',
-    near: toIstInstant(FRIDAY, '19:00'),
+    near: toIstInstant('2027-01-10', '07:00'),
   });
   const freeTimes = await getBody(
     player.get(`/turfs/${arena.id}/free-times?${freeTimeQuery}`),

@@ -44,7 +44,9 @@ test('90 minutes at ₹1,200 an hour opens Checkout with ₹1,800 and a 10:00 co
 
   await expect(getButton(page, 'Pay ₹1,800')).toBeVisible();
   await expect(page.getByRole('timer')).toHaveText('10:00');
-  await expect(page.getByText('Until Thu 14 Jan, 7:00 pm')).toBeVisible();
+  await expect(
+    page.getByText('Full refund until Thu 14 Jan, 7:00 pm'),
+  ).toBeVisible();
 });
 
 test('a device in Los Angeles with a fast clock shows IST and a full countdown', async ({

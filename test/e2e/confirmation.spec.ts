@@ -59,7 +59,7 @@ test('the reminder starts at 2 hours and can be changed', async ({
     user: player,
     path: `confirmation/${booking.id}`,
   });
-  await expect(page.getByRole('radio', {name: '2 h before'})).toBeChecked();
+  await expect(page.getByRole('radio', {name: '2 hr before'})).toBeChecked();
 
   await page.getByRole('radio', {name: '30 min before'}).click();
 

@@ -18,7 +18,7 @@ test('a move at the same price can overlap the old time', async ({
   });
   const sheet = await openMoveSheet(page, '7:30 pm');
   await expect(sheet).toContainText('nothing to pay');
-  await expect(sheet).toContainText('Until Thu 14 Jan, 7:30 pm');
+  await expect(sheet).toContainText('Full refund until Thu 14 Jan, 7:30 pm');
 
   await getButton(page, 'Move booking').click();
 
@@ -74,7 +74,7 @@ test('the sheet warns when the new time cannot be cancelled', async ({
     user: player,
     path: `bookings/${booking.id}/move`,
   });
-  await page.getByRole('radio', {name: 'Fri 8 Jan'}).click();
+  await page.getByRole('radio', {name: 'Today 8 Jan'}).click();
 
   const sheet = await openMoveSheet(page, '7:00 pm', 'Fri 8 Jan');
 

@@ -191,7 +191,7 @@ test("a linked run that continues into the next day's hours is selected and in v
 
   await expect(getSlot(page, '11:30 pm')).toBeInViewport({ratio: 1});
   await expect(getSlot(page, '12:30 am', 'Sat 16 Jan')).toBeChecked();
-  await expect(page.getByText('₹1,800 · 1 h 30 min')).toBeVisible();
+  await expect(page.getByText('₹1,800 · 1 hr 30 min')).toBeVisible();
 });
 
 test("last night's remaining slots are reachable after midnight", async ({

@@ -8,12 +8,16 @@ import {
   formatTimeRange,
 } from '../../../domain/rules/format';
 import {parseInterval} from '../../../domain/rules/time';
+import {Badge} from '../Badge/Badge';
+import {getSportGlyph} from '../Icon/sportGlyphs';
+import {Divider} from '../List/Divider';
+import {AppText} from '../Text/AppText';
 import {DetailRow} from './DetailRow';
 
 interface BookingDetailsProps {
   booking: Pick<
     Booking,
-    'start' | 'end' | 'sportLabel' | 'pitchName' | 'amount'
+    'start' | 'end' | 'sport' | 'sportLabel' | 'pitchName' | 'amount'
   >;
 }
 
@@ -21,20 +25,21 @@ export function BookingDetails({booking}: BookingDetailsProps): ReactElement {
   const {t} = useTranslation();
   const run = parseInterval(booking);
   return (
-    <View className="gap-2">
-      <DetailRow
-        label={t('booking.details.date')}
-        value={formatDay(run.start)}
-      />
-      <DetailRow
-        label={t('booking.details.time')}
-        value={formatTimeRange(run)}
-      />
-      <DetailRow
-        label={t('booking.details.sport')}
-        value={booking.sportLabel}
-      />
-      <DetailRow label={t('booking.details.pitch')} value={booking.pitchName} />
+    <View className="gap-3">
+      <View accessible>
+        <AppText variant="label" tone="soft">
+          {formatDay(run.start)}
+        </AppText>
+        <AppText variant="heading">{formatTimeRange(run)}</AppText>
+        <View className="flex-row flex-wrap gap-1.5 pt-1.5">
+          <Badge
+            icon={getSportGlyph(booking.sport)}
+            label={booking.sportLabel}
+          />
+          <Badge label={booking.pitchName} />
+        </View>
+      </View>
+      <Divider />
       <DetailRow
         isTotal
         label={t('booking.details.amount')}

@@ -6,7 +6,7 @@ import {Badge} from '../Badge/Badge';
 const STATUS_TONES = {
   held: 'warning',
   confirmed: 'success',
-  completed: 'neutral',
+  completed: 'violet',
   cancelled: 'danger',
   expired: 'neutral',
 } as const;

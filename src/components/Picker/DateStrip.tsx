@@ -1,7 +1,7 @@
 import {memo, useCallback, useEffect, useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, type ScrollView} from 'react-native';
-import {formatDay, formatIst} from '../../../domain/rules/format';
+import {formatIst} from '../../../domain/rules/format';
 import {addDays, parseDayStart} from '../../../domain/rules/time';
 import {useToday} from '../../utils/hooks/Time/useToday';
 import {ChipRow} from '../Chip/ChipRow';
@@ -48,6 +48,8 @@ export const DateStrip = memo(function DateStripContent({
       {dates.map(date => {
         const dayStart = parseDayStart(date);
         const isSelected = date === value;
+        const dayName =
+          date === today ? t('common.today') : formatIst(dayStart, 'ddd');
         const captionProps = {
           variant: 'small',
           tone: isSelected ? 'onLime' : 'soft',
@@ -58,12 +60,10 @@ export const DateStrip = memo(function DateStripContent({
             key={date}
             role="radio"
             aria-checked={isSelected}
-            aria-label={formatDay(dayStart)}
+            aria-label={`${dayName} ${formatIst(dayStart, 'D MMM')}`}
             onPress={() => onChange(date)}
             className={`w-14 items-center rounded-[20px] border py-2 active:opacity-70 ${isSelected ? 'border-lime bg-lime' : 'border-line bg-surface'}`}>
-            <AppText {...captionProps}>
-              {date === today ? t('common.today') : formatIst(dayStart, 'ddd')}
-            </AppText>
+            <AppText {...captionProps}>{dayName}</AppText>
             <AppText
               variant="subheading"
               tone={isSelected ? 'onLime' : 'ink'}

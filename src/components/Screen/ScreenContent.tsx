@@ -28,6 +28,8 @@ export function ScreenContent({
   return (
     <ScrollView
       ref={scrollRef}
+      // Lets the arrow keys scroll a screen that has no control.
+      tabIndex={0}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={SCROLL_THROTTLE_MS}

@@ -1,6 +1,6 @@
 import {t} from 'i18next';
 
-/** `30 min`, `2 h` or `1 h 30 min` */
+/** `30 min`, `2 hr` or `1 hr 30 min` */
 export function formatDuration(totalMinutes: number): string {
   const hours = Math.floor(totalMinutes / 60);
   const minutes = totalMinutes % 60;

@@ -50,7 +50,7 @@ export async function addPresetBand(
 export async function addPhoto(page: Page, bytes?: Buffer) {
   const buffer = bytes ?? (await createImage().jpeg().toBuffer());
   const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Add photos');
+  await pressButton(page, /^Add photos/);
   await (
     await fileChooser
   ).setFiles({name: 'turf.jpg', mimeType: 'image/jpeg', buffer});

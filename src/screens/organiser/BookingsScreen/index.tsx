@@ -6,7 +6,7 @@ import {useCallback, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {Booking} from '../../../../domain/api/bookings';
-import {Chip} from '../../../components/Chip/Chip';
+import {Button} from '../../../components/Button/Button';
 import {SegmentedControl} from '../../../components/Control/SegmentedControl';
 import {PagedList} from '../../../components/List/PagedList';
 import {OfflineHint} from '../../../components/Notice/OfflineHint';
@@ -46,7 +46,9 @@ export function BookingsScreen({
       title={t('common.tabs.Bookings')}
       isScrollable={false}
       headerRight={
-        <Chip
+        <Button
+          isCompact
+          variant="tonal"
           icon={NotificationBing}
           label={t('organiser.alerts.title')}
           onPress={() => navigation.navigate('SlotAlerts')}

@@ -6,8 +6,8 @@ import {CancellationNotice} from '../../../../components/Booking/CancellationNot
 import {HoldCountdown} from '../../../../components/Booking/HoldCountdown';
 import {TurfSummary} from '../../../../components/Booking/TurfSummary';
 import {Card} from '../../../../components/Card/Card';
-import {Divider} from '../../../../components/List/Divider';
 import {Screen} from '../../../../components/Screen/Screen';
+import {useIsShortWindow} from '../../../../components/Screen/useIsShortWindow';
 import type {PaymentFlow} from '../../../../utils/hooks/Payment/usePaymentFlow';
 import {PaymentBar} from '../../components/PaymentBar';
 import {LeaveGuard} from './LeaveGuard';
@@ -19,6 +19,7 @@ interface LiveHoldProps {
 
 export function LiveHold({booking, flow}: LiveHoldProps): ReactElement {
   const {t} = useTranslation();
+  const isShortWindow = useIsShortWindow();
   return (
     <Screen
       title={t('booking.checkout.title')}
@@ -26,9 +27,8 @@ export function LiveHold({booking, flow}: LiveHoldProps): ReactElement {
       <HoldCountdown holdExpiresAt={booking.holdExpiresAt} />
       {/* Above the details, so that it is visible with Pay on a small phone. */}
       <CancellationNotice deadline={Date.parse(booking.cancellableUntil)} />
-      <Card className="gap-4">
-        <TurfSummary turf={booking.turf} />
-        <Divider />
+      <Card className="gap-3">
+        <TurfSummary turf={booking.turf} hasLargePhoto={!isShortWindow} />
         <BookingDetails booking={booking} />
       </Card>
       <LeaveGuard booking={booking} />

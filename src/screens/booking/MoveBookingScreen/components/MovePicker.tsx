@@ -11,7 +11,6 @@ import {
 } from '../../../../../domain/rules/selection';
 import {isOverlapping} from '../../../../../domain/rules/time';
 import {TurfSummary} from '../../../../components/Booking/TurfSummary';
-import {Card} from '../../../../components/Card/Card';
 import {Screen} from '../../../../components/Screen/Screen';
 import {useIsOnline} from '../../../../utils/hooks/useIsOnline';
 import {SelectionBar} from '../../components/SelectionBar';
@@ -73,15 +72,13 @@ export function MovePicker({
           />
         </>
       }>
-      <Card>
-        <TurfSummary
-          turf={booking.turf}
-          caption={t('booking.move.current', {
-            time: formatDayTimeRange(bookedRun),
-            amount: formatRupees(booking.amount),
-          })}
-        />
-      </Card>
+      <TurfSummary
+        turf={booking.turf}
+        caption={t('booking.move.current', {
+          time: formatDayTimeRange(bookedRun),
+          amount: formatRupees(booking.amount),
+        })}
+      />
       <SlotPicker
         picker={picker}
         isOwnSlot={slot => isOverlapping(slot, bookedRun)}

@@ -16,7 +16,6 @@ export function PhotosStep({turf, uploader, saver}: TurfEditor): ReactElement {
       {uploader.remainingCount > 0 ? (
         <Pressable
           role="button"
-          aria-label={t('editor.photos.add')}
           disabled={saver.pendingStatus !== null}
           onPress={uploader.pickPhotos}
           className="flex-row items-center gap-3 rounded-card border border-dashed border-outline bg-surface p-4 active:opacity-70">

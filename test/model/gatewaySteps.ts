@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import fc from 'fast-check';
 import {DAY_MS} from '../../domain/rules/time';
 import type {GatewayEvent, PaymentOptions} from '../standIns/gateway';
-import {getById} from '../standIns/gateway/ledger';
+import {getById, isOrderPaid} from '../standIns/gateway/ledger';
 import {buildWebhookRequest} from '../standIns/gateway/webhooks';
 import {anyRecentIndex, defineStep, pickRecent} from './step';
 import type {World} from './world';
@@ -129,7 +129,10 @@ export const gatewaySteps = [
   ),
 
   defineStep('sendBadSignature', 2, {}, async ({server, orders}) => {
-    const orderId = orders.at(-1)?.id;
+    const unpaidOrder = orders.findLast(
+      ({id}) => !isOrderPaid(server.gateway.ledger, id),
+    );
+    const orderId = (unpaidOrder ?? orders.at(-1))?.id;
     if (!orderId) {
       return undefined;
     }

@@ -28,11 +28,7 @@ test('generated steps keep every invariant and reach every required outcome', as
 }, 180_000);
 
 test.each([
-  [
-    'the overlap guard ignores blocks',
-    dropOverlapTrigger,
-    /Live rows overlap|The grid is wrong/,
-  ],
+  ['the overlap guard ignores blocks', dropOverlapTrigger, /Live rows overlap/],
   [
     'signatures are not checked',
     acceptAnySignature,

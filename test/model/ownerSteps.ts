@@ -7,7 +7,7 @@ import {
 } from '../support/ownerActions';
 import {buildDailyHours, DEFAULT_TURF} from '../support/serverActions';
 import {editTurf} from '../support/turfActions';
-import {anyBookingChoice, pickBooking} from './playerSteps';
+import {defineBookingStep} from './playerSteps';
 import {
   anyOwnerIndex,
   anyRecentIndex,
@@ -98,21 +98,12 @@ export const ownerSteps = [
       : getOutcome(request);
   }),
 
-  defineStep(
-    'cancelAsOwner',
-    2,
-    {choice: anyBookingChoice},
-    async (world, {choice}) => {
-      const booking = pickBooking(world, choice);
-      if (!booking) {
-        return undefined;
-      }
-      const {owner} = await getVenue(world, booking.ownerIndex);
-      return getOutcome(
-        owner.post(`/bookings/${booking.id}/cancel`, {reason: 'Repairs'}),
-      );
-    },
-  ),
+  defineBookingStep('cancelAsOwner', 2, async (world, booking) => {
+    const {owner} = await getVenue(world, booking.ownerIndex);
+    return getOutcome(
+      owner.post(`/bookings/${booking.id}/cancel`, {reason: 'Repairs'}),
+    );
+  }),
 
   defineStep(
     'editTurf',

@@ -23,7 +23,7 @@ const holdFields = {
   run: anyRun,
 };
 
-export const anyBookingChoice = fc.record({
+const anyBookingChoice = fc.record({
   recentIndex: anyRecentIndex,
   status: fc.constantFrom(
     'confirmed',
@@ -36,7 +36,7 @@ export const anyBookingChoice = fc.record({
 });
 
 /** Without `status`, picks among all bookings. */
-export function pickBooking(
+function pickBooking(
   {bookings, server: {db, clock}}: World,
   {recentIndex, status}: {recentIndex: number; status?: string},
 ) {
@@ -44,6 +44,22 @@ export function pickBooking(
     ({id}) => !status || findBooking(db, id, clock.now())?.status === status,
   );
   return pickRecent(candidates, recentIndex);
+}
+
+export function defineBookingStep(
+  name: string,
+  weight: number,
+  run: (world: World, booking: ModelBooking) => Promise<string>,
+) {
+  return defineStep(
+    name,
+    weight,
+    {choice: anyBookingChoice},
+    async (world, {choice}) => {
+      const booking = pickBooking(world, choice);
+      return booking && run(world, booking);
+    },
+  );
 }
 
 async function recordOrder(
@@ -130,29 +146,14 @@ export const playerSteps = [
     },
   ),
 
-  defineStep(
-    'requestOrder',
-    3,
-    {choice: anyBookingChoice},
-    async (world, {choice}) => {
-      const booking = pickBooking(world, choice);
-      return booking && requestOrder(world, booking, false);
-    },
+  defineBookingStep('requestOrder', 3, (world, booking) =>
+    requestOrder(world, booking, false),
   ),
 
-  defineStep(
-    'cancelAsPlayer',
-    5,
-    {choice: anyBookingChoice},
-    async (world, {choice}) => {
-      const booking = pickBooking(world, choice);
-      if (!booking) {
-        return undefined;
-      }
-      const player = await getPlayer(world, booking.playerIndex);
-      return getOutcome(player.post(`/bookings/${booking.id}/cancel`));
-    },
-  ),
+  defineBookingStep('cancelAsPlayer', 5, async (world, booking) => {
+    const player = await getPlayer(world, booking.playerIndex);
+    return getOutcome(player.post(`/bookings/${booking.id}/cancel`));
+  }),
 
   defineStep(
     'move',
@@ -174,17 +175,8 @@ export const playerSteps = [
     },
   ),
 
-  defineStep(
-    'discardMove',
-    1,
-    {choice: anyBookingChoice},
-    async (world, {choice}) => {
-      const booking = pickBooking(world, choice);
-      if (!booking) {
-        return undefined;
-      }
-      const player = await getPlayer(world, booking.playerIndex);
-      return getOutcome(player.delete(`/bookings/${booking.id}/move`));
-    },
-  ),
+  defineBookingStep('discardMove', 1, async (world, booking) => {
+    const player = await getPlayer(world, booking.playerIndex);
+    return getOutcome(player.delete(`/bookings/${booking.id}/move`));
+  }),
 ];

@@ -18,7 +18,7 @@ export function PendingScreen({
       {query?.error ? (
         <ErrorState error={query.error} onRetry={query.refetch} />
       ) : (
-        <SkeletonList itemClassName="h-44 rounded-card" />
+        <SkeletonList />
       )}
     </Screen>
   );

@@ -7,6 +7,7 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
+import {Card} from '../Card/Card';
 
 const PULSE_MS = 800;
 
@@ -26,14 +27,41 @@ export function Skeleton({className}: {className: string}): ReactElement {
   );
 }
 
+/** A title and a caption. */
+export function SkeletonLines(): ReactElement {
+  return (
+    <View className="grow gap-2.5">
+      <Skeleton className="h-4 w-3/5 rounded-full" />
+      <Skeleton className="h-3 w-2/5 rounded-full" />
+    </View>
+  );
+}
+
+function CardSkeleton(): ReactElement {
+  return (
+    <Card className="flex-row items-center gap-3">
+      <Skeleton className="h-16 w-16 rounded-2xl" />
+      <SkeletonLines />
+    </Card>
+  );
+}
+
 interface SkeletonListProps {
   count?: number;
+  /** Makes each item a plain block of this size and radius. */
   itemClassName?: string;
+  /** The shape of each item. The default is a card with a thumbnail and two lines. */
+  item?: ReactElement;
 }
 
 export function SkeletonList({
   count = 3,
-  itemClassName = 'h-28 rounded-card',
+  itemClassName,
+  item = itemClassName ? (
+    <Skeleton className={itemClassName} />
+  ) : (
+    <CardSkeleton />
+  ),
 }: SkeletonListProps): ReactElement {
   const {t} = useTranslation();
   return (
@@ -43,7 +71,7 @@ export function SkeletonList({
       aria-label={t('common.loading')}
       className="gap-3">
       {Array.from({length: count}, (_, index) => (
-        <Skeleton key={index} className={itemClassName} />
+        <View key={index}>{item}</View>
       ))}
     </View>
   );

@@ -11,7 +11,7 @@ import {Icon} from '../Icon/Icon';
 import {getSportGlyph} from '../Icon/sportGlyphs';
 import {Photo} from '../Photo/Photo';
 import {RatingSummary} from '../Rating/RatingSummary';
-import {SkeletonList} from '../State/Skeleton';
+import {Skeleton, SkeletonLines, SkeletonList} from '../State/Skeleton';
 import {AppText} from '../Text/AppText';
 import {CompareToggle} from './CompareToggle';
 import {FreeTimeChips} from './FreeTimeChips';
@@ -20,7 +20,20 @@ import {TurfPrice} from './TurfPrice';
 const MAX_SPORT_ICONS = 5;
 
 export function TurfCardSkeletons({count}: {count: number}): ReactElement {
-  return <SkeletonList count={count} itemClassName="h-[280px] rounded-card" />;
+  return (
+    <SkeletonList
+      count={count}
+      item={
+        <Card isPadded={false} className="p-2">
+          <Skeleton className="h-36 rounded-2xl" />
+          <View className="px-2 py-4">
+            <SkeletonLines />
+          </View>
+          <Skeleton className="h-12 rounded-2xl" />
+        </Card>
+      }
+    />
+  );
 }
 
 interface TurfCardProps {

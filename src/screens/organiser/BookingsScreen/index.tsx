@@ -12,7 +12,6 @@ import {PagedList} from '../../../components/List/PagedList';
 import {OfflineHint} from '../../../components/Notice/OfflineHint';
 import {Screen} from '../../../components/Screen/Screen';
 import {EmptyState} from '../../../components/State/EmptyState';
-import {SkeletonList} from '../../../components/State/Skeleton';
 import type {TabScreenProps} from '../../../models/navigation';
 import {flattenPages} from '../../../utils/helpers/paging';
 import {useBookings} from '../../../utils/hooks/Booking/useBookings';
@@ -75,7 +74,6 @@ export function BookingsScreen({
             className="pb-3"
           />
         }
-        skeleton={<SkeletonList itemClassName="h-48 rounded-card" />}
         empty={
           <EmptyState
             icon={scope === 'upcoming' ? Calendar : Cup}

@@ -7,7 +7,6 @@ import {ItemList} from '../../../components/List/ItemList';
 import {Screen} from '../../../components/Screen/Screen';
 import {EmptyState} from '../../../components/State/EmptyState';
 import {QueryView} from '../../../components/State/QueryView';
-import {SkeletonList} from '../../../components/State/Skeleton';
 import {AppText} from '../../../components/Text/AppText';
 import type {StackScreenProps} from '../../../models/navigation';
 import {showErrorToast} from '../../../utils/helpers/errors';
@@ -63,9 +62,7 @@ export function SlotAlertsScreen({
           ) : undefined
         }
         empty={
-          <QueryView
-            query={query}
-            skeleton={<SkeletonList itemClassName="h-20 rounded-card" />}>
+          <QueryView query={query}>
             {() => (
               <EmptyState
                 icon={NotificationBing}

@@ -4,6 +4,7 @@ import {formatDayTimeRange, formatRupees} from '../../../domain/rules/format';
 import {parseInterval} from '../../../domain/rules/time';
 import {getPlayerName} from '../../utils/helpers/ownerLabels';
 import {ListRow} from '../List/ListRow';
+import {AppText} from '../Text/AppText';
 import {BookingStatusBadge} from './BookingStatusBadge';
 
 interface OwnerBookingRowProps {
@@ -18,9 +19,11 @@ export function OwnerBookingRow({
   return (
     <ListRow
       title={getPlayerName(booking)}
-      description={`${formatDayTimeRange(parseInterval(booking))}\n${booking.pitchName} · ${formatRupees(booking.amount)}`}
+      description={`${formatDayTimeRange(parseInterval(booking))}\n${booking.pitchName}`}
       trailing={
-        booking.status === 'confirmed' ? undefined : (
+        booking.status === 'confirmed' ? (
+          <AppText variant="label">{formatRupees(booking.amount)}</AppText>
+        ) : (
           <BookingStatusBadge status={booking.status} />
         )
       }

@@ -52,7 +52,7 @@ export function OwnerPayoutsScreen({
         header={
           totals && (
             <View className="gap-3 pb-3">
-              <OnlineTotalsCard totals={totals} range={range} />
+              {hasLines && <OnlineTotalsCard totals={totals} range={range} />}
               <PayoutAccount />
               <CounterTotalsCard counter={totals.counter} />
               {hasLines && <SectionTitle title={t('payouts.lines')} />}

@@ -41,8 +41,8 @@ export function PayoutAccount(): ReactNode {
           <Card isPadded={false} className="px-4 py-1">
             <ListRow
               icon={Bank}
-              title={user.payoutUpiId}
-              description={t('payouts.upi.current')}
+              title={t('payouts.upi.current')}
+              description={user.payoutUpiId}
               onPress={openSheet}
             />
           </Card>

@@ -1,5 +1,5 @@
 import CloudDrizzle from 'iconsax-react-nativejs/dist/esm/CloudDrizzle';
-import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
+import Lock1 from 'iconsax-react-nativejs/dist/esm/Lock1';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {formatRupees} from '../../../../../domain/rules/format';
@@ -7,8 +7,8 @@ import {parseInterval} from '../../../../../domain/rules/time';
 import {Button} from '../../../../components/Button/Button';
 import {Card} from '../../../../components/Card/Card';
 import {ListRow} from '../../../../components/List/ListRow';
-import {Notice} from '../../../../components/Notice/Notice';
 import {Screen} from '../../../../components/Screen/Screen';
+import {EmptyState} from '../../../../components/State/EmptyState';
 import {AppText} from '../../../../components/Text/AppText';
 import {SectionTitle} from '../../../../components/Text/SectionTitle';
 import {formatPeriod} from '../../../../utils/helpers/ownerLabels';
@@ -30,23 +30,23 @@ export function ClosureResult({
     setBlocks(blocks.filter(({id}) => id !== blockId));
   return (
     <Screen
-      title={t('calendar.closure.result.title')}
+      title={t('calendar.closure.title')}
       footer={
         <Button label={t('calendar.closure.result.done')} onPress={onDone} />
       }>
-      <Card className="gap-2">
+      <EmptyState
+        icon={CloudDrizzle}
+        title={t('calendar.closure.result.title')}
+        message={t('calendar.closure.result.refunded', {
+          count: impact.bookings.length,
+          amount: formatRupees(impact.refundAmount),
+        })}
+      />
+      <Card isPadded={false} className="px-4 py-2">
         <ListRow
-          icon={CloudDrizzle}
+          icon={Lock1}
           title={formatPeriod(parseInterval(target))}
           description={pitchName}
-        />
-        <Notice
-          tone="success"
-          icon={TickCircle}
-          message={t('calendar.closure.result.refunded', {
-            count: impact.bookings.length,
-            amount: formatRupees(impact.refundAmount),
-          })}
         />
       </Card>
       {blocks.length > 0 && (

@@ -1,3 +1,4 @@
+import Calendar from 'iconsax-react-nativejs/dist/esm/Calendar';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -35,6 +36,7 @@ export function CounterBookingDetails({
         <ContactRow name={customerName} phone={customerPhone} />
         <Divider />
         <ListRow
+          icon={Calendar}
           title={formatPeriod(parseInterval(booking))}
           description={details.filter(Boolean).join(' · ')}
         />

@@ -1,3 +1,4 @@
+import Wallet3 from 'iconsax-react-nativejs/dist/esm/Wallet3';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -44,6 +45,7 @@ export function BookingSummary({
         <AppText variant="cardTitle">{booking.turfName}</AppText>
         <BookingDetails booking={booking} />
         <Notice
+          icon={Wallet3}
           tone={status === 'confirmed' ? 'success' : 'neutral'}
           title={
             cancelledBy

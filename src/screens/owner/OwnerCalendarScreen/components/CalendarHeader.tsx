@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import ArrowDown2 from 'iconsax-react-nativejs/dist/esm/ArrowDown2';
 import CloudDrizzle from 'iconsax-react-nativejs/dist/esm/CloudDrizzle';
+import Flag from 'iconsax-react-nativejs/dist/esm/Flag';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
@@ -88,6 +89,7 @@ export function CalendarHeader({
           {turfs.map(({id, name, status}) => (
             <ListRow
               key={id}
+              icon={Flag}
               title={name}
               description={t(`calendar.turfStatus.${status}`)}
               trailing={id === turf.id && <Icon glyph={CheckGlyph} size={20} />}

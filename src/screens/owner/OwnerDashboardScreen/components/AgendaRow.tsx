@@ -1,17 +1,18 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
-import {formatTimeRange} from '../../../../../domain/rules/format';
-import type {Interval} from '../../../../../domain/rules/time';
-import {Badge} from '../../../../components/Badge/Badge';
-import {AppText, type TextTone} from '../../../../components/Text/AppText';
+import {formatIst} from '../../../../../domain/rules/format';
+import {MINUTE_MS, type Interval} from '../../../../../domain/rules/time';
+import {TINTS} from '../../../../components/Badge/tints';
+import {AppText, COMPACT_FONT_SCALE} from '../../../../components/Text/AppText';
+import {formatDuration} from '../../../../utils/helpers/formatDuration';
 
 export interface AgendaItem extends Interval {
   id: string;
   name: string;
   pitchName: string | null;
   status: string;
-  statusTone: TextTone;
+  statusTone: 'violet' | 'success' | 'warning';
   onPress(): void;
 }
 
@@ -23,35 +24,46 @@ interface AgendaRowProps {
 export function AgendaRow({item, now}: AgendaRowProps): ReactElement {
   const {t} = useTranslation();
   const hasEnded = item.end <= now;
+  const isPlaying = item.start <= now && !hasEnded;
+  const {background, textTone} = isPlaying
+    ? TINTS.lime
+    : TINTS[hasEnded ? 'neutral' : item.statusTone];
+  const timeProps = {tone: textTone, maxFontSizeMultiplier: COMPACT_FONT_SCALE};
   return (
     <Pressable
       role="button"
       onPress={item.onPress}
-      className="border-t border-line py-2.5 active:opacity-70">
-      <View className="flex-row items-center gap-2">
+      className="flex-row items-center gap-3 py-1.5 active:opacity-70">
+      <View className={`w-14 items-center rounded-2xl py-1.5 ${background}`}>
+        <AppText variant="label" {...timeProps}>
+          {formatIst(item.start, 'h:mm')}
+        </AppText>
+        <AppText variant="small" {...timeProps}>
+          {isPlaying
+            ? t('calendar.dashboard.playing')
+            : formatIst(item.start, 'a')}
+        </AppText>
+      </View>
+      <View className="flex-1">
         <AppText
           variant="label"
           tone={hasEnded ? 'soft' : 'ink'}
-          numberOfLines={1}
-          className="shrink">
+          numberOfLines={1}>
           {item.name}
         </AppText>
-        {item.start <= now && !hasEnded && (
-          <Badge label={t('calendar.dashboard.playing')} tone="lime" />
-        )}
-        <AppText
-          variant="small"
-          tone={item.statusTone}
-          className="ml-auto shrink-0">
-          {item.status}
-        </AppText>
+        <View className="flex-row gap-2">
+          <AppText
+            variant="small"
+            tone="soft"
+            numberOfLines={1}
+            className="flex-1">
+            {`${item.pitchName} · ${formatDuration((item.end - item.start) / MINUTE_MS)}`}
+          </AppText>
+          <AppText variant="small" tone={item.statusTone}>
+            {item.status}
+          </AppText>
+        </View>
       </View>
-      <AppText
-        variant="small"
-        tone="soft"
-        numberOfLines={
-          1
-        }>{`${formatTimeRange(item)} · ${item.pitchName}`}</AppText>
     </Pressable>
   );
 }

@@ -11,10 +11,25 @@ export const SOURCE_CLASSES = {
 };
 const SOURCES = ['online', 'counter'] as const;
 
-/** Amounts in paise. */
-export function SourceLegend(
-  amounts: Record<(typeof SOURCES)[number], number>,
-): ReactElement {
+/** In paise. */
+type SourceAmounts = Record<(typeof SOURCES)[number], number>;
+
+/** Each source's share of the total. `SourceLegend` states the amounts. */
+export function SourceBar(amounts: SourceAmounts): ReactElement {
+  return (
+    <View className="flex-row gap-1">
+      {SOURCES.filter(source => amounts[source] > 0).map(source => (
+        <View
+          key={source}
+          className={`mb-2 h-2.5 rounded-full ${SOURCE_CLASSES[source]}`}
+          style={{flexGrow: amounts[source]}}
+        />
+      ))}
+    </View>
+  );
+}
+
+export function SourceLegend(amounts: SourceAmounts): ReactElement {
   const {t} = useTranslation();
   return (
     <View className="flex-row flex-wrap gap-x-3">

@@ -7,7 +7,7 @@ import {formatRupees} from '../../../../../domain/rules/format';
 import {Card} from '../../../../components/Card/Card';
 import {Icon} from '../../../../components/Icon/Icon';
 import {AppText} from '../../../../components/Text/AppText';
-import {SourceLegend} from './SourceLegend';
+import {SourceBar, SourceLegend} from './SourceLegend';
 import {NothingUnpaid, UnpaidSheet} from './UnpaidSheet';
 
 interface TotalsCardProps extends Pick<Dashboard, 'upcoming' | 'toCollect'> {
@@ -32,6 +32,7 @@ export function TotalsCard({
         <AppText variant="display">
           {formatRupees(online.amount + counter.amount)}
         </AppText>
+        <SourceBar online={online.amount} counter={counter.amount} />
         <SourceLegend online={online.amount} counter={counter.amount} />
       </View>
       {toCollect.count > 0 ? (

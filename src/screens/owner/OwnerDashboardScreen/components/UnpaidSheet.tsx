@@ -1,9 +1,11 @@
+import ArrowRight2 from 'iconsax-react-nativejs/dist/esm/ArrowRight2';
 import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {Dashboard} from '../../../../../domain/api/ownerReports';
 import {formatDayTime, formatRupees} from '../../../../../domain/rules/format';
+import {Icon} from '../../../../components/Icon/Icon';
 import {ListRow} from '../../../../components/List/ListRow';
 import {Notice} from '../../../../components/Notice/Notice';
 import {Sheet} from '../../../../components/Sheet/Sheet';
@@ -38,16 +40,21 @@ export function UnpaidSheet({
         <NothingUnpaid />
       ) : (
         <View>
-          <AppText tone="soft">{t('calendar.unpaid.hint')}</AppText>
+          <AppText tone="soft" className="pb-2">
+            {t('calendar.unpaid.hint')}
+          </AppText>
           {counterBookings.filter(isCounterBooking).map(booking => (
             <ListRow
               key={booking.id}
               title={booking.counter.customerName}
               description={`${formatDayTime(Date.parse(booking.start))} · ${booking.pitchName}`}
               trailing={
-                <AppText variant="cardTitle" tone="warning">
-                  {formatRupees(getAmountDue(booking))}
-                </AppText>
+                <View className="flex-row items-center gap-1">
+                  <AppText variant="cardTitle" tone="warning">
+                    {formatRupees(getAmountDue(booking))}
+                  </AppText>
+                  <Icon glyph={ArrowRight2} size={18} color="soft" />
+                </View>
               }
               onPress={() => onPress(booking.id)}
             />

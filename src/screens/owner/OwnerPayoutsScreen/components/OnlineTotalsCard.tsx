@@ -2,7 +2,6 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {formatRupees} from '../../../../../domain/rules/format';
-import {Card} from '../../../../components/Card/Card';
 import {FigureRow} from '../../../../components/Owner/FigureRow';
 import {AppText} from '../../../../components/Text/AppText';
 import type {
@@ -23,21 +22,27 @@ export function OnlineTotalsCard({
   const {t} = useTranslation();
   const due = formatRupees(totals.due);
   return (
-    <Card className="gap-3">
-      <View>
+    <View className="gap-3 rounded-card bg-lime p-2">
+      <View className="px-4 pt-3">
         <View
           accessible
           role="group"
           aria-label={`${t('payouts.due')}: ${due}`}>
-          <AppText variant="label" tone="soft">
+          <AppText variant="label" tone="onLime">
             {t('payouts.due')}
           </AppText>
-          <AppText variant="display">{due}</AppText>
+          <AppText variant="display" tone="onLime">
+            {due}
+          </AppText>
         </View>
-        <AppText variant="small" tone="soft">
+        <AppText variant="small" tone="onLime">
           {t('payouts.dueHint')}
         </AppText>
-        {range && <AppText variant="small">{formatDateRange(range)}</AppText>}
+        {range && (
+          <AppText variant="small" tone="onLime">
+            {formatDateRange(range)}
+          </AppText>
+        )}
       </View>
       <FigureRow
         figures={[
@@ -53,6 +58,6 @@ export function OnlineTotalsCard({
           },
         ]}
       />
-    </Card>
+    </View>
   );
 }

@@ -54,7 +54,7 @@ export const paiseSchema = z.int().min(0);
 export const upiIdSchema = z
   .string()
   .overwrite(text => text.replace(/\s/g, '').toLowerCase())
-  .regex(UPI_ID_PATTERN, 'Enter a UPI id, such as name@bank');
+  .regex(UPI_ID_PATTERN, 'Enter a UPI ID, such as name@bank');
 
 /** Trimmed multi-line text without control characters. `maxLength` counts code points. */
 export function createTextSchema(maxLength: number): z.ZodString {

@@ -91,15 +91,15 @@ test('the CSV download holds the chosen dates and starts with a byte order mark'
   expect(csv).not.toContain(february.code);
 });
 
-test('a UPI id is checked and then saved', async ({openPayouts, owner}) => {
+test('a UPI ID is checked and then saved', async ({openPayouts, owner}) => {
   const page = await openPayouts();
-  await pressButton(page, 'Add UPI id');
-  const input = page.getByRole('textbox', {name: 'UPI id'});
+  await pressButton(page, 'Add UPI ID');
+  const input = page.getByRole('textbox', {name: 'UPI ID'});
   await input.fill('9876543210');
-  await pressButton(page, 'Save UPI id');
+  await pressButton(page, 'Save UPI ID');
   await expect(page.getByText('such as name@bank')).toBeVisible();
   await input.fill(' Arena@OkBank ');
-  await pressButton(page, 'Save UPI id');
+  await pressButton(page, 'Save UPI ID');
 
   await expect(page.getByText('arena@okbank')).toBeVisible();
   expect((await getBody(owner.get('/me'))).payoutUpiId).toBe('arena@okbank');

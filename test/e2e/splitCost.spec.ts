@@ -50,22 +50,22 @@ test('the amount each follows the player count', async ({openBooking}) => {
   await expect(page.getByText('The first 7 pay ₹1 more')).toBeVisible();
 });
 
-test('an invalid UPI id is refused beside its field', async ({openBooking}) => {
+test('an invalid UPI ID is refused beside its field', async ({openBooking}) => {
   const page = await openBooking('/split');
-  await getField(page, 'Your UPI id').fill('9876543210');
+  await getField(page, 'Your UPI ID').fill('9876543210');
 
   await getButton(page, 'Preview').click();
 
   await expect(
-    page.getByText('Enter a UPI id, such as name@bank'),
+    page.getByText('Enter a UPI ID, such as name@bank'),
   ).toBeVisible();
 });
 
-test('the organiser sees the UPI id and the page before sharing', async ({
+test('the organiser sees the UPI ID and the page before sharing', async ({
   openBooking,
 }) => {
   const page = await openBooking('/split');
-  await getField(page, 'Your UPI id').fill(' Asha@OkBank ');
+  await getField(page, 'Your UPI ID').fill(' Asha@OkBank ');
   await getButton(page, 'Add names').click();
   await getField(page, 'Player 2').fill('रवि');
 
@@ -88,7 +88,7 @@ test('the shared link opens signed out and shows a hostile turf name as text', a
 }) => {
   await getBody(editTurf(owner, turf, {name: HOSTILE_NAME}));
   const page = await openBooking('/split');
-  await getField(page, 'Your UPI id').fill('asha@okbank');
+  await getField(page, 'Your UPI ID').fill('asha@okbank');
   await getButton(page, 'Preview').click();
   const message = await shareMessage(page);
   expect(message).toContain(
@@ -167,7 +167,7 @@ test.describe('with a split', () => {
     );
   });
 
-  test('the next booking starts with the same names and UPI id', async ({
+  test('the next booking starts with the same names and UPI ID', async ({
     server,
     openApp,
     player,
@@ -186,7 +186,7 @@ test.describe('with a split', () => {
     });
 
     await expect(page.getByText('₹400 each')).toBeVisible();
-    await expect(getField(page, 'Your UPI id')).toHaveValue('asha@okbank');
+    await expect(getField(page, 'Your UPI ID')).toHaveValue('asha@okbank');
     await expect(getField(page, 'Player 3')).toHaveValue('Sam');
   });
 

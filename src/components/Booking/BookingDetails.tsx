@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {Booking} from '../../../domain/api/bookings';
@@ -19,9 +19,14 @@ interface BookingDetailsProps {
     Booking,
     'start' | 'end' | 'sport' | 'sportLabel' | 'pitchName' | 'amount'
   >;
+  /** Shown between the time and the total. */
+  children?: ReactNode;
 }
 
-export function BookingDetails({booking}: BookingDetailsProps): ReactElement {
+export function BookingDetails({
+  booking,
+  children,
+}: BookingDetailsProps): ReactElement {
   const {t} = useTranslation();
   const run = parseInterval(booking);
   return (
@@ -39,6 +44,7 @@ export function BookingDetails({booking}: BookingDetailsProps): ReactElement {
           <Badge label={booking.pitchName} />
         </View>
       </View>
+      {children}
       <Divider />
       <DetailRow
         isTotal

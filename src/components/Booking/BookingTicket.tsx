@@ -80,9 +80,10 @@ export function BookingTicket({
           {isBooked(booking.status) && <BookingCode booking={booking} />}
         </View>
         <Perforation />
-        <View className="gap-4 px-4 pb-4 pt-2">
-          <TurfSummary turf={booking.turf} />
-          <BookingDetails booking={booking} />
+        <View className="px-4 pb-4 pt-1">
+          <BookingDetails booking={booking}>
+            <TurfSummary turf={booking.turf} />
+          </BookingDetails>
         </View>
       </Card>
       <View className="pointer-events-none absolute -top-1 left-0 right-0 items-center">

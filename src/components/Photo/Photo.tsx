@@ -57,6 +57,7 @@ export function Photo({
             fill="none"
             stroke={colors.outline}
             strokeWidth={1.5}
+            vectorEffect="non-scaling-stroke"
             strokeLinejoin="round"
           />
         </Svg>

@@ -15,7 +15,7 @@ export const SLOT_APPEARANCES = {
     captionTone: 'warning',
   },
   booked: {
-    classes: 'border-line bg-line',
+    classes: 'border-transparent bg-line/60',
     timeTone: 'soft',
     captionTone: 'soft',
   },

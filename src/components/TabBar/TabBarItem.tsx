@@ -41,7 +41,7 @@ export function TabBarItem({
         aria-selected={isActive}
         aria-label={label}
         onPress={onPress}
-        className="flex-1 flex-row items-center justify-center gap-2 overflow-hidden rounded-full px-2 active:opacity-70">
+        className="flex-1 flex-row items-center justify-center gap-1.5 overflow-hidden rounded-full px-2 active:opacity-70">
         <Icon
           glyph={icon}
           size={22}

@@ -33,13 +33,13 @@ export function PendingMove({
       title={t('booking.move.title')}
       footer={<PaymentBar flow={flow} amount={extraAmount} />}>
       <HoldCountdown holdExpiresAt={move.holdExpiresAt} />
+      <AppText tone="soft">
+        {t('booking.move.price.higher', {amount: formatRupees(extraAmount)})}
+      </AppText>
       <MoveSummary
         booking={booking}
         target={{...move, ...parseInterval(move)}}
       />
-      <AppText tone="soft">
-        {t('booking.move.price.higher', {amount: formatRupees(extraAmount)})}
-      </AppText>
       <Button
         variant="tonal"
         label={t('booking.move.discard.action')}

@@ -40,16 +40,20 @@ export function TopRatedTurfs({
                   <AppText variant="cardTitle" numberOfLines={1}>
                     {turf.name}
                   </AppText>
-                  <AppText variant="small" tone="soft" numberOfLines={1}>
-                    {formatTurfLocation(turf)}
-                  </AppText>
-                  <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+                  <View className="flex-row items-center gap-2">
                     <RatingSummary
                       average={turf.ratingAvg}
                       count={turf.ratingCount}
                     />
-                    <TurfPrice turf={turf} sport={sport} />
+                    <AppText
+                      variant="small"
+                      tone="soft"
+                      numberOfLines={1}
+                      className="flex-1">
+                      {formatTurfLocation(turf)}
+                    </AppText>
                   </View>
+                  <TurfPrice turf={turf} sport={sport} />
                 </View>
               </Card>
             ))}

@@ -54,7 +54,7 @@ export function ShareSheet({
             onPress={async () =>
               setHasBrowser(await openExternalUrl(split.url))
             }
-            className="shrink grow"
+            className="shrink"
           />
           <Button
             label={t('organiser.split.preview.send')}

@@ -32,6 +32,7 @@ export const LIMITS = {
   deletionGraceDays: 14,
   deletionDeadlineDays: 30,
   otpLength: 6,
+  otpMinutes: 5,
   bookingCodeLength: 8,
   defaultPageSize: 20,
   maxPageSize: 100,

@@ -18,7 +18,7 @@ import {
   type OtpSend,
 } from './otpQueries';
 
-export const OTP_LIFETIME_MS = 5 * MINUTE_MS;
+export const OTP_LIFETIME_MS = LIMITS.otpMinutes * MINUTE_MS;
 export const RESEND_DELAY_MS = 30 * SECOND_MS;
 const MAX_SENDS_PER_PHONE_PER_HOUR = 5;
 const MAX_INTERNATIONAL_SENDS_PER_HOUR = 30;
@@ -105,7 +105,7 @@ export async function sendOtp(
   try {
     await sms.sendSms({
       to: phone,
-      text: `${code} is your Pitchlight code. It works for ${OTP_LIFETIME_MS / MINUTE_MS} minutes. Never share it.`,
+      text: `${code} is your Pitchlight code. It works for ${LIMITS.otpMinutes} minutes. Never share it.`,
     });
   } catch (error) {
     logger.warn({cause: String(error)}, 'One-time code was not sent');

@@ -9,7 +9,6 @@ export interface SentCode {
   phone: string;
   /** When another code may be requested, on the server's clock. */
   resendAt: number;
-  lifetimeMinutes: number;
 }
 
 interface CodeEntry {
@@ -22,7 +21,6 @@ async function requestCode(phone: string): Promise<SentCode> {
   return {
     phone: response.phone,
     resendAt: getServerNow() + response.resendAfterSeconds * SECOND_MS,
-    lifetimeMinutes: Math.floor(response.expiresInSeconds / 60),
   };
 }
 

@@ -25,15 +25,20 @@ interface CodeStepProps {
 }
 
 export function CodeStep({
-  sentCode: {phone, resendAt, lifetimeMinutes},
+  sentCode: {phone, resendAt},
   onCodeSent,
   onChangePhone,
 }: CodeStepProps): ReactElement {
   const {t} = useTranslation();
   const [code, setCode] = useState('');
+  const [unansweredCode, setUnansweredCode] = useState('');
   const verification = useVerifyCode();
   const codeRequest = useRequestCode();
   const errorMessage = useAttemptError(verification.error ?? codeRequest.error);
+  // A code works once, even if the response to its first use was lost.
+  const mayBeUsedUp =
+    hasErrorCode(verification.error, 'invalid_code') &&
+    verification.variables?.code === unansweredCode;
   const resendSeconds = useSecondsUntil(resendAt);
   useAndroidBack(onChangePhone);
 
@@ -45,6 +50,8 @@ export function CodeStep({
           // After a network failure the code stays, so that Verify can send it again.
           if (hasErrorCode(error, 'invalid_code', 'rate_limited')) {
             setCode('');
+          } else {
+            setUnansweredCode(fullCode);
           }
         },
       },
@@ -87,10 +94,12 @@ export function CodeStep({
       }>
       <CodeField
         label={t('account.signIn.code.label')}
-        hint={t('account.signIn.code.hint', {lifetimeMinutes})}
+        hint={t('account.signIn.code.hint', {
+          lifetimeMinutes: LIMITS.otpMinutes,
+        })}
         length={LIMITS.otpLength}
         value={code}
-        error={errorMessage}
+        error={mayBeUsedUp ? t('account.signIn.code.usedUp') : errorMessage}
         onChange={changeCode}
       />
       <View className="-mx-4 -my-2 flex-row flex-wrap justify-between">

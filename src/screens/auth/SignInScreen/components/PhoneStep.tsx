@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {authRoutes} from '../../../../../domain/api/auth';
 import {Button} from '../../../../components/Button/Button';
 import {TextField} from '../../../../components/Input/TextField';
+import {hasErrorCode} from '../../../../models/ApiError';
 import {getServerNow} from '../../../../store/serverClock';
 import {
   useRequestCode,
@@ -48,6 +49,11 @@ export function PhoneStep({
     }
   });
 
+  // The SMS can arrive although the response was lost, or before the app restarted.
+  const skipToCode = handleSubmit(({phone}) =>
+    onCodeSent({phone, resendAt: getServerNow()}),
+  );
+
   function changePhone(text: string): void {
     field.onChange(text);
     if (codeRequest.isError) {
@@ -81,6 +87,20 @@ export function PhoneStep({
         onChangeText={changePhone}
         onSubmitEditing={() => submitPhone()}
       />
+      {hasErrorCode(
+        codeRequest.error,
+        'offline',
+        'timeout',
+        'rate_limited',
+      ) && (
+        <Button
+          isCompact
+          variant="text"
+          label={t('account.signIn.phone.haveCode')}
+          className="-mx-4 -my-2 self-start"
+          onPress={skipToCode}
+        />
+      )}
     </SignInLayout>
   );
 }

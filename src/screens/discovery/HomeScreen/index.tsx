@@ -21,6 +21,7 @@ import {PlaceSheet} from '../components/PlaceSheet';
 import {SportChips} from '../components/SportChips';
 import {usePlacePicker} from '../hooks/usePlacePicker';
 import {HomeHeader} from './components/HomeHeader';
+import {LocatingNotice} from './components/LocatingNotice';
 import {NearbyTurfs} from './components/NearbyTurfs';
 import {NextGameCard} from './components/NextGameCard';
 import {TopRatedTurfs} from './components/TopRatedTurfs';
@@ -86,6 +87,9 @@ export function HomeScreen({navigation}: TabScreenProps<'Home'>): ReactElement {
         </ChipRow>
       </View>
       {isNextGameFirst && nextGameCard}
+      {placePicker.isLocating && (
+        <LocatingNotice onChoosePlace={placePicker.openPicker} />
+      )}
       {placePicker.isPlaceRequired ? (
         <PlaceRequired onChoosePlace={placePicker.openPicker} />
       ) : (

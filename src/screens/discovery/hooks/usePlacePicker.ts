@@ -4,6 +4,8 @@ import {usePosition} from '../../../utils/hooks/Place/usePosition';
 
 export interface PlacePicker {
   isOpen: boolean;
+  /** The device, or its permission prompt, has not answered yet. */
+  isLocating: boolean;
   /** Locating has failed and no place is chosen. */
   isPlaceRequired: boolean;
   openPicker(): void;
@@ -27,6 +29,7 @@ export function usePlacePicker(): PlacePicker {
 
   return {
     isOpen,
+    isLocating: !origin && !isPlaceRequired,
     isPlaceRequired,
     openPicker: () => setIsOpen(true),
     closePicker: () => setIsOpen(false),

@@ -151,6 +151,17 @@ describe('a repeated id', () => {
     expect((await getCalendar(owner, turf, FRIDAYS[1])).blocks).toHaveLength(1);
   });
 
+  test('does not clash with its own weeks in the preview', async () => {
+    const {owner, turf} = await setUpVenue();
+    const fields = {...THREE_WEEKS, id: randomUUID()};
+    await bookAtCounter(owner, turf, fields);
+    const {items} = await getBody(
+      owner.post(`/owner/turfs/${turf.id}/counter-bookings/preview`, fields),
+    );
+
+    expect(items).toMatchObject(Array(3).fill({hasClash: false}));
+  });
+
   test('is refused for a different time', async () => {
     const {owner, turf} = await setUpVenue();
     const id = randomUUID();

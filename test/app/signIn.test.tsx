@@ -4,7 +4,7 @@ import {saveChallengeCode} from '../../server/auth/otpQueries';
 import type {TestServer} from '../support/server';
 import {readLatestCode, signInUser} from '../support/serverActions';
 import {setUpServer} from '../support/serverFixture';
-import {setAirplaneMode} from './support/network';
+import {dropNextResponse, setAirplaneMode} from './support/network';
 import {renderApp} from './support/renderApp';
 import {enterCode, signIn, submitPhone} from './support/signInSteps';
 
@@ -153,6 +153,31 @@ describe('code step', () => {
     fireEvent.press(screen.getByRole('button', {name: 'Verify'}));
 
     expect(await screen.findByLabelText('Your name')).toBeOnTheScreen();
+  });
+});
+
+describe('a lost response', () => {
+  test('to the code request still lets the code that arrived be entered', async () => {
+    const server = await setUpServer();
+    await renderApp(server);
+    dropNextResponse('/otp/request');
+    await submitPhone(PHONE);
+
+    fireEvent.press(await screen.findByText('I already have a code'));
+    await enterCode(readLatestCode(server, PHONE));
+
+    expect(await screen.findByLabelText('Your name')).toBeOnTheScreen();
+  });
+
+  test('to the verification explains why the same code then fails', async () => {
+    await openCodeStep();
+    dropNextResponse('/otp/verify');
+    await enterCode(CODE);
+    await screen.findByText(/No connection/);
+
+    fireEvent.press(screen.getByRole('button', {name: 'Verify'}));
+
+    expect(await screen.findByText(/Ask for a new one/)).toBeOnTheScreen();
   });
 });
 

@@ -1,4 +1,3 @@
-import {onlineManager} from '@tanstack/react-query';
 import type {AxiosRequestConfig} from 'axios';
 import type {
   Route,
@@ -6,7 +5,6 @@ import type {
   RouteResponse,
   RouteTable,
 } from '../../../domain/api/route';
-import {ApiError} from '../../models/ApiError';
 import {httpClient} from './httpClient';
 import {sendAuthorized} from './sendAuthorized';
 
@@ -29,9 +27,6 @@ export async function callRoute<R extends Route>(
   {params = {}, query, body}: RequestParts = {},
   options: Pick<AxiosRequestConfig, 'timeout' | 'onUploadProgress'> = {},
 ): Promise<RouteResponse<R>> {
-  if (route.method !== 'get' && !onlineManager.isOnline()) {
-    throw new ApiError('offline', `Not sent: ${route.method} ${route.path}`);
-  }
   const config: AxiosRequestConfig = {
     ...options,
     method: route.method,

@@ -1,7 +1,11 @@
-import type {ReactElement} from 'react';
+import {useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Booking} from '../../../../../domain/api/bookings';
 import {formatRupees} from '../../../../../domain/rules/format';
+import {
+  isSamePitchRun,
+  parsePitchRun,
+} from '../../../../../domain/rules/selection';
 import {ConfirmSheet} from '../../../../components/Sheet/ConfirmSheet';
 import {useMoveBooking} from '../../../../utils/hooks/Booking/useMoveBooking';
 import {MoveSummary, type MoveTarget} from './MoveSummary';
@@ -11,7 +15,8 @@ interface ConfirmMoveSheetProps {
   /** Null closes the sheet. */
   target: MoveTarget | null;
   onClose(): void;
-  onAccepted(booking: Booking): void;
+  onMoved(): void;
+  onPaymentDue(): void;
 }
 
 function getPriceChange(difference: number): 'lower' | 'same' | 'higher' {
@@ -25,12 +30,26 @@ export function ConfirmMoveSheet({
   booking,
   target,
   onClose,
-  onAccepted,
+  onMoved,
+  onPaymentDue,
 }: ConfirmMoveSheetProps): ReactElement {
   const {t} = useTranslation();
   const move = useMoveBooking(booking);
   const difference = target ? target.amount - booking.amount : 0;
   const amount = formatRupees(Math.abs(difference));
+
+  // The refetch after a failure reveals a move whose response was lost.
+  const wasMovedDespiteError =
+    move.isError && isSamePitchRun(move.variables, parsePitchRun(booking));
+  useEffect(() => {
+    if (wasMovedDespiteError) {
+      onMoved();
+    }
+  }, [wasMovedDespiteError, onMoved]);
+
+  const handleAcceptance = ({pendingMove}: Booking): void =>
+    pendingMove ? onPaymentDue() : onMoved();
+
   return (
     <ConfirmSheet
       isOpen={target !== null}
@@ -41,7 +60,9 @@ export function ConfirmMoveSheet({
           onClose();
         }
       }}
-      onConfirm={() => target && move.mutate(target, {onSuccess: onAccepted})}
+      onConfirm={() =>
+        target && move.mutate(target, {onSuccess: handleAcceptance})
+      }
       title={t('booking.move.confirmTitle')}
       message={t(`booking.move.price.${getPriceChange(difference)}`, {amount})}
       confirmLabel={

@@ -87,9 +87,8 @@ export function MovePicker({
         booking={booking}
         target={target}
         onClose={() => setTarget(null)}
-        onAccepted={({pendingMove}) =>
-          pendingMove ? onPaymentDue() : onMoved()
-        }
+        onMoved={onMoved}
+        onPaymentDue={onPaymentDue}
       />
     </Screen>
   );

@@ -23,6 +23,14 @@ export function AvailabilityNotice({
   if (!availability) {
     return <Notice message={time} />;
   }
+  if (!availability.isTaken && !availability.isWithinHours) {
+    return (
+      <Notice
+        tone="warning"
+        message={t('calendar.move.outsideHours', {time})}
+      />
+    );
+  }
   if (!availability.isTaken) {
     return (
       <Notice

@@ -27,7 +27,7 @@ function MoveForm({
   onDone,
 }: StepProps & {turf: OwnerTurf}): ReactElement {
   const {t} = useTranslation();
-  const {customerName, paidAmount} = booking.counter;
+  const {customerName, paidAmount, seriesId} = booking.counter;
   const draft = useMoveDraft(turf, booking);
   const {run, sport, amount, listedPrice} = draft;
   const availability = usePitchAvailability(booking, draft.date, run);
@@ -66,6 +66,7 @@ function MoveForm({
           time: formatDayTimeRange(parseInterval(booking)),
           pitch: booking.pitchName,
         })}
+        {!!seriesId && ` ${t('calendar.move.onlyThisWeek')}`}
       </AppText>
       <MoveFields turf={turf} draft={draft} />
       <RupeeField

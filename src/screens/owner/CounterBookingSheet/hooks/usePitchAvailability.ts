@@ -11,6 +11,7 @@ import {useCalendar} from '../../../../utils/hooks/Owner/useCalendar';
 
 export interface PitchAvailability {
   isTaken: boolean;
+  isWithinHours: boolean;
   /** The pitch's remaining free periods of that day that are long enough for the run. */
   freePeriods: Interval[];
 }
@@ -34,7 +35,9 @@ export function usePitchAvailability(
     calendar.rows.map(parseInterval).filter(row => row.start > getServerNow()),
   );
   const gaps = remainingHours ? listGaps(remainingHours, takenPeriods) : [];
+  const openRows = calendar.rows.filter(row => row.isOpen).map(parseInterval);
   return {
+    isWithinHours: listGaps(run, openRows).length === 0,
     isTaken: takenPeriods.some(period => isOverlapping(period, run)),
     freePeriods: gaps.filter(gap => gap.end - gap.start >= run.end - run.start),
   };

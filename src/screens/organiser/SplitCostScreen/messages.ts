@@ -50,3 +50,13 @@ export function buildReminder(booking: Booking, split: Split): string {
     debts: debts.join('\n'),
   });
 }
+
+export function buildCancellationMessage(
+  booking: Booking,
+  split: Split,
+): string {
+  return t(
+    'organiser.split.messages.cancellation',
+    describeGame(booking, split),
+  );
+}

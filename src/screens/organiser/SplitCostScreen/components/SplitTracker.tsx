@@ -20,7 +20,11 @@ import {SectionTitle} from '../../../../components/Text/SectionTitle';
 import {useMarkShare} from '../../../../utils/hooks/Split/useMarkShare';
 import {useRefreshActiveQueries} from '../../../../utils/hooks/useRefreshActiveQueries';
 import {GameSummary} from '../../components/GameSummary';
-import {buildInvitation, buildReminder} from '../messages';
+import {
+  buildCancellationMessage,
+  buildInvitation,
+  buildReminder,
+} from '../messages';
 import {ProgressCard} from './ProgressCard';
 import {ShareRow} from './ShareRow';
 import {StopSharingRow} from './StopSharingRow';
@@ -54,7 +58,12 @@ export function SplitTracker({
       title={t('organiser.split.title')}
       onRefresh={refreshQueries}
       footer={
-        !isCancelled && (
+        isCancelled ? (
+          <Button
+            label={t('organiser.split.tellTeam')}
+            onPress={() => onShare(buildCancellationMessage(booking, split))}
+          />
+        ) : (
           <View className="flex-row gap-2">
             {unpaidCount > 0 && (
               <Button

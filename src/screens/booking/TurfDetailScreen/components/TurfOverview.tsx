@@ -8,6 +8,7 @@ import {RatingSummary} from '../../../../components/Rating/RatingSummary';
 import {AppText} from '../../../../components/Text/AppText';
 import {ContactButtons} from '../../../../components/Turf/ContactButtons';
 import {TurfPrice} from '../../../../components/Turf/TurfPrice';
+import {formatFullAddress} from '../../../../utils/helpers/turfLabels';
 import {PhotoGallery} from './PhotoGallery';
 
 interface TurfOverviewProps {
@@ -26,9 +27,7 @@ export const TurfOverview = memo(function TurfOverviewContent({
 }: TurfOverviewProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const address = card.address.includes(card.city)
-    ? card.address
-    : `${card.address}, ${card.city}`;
+  const address = formatFullAddress(card);
   return (
     <View className="gap-3">
       <PhotoGallery

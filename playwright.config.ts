@@ -17,7 +17,7 @@ const DISABLED_CHROMIUM_FEATURES = [
   'NetworkTimeServiceQuerying',
   'OptimizationHints',
   'PaintHolding',
-  'Translate',
+  'PreconnectToSearch',
 ];
 
 function findChromium(): string {

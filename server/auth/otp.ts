@@ -4,6 +4,7 @@ import {LIMITS} from '../../domain/rules/limits';
 import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../../domain/rules/time';
 import type {ServerContext} from '../context';
 import {ApiError, createRetryLaterError} from '../http/apiError';
+import {SmsNotSentError} from '../vendors/sms';
 import {isEqualInConstantTime} from './hmac';
 import {
   countSends,
@@ -12,6 +13,7 @@ import {
   findChallenge,
   insertSend,
   listSendTimes,
+  markSendUnconfirmed,
   saveChallengeCode,
   saveChallengeFailures,
   type OtpChallenge,
@@ -109,11 +111,15 @@ export async function sendOtp(
     });
   } catch (error) {
     logger.warn({cause: String(error)}, 'One-time code was not sent');
-    // A failed send does not count towards the limits, so that the user can retry immediately.
-    await db.write(() => deleteSend(db, send));
+    // Neither outcome counts towards the phone's limits, so the user can retry immediately.
+    await db.write(() =>
+      error instanceof SmsNotSentError
+        ? deleteSend(db, send)
+        : markSendUnconfirmed(db, send),
+    );
     throw new ApiError(
       'sms_unavailable',
-      'The SMS relay did not accept the message',
+      'The SMS relay did not confirm the message',
     );
   }
 }

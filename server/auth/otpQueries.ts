@@ -66,7 +66,7 @@ export function deleteExpiredChallenges(
   );
 }
 
-/** Oldest first. */
+/** Oldest first, without unconfirmed sends. */
 export function listSendTimes(
   db: Database,
   phoneHash: string,
@@ -74,7 +74,7 @@ export function listSendTimes(
 ): number[] {
   return db
     .all<{sentAt: number}>(
-      'SELECT sent_at AS sentAt FROM otp_sends WHERE phone_hash = ? AND sent_at > ? ORDER BY sent_at',
+      'SELECT sent_at AS sentAt FROM otp_sends WHERE phone_hash = ? AND sent_at > ? AND NOT is_unconfirmed ORDER BY sent_at',
       phoneHash,
       since,
     )
@@ -95,16 +95,24 @@ export function countSends(
 
 export function insertSend(db: Database, send: OtpSend): void {
   db.run(
-    'INSERT INTO otp_sends VALUES (?, ?, ?)',
+    'INSERT INTO otp_sends (phone_hash, sent_at, is_international) VALUES (?, ?, ?)',
     send.phoneHash,
     send.sentAt,
     Number(send.isInternational),
   );
 }
 
+export function markSendUnconfirmed(db: Database, send: OtpSend): void {
+  db.run(
+    'UPDATE otp_sends SET is_unconfirmed = 1 WHERE phone_hash = ? AND sent_at = ?',
+    send.phoneHash,
+    send.sentAt,
+  );
+}
+
 export function deleteSend(db: Database, send: OtpSend): void {
   db.run(
-    'DELETE FROM otp_sends WHERE phone_hash = ? AND sent_at = ?',
+    'DELETE FROM otp_sends WHERE phone_hash = ? AND sent_at = ? AND NOT is_unconfirmed',
     send.phoneHash,
     send.sentAt,
   );

@@ -159,6 +159,51 @@ test('a failed SMS is reported and can be retried immediately', async () => {
   expect(await getOutcome(requestCode())).toBe('200');
 });
 
+test('an SMS that the relay rejects does not count towards the hourly budget', async () => {
+  const {server, requestCode} = await setUpSignIn({
+    rateLimits: {otpsPerHour: 1},
+  });
+  server.smsRelay.setMode('fail');
+  await requestCode();
+  server.smsRelay.setMode('ok');
+  expect(await getOutcome(requestCode())).toBe('200');
+});
+
+test('an SMS to an unreachable relay does not count towards the hourly budget', async () => {
+  const {server, requestCode} = await setUpSignIn({
+    rateLimits: {otpsPerHour: 1},
+  });
+  await server.smsRelay.close();
+  await requestCode();
+  expect(await getOutcome(requestCode())).toBe('503 sms_unavailable');
+});
+
+describe('an SMS request that times out', () => {
+  async function setUpTimedOutRequest(options = {}) {
+    const {server, requestCode} = await setUpSignIn(options);
+    const shortTimeout = AbortSignal.timeout(1);
+    jest.spyOn(AbortSignal, 'timeout').mockReturnValueOnce(shortTimeout);
+    server.smsRelay.setMode('hang');
+    expect(await getOutcome(requestCode())).toBe('503 sms_unavailable');
+    server.smsRelay.setMode('ok');
+    return {requestCode};
+  }
+
+  test('counts towards the hourly budget', async () => {
+    const {requestCode} = await setUpTimedOutRequest({
+      rateLimits: {otpsPerHour: 1},
+    });
+    expect(await getOutcome(requestCode('9876543211'))).toBe(
+      '429 rate_limited',
+    );
+  });
+
+  test('can be retried immediately for the same number', async () => {
+    const {requestCode} = await setUpTimedOutRequest();
+    expect(await getOutcome(requestCode())).toBe('200');
+  });
+});
+
 test('expired codes are pruned', async () => {
   const {server, requestCode} = await setUpSignIn();
   await requestCode();

@@ -40,6 +40,8 @@ CREATE TABLE otp_sends (
   phone_hash TEXT NOT NULL,
   sent_at INTEGER NOT NULL,
   is_international INTEGER NOT NULL CHECK (is_international IN (0, 1)),
-  PRIMARY KEY (phone_hash, sent_at)
-) STRICT, WITHOUT ROWID;
+  -- Set when the relay did not respond. The row then counts only towards the hourly SMS budget.
+  is_unconfirmed INTEGER NOT NULL DEFAULT 0 CHECK (is_unconfirmed IN (0, 1))
+) STRICT;
+CREATE INDEX otp_sends_by_phone ON otp_sends (phone_hash, sent_at);
 CREATE INDEX otp_sends_by_time ON otp_sends (is_international, sent_at);

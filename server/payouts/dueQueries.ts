@@ -67,7 +67,7 @@ export function findPayout(
     `SELECT ${PAYEE_ID} AS payeeId, payouts.amount, reference FROM payouts
      JOIN bookings ON bookings.payout_id = payouts.id
      JOIN turfs ON turfs.id = bookings.turf_id
-     WHERE reference = ? COLLATE NOCASE LIMIT 1`,
+     WHERE reference = ? LIMIT 1`,
     reference,
   );
 }

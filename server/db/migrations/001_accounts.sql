@@ -14,7 +14,6 @@ CREATE TABLE users (
   deletion_requested_at INTEGER,
   created_at INTEGER NOT NULL
 ) STRICT, WITHOUT ROWID;
-CREATE INDEX users_by_deletion_request ON users (deletion_requested_at) WHERE deletion_requested_at IS NOT NULL;
 
 CREATE TABLE sessions (
   id TEXT PRIMARY KEY,

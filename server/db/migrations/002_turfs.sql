@@ -32,6 +32,11 @@ CREATE TABLE turfs (
 ) STRICT;
 CREATE INDEX turfs_by_owner ON turfs (owner_id, created_at);
 
+-- Turfs that were published when a suspension or their owner's deletion request took them down.
+CREATE TABLE turfs_to_republish (
+  turf_id TEXT PRIMARY KEY REFERENCES turfs ON DELETE CASCADE
+) STRICT, WITHOUT ROWID;
+
 -- A removed pitch keeps its row, because bookings refer to it.
 CREATE TABLE pitches (
   turf_id TEXT NOT NULL REFERENCES turfs ON DELETE CASCADE,

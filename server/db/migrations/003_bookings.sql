@@ -1,7 +1,7 @@
 CREATE TABLE payouts (
   id TEXT PRIMARY KEY,
   amount INTEGER NOT NULL CHECK (amount > 0),
-  reference TEXT NOT NULL UNIQUE,
+  reference TEXT NOT NULL COLLATE NOCASE UNIQUE,
   created_at INTEGER NOT NULL
 ) STRICT;
 
@@ -39,6 +39,12 @@ CREATE INDEX bookings_unpaid ON bookings (player_id, created_at) WHERE confirmed
 CREATE INDEX bookings_to_expire ON bookings (hold_expires_at) WHERE status = 'held';
 CREATE INDEX bookings_to_complete ON bookings (end_at) WHERE status = 'confirmed';
 CREATE INDEX bookings_to_remind ON bookings (remind_at) WHERE remind_at IS NOT NULL;
+-- For an owner's dashboard and payouts. They are partial, so a hold writes to none of them, and
+-- bookings_sold is a covering index for the totals.
+CREATE INDEX bookings_sold ON bookings (turf_id, grid_day, status, start_at, end_at, amount, payout_id)
+  WHERE status IN ('confirmed', 'completed');
+CREATE INDEX bookings_payout_lines ON bookings (turf_id, start_at) WHERE confirmed_at IS NOT NULL;
+CREATE INDEX bookings_by_payout ON bookings (payout_id) WHERE payout_id IS NOT NULL;
 
 -- A move to a higher price, which waits for the payment of the difference.
 CREATE TABLE booking_moves (

@@ -36,6 +36,9 @@ CREATE TABLE refunds (
   -- Also the refund's reference. It changes only after the gateway reports a definite failure.
   idempotency_key TEXT NOT NULL UNIQUE,
   failure_count INTEGER NOT NULL DEFAULT 0,
+  -- Set when the gateway has reported both outcomes under the current key. Events have no order, so
+  -- only the gateway's response to a request can then settle the refund.
+  is_disputed INTEGER NOT NULL DEFAULT 0 CHECK (is_disputed IN (0, 1)),
   request_count INTEGER NOT NULL DEFAULT 0,
   next_request_at INTEGER NOT NULL,
   created_at INTEGER NOT NULL,

@@ -3,6 +3,7 @@ import {accountHandlers} from './account/routes';
 import {authHandlers} from './auth/routes';
 import {bookingHandlers} from './bookings/routes';
 import {ownerCalendarHandlers} from './calendar/routes';
+import {healthHandlers} from './health/routes';
 import type {Handlers} from './http/handler';
 import {notificationHandlers} from './notifications/routes';
 import {placeHandlers} from './places/routes';
@@ -17,10 +18,7 @@ import {searchHandlers} from './search/routes';
 import {slotAlertHandlers} from './slotAlerts/routes';
 
 export const handlers: Handlers<Routes> = {
-  getHealth: ({db}) => {
-    db.get('SELECT 1 FROM sports');
-    return {status: 'ok'};
-  },
+  ...healthHandlers,
   ...accountHandlers,
   ...authHandlers,
   ...bookingHandlers,

@@ -1,9 +1,9 @@
 import type {User, accountRoutes} from '../../domain/api/account';
 import type {RouteRequest} from '../../domain/api/route';
-import {setPushToken} from '../auth/sessionQueries';
+import {clearPushToken, savePushToken} from '../auth/sessionQueries';
 import type {Database} from '../db/database';
 import {ApiError} from '../http/apiError';
-import {countOwnedTurfs, getSessionUser, updateUser} from './queries';
+import {countOwnedTurfs, getSessionUser, saveUser} from './queries';
 
 type ProfileChanges = RouteRequest<typeof accountRoutes.updateMe>['body'];
 
@@ -26,13 +26,15 @@ export function updateProfile(
       },
     );
   }
-  updateUser(db, {
+  saveUser(db, {
     ...user,
     ...changes,
     notifyPrefs: {...user.notifyPrefs, ...changes.notifyPrefs},
   });
   if (changes.pushToken !== undefined) {
-    setPushToken(db, sessionId, changes.pushToken);
+    // A push token identifies one device, so it moves to the session that registered it last.
+    clearPushToken(db, changes.pushToken);
+    savePushToken(db, sessionId, changes.pushToken);
   }
   return getSessionUser(db, sessionId);
 }

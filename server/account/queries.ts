@@ -66,7 +66,7 @@ export function upsertUser(
   return row?.id ?? id;
 }
 
-export function updateUser(db: Database, user: User): void {
+export function saveUser(db: Database, user: User): void {
   db.run(
     `UPDATE users SET name = :name, is_owner = :isOwner, home_city = :homeCity, payout_upi_id = :payoutUpiId,
        notify_reminders = :notifyReminders, notify_updates = :notifyUpdates

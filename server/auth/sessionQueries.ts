@@ -30,7 +30,7 @@ export function findLiveSession(
   );
 }
 
-export function setUsedGeneration(
+export function saveUsedGeneration(
   db: Database,
   sessionId: string,
   generation: number,
@@ -42,16 +42,18 @@ export function setUsedGeneration(
   );
 }
 
-/** A push token identifies one device, so it moves to the session that registered it last. */
-export function setPushToken(
-  db: Database,
-  sessionId: string,
-  pushToken: string | null,
-): void {
+export function clearPushToken(db: Database, pushToken: string | null): void {
   db.run(
     'UPDATE sessions SET push_token = NULL WHERE push_token = ?',
     pushToken,
   );
+}
+
+export function savePushToken(
+  db: Database,
+  sessionId: string,
+  pushToken: string | null,
+): void {
   db.run(
     'UPDATE sessions SET push_token = ? WHERE id = ?',
     pushToken,

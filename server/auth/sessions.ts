@@ -8,7 +8,7 @@ import {
   deleteSession,
   findLiveSession,
   insertSession,
-  setUsedGeneration,
+  saveUsedGeneration,
 } from './sessionQueries';
 
 const SESSION_LIFETIME_MS = 90 * DAY_MS;
@@ -48,7 +48,7 @@ export function rotateTokens(
     deleteSession(db, sessionId);
     return null;
   }
-  setUsedGeneration(db, sessionId, generation);
+  saveUsedGeneration(db, sessionId, generation);
   return tokenCodec.issueTokens({sessionId, generation: generation + 1}, now);
 }
 

@@ -23,7 +23,8 @@ import {
 } from '../ownerBookings/queries';
 import {toOwnerBookingResponse} from '../ownerBookings/response';
 import {listReservations} from '../reservations/queries';
-import {listStoredPitches, type TurfRecord} from '../turfs/queries';
+import {listStoredPitches} from '../turfs/pitchQueries';
+import type {TurfRecord} from '../turfs/queries';
 
 const EMPTY_SPAN: Interval = {start: 0, end: 0};
 

@@ -14,7 +14,9 @@ import {
   anonymiseCounterBookings,
   anonymiseTurfBlocks,
   deleteUser,
-  eraseCancelReasons,
+  eraseBookingReasons,
+  eraseNotificationReasons,
+  eraseSmsReasons,
   eraseTurfContactAndPhotos,
 } from './personalDataQueries';
 import {
@@ -60,7 +62,10 @@ function eraseAccount(
     eraseTurfContactAndPhotos(db, turf.id);
     anonymiseTurfBlocks(db, turf.id);
   }
-  eraseCancelReasons(db, userId);
+  eraseNotificationReasons(db, userId);
+  eraseSmsReasons(db, userId);
+  // Last, because the two statements above match on the booking's reason.
+  eraseBookingReasons(db, userId);
   anonymiseCounterBookings(db, userId);
   deleteUser(db, userId);
   markRequestErased(db, requestId, clock.now());

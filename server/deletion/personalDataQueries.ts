@@ -9,23 +9,27 @@ const HAS_REASON_INVOLVING_USER = `
   b.cancel_reason IS NOT NULL
   AND (b.player_id = :userId OR b.turf_id IN (SELECT id FROM turfs WHERE owner_id = :userId))`;
 
-/** Also removes the reasons from the messages that quote them. */
-export function eraseCancelReasons(db: Database, userId: string): void {
-  const parameters = {userId, prefix: CANCEL_REASON_PREFIX};
+export function eraseNotificationReasons(db: Database, userId: string): void {
   db.run(
     `UPDATE notifications SET body = replace(body, :prefix || b.cancel_reason, '')
      FROM bookings b WHERE user_id = b.player_id AND booking_id = b.id AND ${HAS_REASON_INVOLVING_USER}`,
-    parameters,
+    {userId, prefix: CANCEL_REASON_PREFIX},
   );
+}
+
+export function eraseSmsReasons(db: Database, userId: string): void {
   db.run(
     `UPDATE sms_outbox SET text = substr(text, 1, instr(text, :prefix || b.cancel_reason) - 1)
      FROM bookings b
      WHERE user_id = b.player_id AND instr(text, :prefix || b.cancel_reason) AND ${HAS_REASON_INVOLVING_USER}`,
-    parameters,
+    {userId, prefix: CANCEL_REASON_PREFIX},
   );
+}
+
+export function eraseBookingReasons(db: Database, userId: string): void {
   db.run(
     `UPDATE bookings AS b SET cancel_reason = NULL WHERE ${HAS_REASON_INVOLVING_USER}`,
-    parameters,
+    {userId},
   );
 }
 

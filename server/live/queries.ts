@@ -27,27 +27,30 @@ export function listLiveEvents(
   );
 }
 
-/** Turfs whose reservations changed after `afterSequence`, or null when some of those events have been pruned. */
+/** Turfs whose reservations changed after `afterSequence`. */
 export function listChangedTurfIds(
   db: Database,
   afterSequence: number,
-): string[] | null {
-  const rows = db.allTuples<[string]>(
-    'SELECT DISTINCT turf_id FROM live_events WHERE sequence > ? AND turf_id IS NOT NULL',
-    afterSequence,
+): string[] {
+  return db
+    .allTuples<[string]>(
+      'SELECT DISTINCT turf_id FROM live_events WHERE sequence > ? AND turf_id IS NOT NULL',
+      afterSequence,
+    )
+    .flat();
+}
+
+export function hasLiveEvent(db: Database, sequence: number): boolean {
+  return (
+    db.get('SELECT 1 FROM live_events WHERE sequence = ?', sequence) !==
+    undefined
   );
-  // Checked last, because another process can prune between the two queries.
-  const firstEvent = db.get(
-    'SELECT 1 FROM live_events WHERE sequence = ?',
-    afterSequence + 1,
-  );
-  return firstEvent ? rows.flat() : null;
 }
 
 export function deleteOldLiveEvents(db: Database, limit: number): number {
   return db.run(
-    'DELETE FROM live_events WHERE sequence <= ? LIMIT ?',
-    getLastSequence(db) - RETAINED_EVENT_COUNT,
+    'DELETE FROM live_events WHERE sequence <= (SELECT max(sequence) FROM live_events) - ? LIMIT ?',
+    RETAINED_EVENT_COUNT,
     limit,
   );
 }

@@ -71,7 +71,7 @@ export function countUnreadNotifications(
   );
 }
 
-export function setNotificationRead(
+export function saveNotificationRead(
   db: Database,
   notificationId: string,
   isRead: boolean,
@@ -83,7 +83,7 @@ export function setNotificationRead(
   );
 }
 
-export function setAllNotificationsRead(
+export function markAllNotificationsRead(
   db: Database,
   userId: string,
   now: number,

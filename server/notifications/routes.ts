@@ -10,8 +10,8 @@ import {
   countUnreadNotifications,
   findNotification,
   listNotifications,
-  setAllNotificationsRead,
-  setNotificationRead,
+  markAllNotificationsRead,
+  saveNotificationRead,
   type NotificationRow,
 } from './queries';
 
@@ -55,10 +55,10 @@ export const notificationHandlers: Handlers<typeof notificationRoutes> = {
       if (!row) {
         throw createNotFoundError('Notification', params.id);
       }
-      setNotificationRead(db, row.id, body.read);
+      saveNotificationRead(db, row.id, body.read);
       return {...toNotification(row), read: body.read};
     }),
 
   markAllNotificationsRead: ({db, clock}, {caller}) =>
-    db.write(() => setAllNotificationsRead(db, caller.id, clock.now())),
+    db.write(() => markAllNotificationsRead(db, caller.id, clock.now())),
 };

@@ -7,7 +7,7 @@ import type {GatewayAttempt} from '../vendors/gateway';
 import {
   findAttemptStatus,
   hasAppliedAttempt,
-  saveAttempt,
+  upsertAttempt,
   type PaymentRecord,
 } from './queries';
 
@@ -55,10 +55,10 @@ export function recordAttempt(
     now: clock.now(),
   };
   if (attempt.status === 'failed') {
-    return saveAttempt(db, {...row, status: 'failed'});
+    return upsertAttempt(db, {...row, status: 'failed'});
   }
   const refundReason = applyAttempt(context, payment, attempt.amount, source);
-  saveAttempt(db, {...row, status: refundReason ? 'unapplied' : 'applied'});
+  upsertAttempt(db, {...row, status: refundReason ? 'unapplied' : 'applied'});
   if (refundReason && attempt.amount > 0) {
     refundUnappliedAttempt(context, payment.bookingId, attempt, refundReason);
   }

@@ -155,7 +155,7 @@ export function hasAppliedAttempt(db: Database, paymentId: string): boolean {
   );
 }
 
-export function saveAttempt(
+export function upsertAttempt(
   db: Database,
   attempt: {
     id: string;

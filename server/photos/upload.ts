@@ -8,7 +8,8 @@ import type {Database} from '../db/database';
 import {ApiError} from '../http/apiError';
 import {getDeclaredBodyBytes} from '../http/bodyLimit';
 import {getOwnedTurf} from '../turfs/access';
-import {saveTurf, type TurfRecord} from '../turfs/queries';
+import type {TurfRecord} from '../turfs/queries';
+import {saveTurf} from '../turfs/save';
 import {deletePhotoFiles, writePhotoFiles} from './files';
 import {convertPhoto} from './images';
 

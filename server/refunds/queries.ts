@@ -137,3 +137,21 @@ export function requeueRefund(
 export function markRefundDisputed(db: Database, refundId: string): void {
   db.run('UPDATE refunds SET is_disputed = 1 WHERE id = ?', refundId);
 }
+
+interface FailedRefund {
+  id: string;
+  amount: number;
+  bookingCode: string;
+  gatewayPaymentId: string;
+  playerPhone: string | null;
+  failedAt: number;
+}
+
+export function listFailedRefunds(db: Database): FailedRefund[] {
+  return db.all(
+    `SELECT r.id, r.amount, code AS bookingCode, attempt_id AS gatewayPaymentId, phone AS playerPhone,
+            r.updated_at AS failedAt
+     FROM refunds r JOIN bookings ON bookings.id = booking_id LEFT JOIN users ON users.id = player_id
+     WHERE r.status = 'failed' ORDER BY r.created_at`,
+  );
+}

@@ -4,7 +4,11 @@ import type {Interval} from '../../domain/rules/time';
 import type {DataContext} from '../context';
 import type {Database} from '../db/database';
 import {createNotFoundError} from '../http/apiError';
-import {getLastSequence, listChangedTurfIds} from '../live/queries';
+import {
+  getLastSequence,
+  hasLiveEvent,
+  listChangedTurfIds,
+} from '../live/queries';
 import {ReservationSnapshot} from './snapshot';
 import {
   getTurfIndex,
@@ -12,14 +16,20 @@ import {
   type TurfIndex,
 } from '../turfs/turfIndex';
 
+/** The turfs with an event that `index` has not seen, or every turf if some of those events are pruned. */
+function listStaleTurfIds(db: Database, index: TurfIndex): Iterable<string> {
+  const changedTurfIds = listChangedTurfIds(db, index.liveEventSequence);
+  // Checked last, because another process can prune between the two queries.
+  const isFeedComplete = hasLiveEvent(db, index.liveEventSequence + 1);
+  return isFeedComplete ? changedTurfIds : index.byId.keys();
+}
+
 /** The turf index, without the reservation snapshots that a commit by any process has outdated. */
 export function getAvailabilityIndex(db: Database): TurfIndex {
   const index = getTurfIndex(db);
   const lastSequence = getLastSequence(db);
   if (lastSequence !== index.liveEventSequence) {
-    const turfIds =
-      listChangedTurfIds(db, index.liveEventSequence) ?? index.byId.keys();
-    for (const turfId of turfIds) {
+    for (const turfId of listStaleTurfIds(db, index)) {
       const entry = index.byId.get(turfId);
       if (entry) {
         entry.reservations = undefined;

@@ -93,15 +93,3 @@ export function saveReviewEdit(db: Database, change: ReviewChange): void {
 export function deleteReviewRow(db: Database, reviewId: string): void {
   db.run('DELETE FROM reviews WHERE id = ?', reviewId);
 }
-
-/** A user's second report of the same review replaces the reason. */
-export function upsertReviewReport(
-  db: Database,
-  report: {reviewId: string; reporterId: string; reason: string; now: number},
-): void {
-  db.run(
-    `INSERT INTO review_reports (review_id, reporter_id, reason, created_at)
-     VALUES (:reviewId, :reporterId, :reason, :now) ON CONFLICT DO UPDATE SET reason = :reason`,
-    report,
-  );
-}

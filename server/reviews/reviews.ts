@@ -4,13 +4,13 @@ import {getPlayerBooking} from '../bookings/access';
 import type {DataContext} from '../context';
 import type {Database} from '../db/database';
 import {ApiError, createNotFoundError} from '../http/apiError';
+import {upsertReviewReport} from './moderationQueries';
 import {
   deleteReviewRow,
   findBookingReview,
   findReview,
   insertReview,
   saveReviewEdit,
-  upsertReviewReport,
 } from './queries';
 
 function getOwnReview(

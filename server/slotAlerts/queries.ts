@@ -51,7 +51,7 @@ export function markAlertChecked(db: Database, alertId: string): void {
 }
 
 /** Returns false when the player has no such alert. */
-export function deleteAlert(
+export function deleteAlertRow(
   db: Database,
   playerId: string,
   alertId: string,

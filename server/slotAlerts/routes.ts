@@ -3,7 +3,11 @@ import {toIso} from '../../domain/rules/time';
 import {createNotFoundError} from '../http/apiError';
 import type {Handlers} from '../http/handler';
 import {mapPage, slicePage} from '../http/paging';
-import {deleteAlert, listWaitingAlerts, type SlotAlertRecord} from './queries';
+import {
+  deleteAlertRow,
+  listWaitingAlerts,
+  type SlotAlertRecord,
+} from './queries';
 import {createSlotAlert} from './slotAlerts';
 
 function toSlotAlert({
@@ -40,7 +44,7 @@ export const slotAlertHandlers: Handlers<typeof slotAlertRoutes> = {
 
   deleteSlotAlert: ({db}, {caller, params}) =>
     db.write(() => {
-      if (!deleteAlert(db, caller.id, params.id)) {
+      if (!deleteAlertRow(db, caller.id, params.id)) {
         throw createNotFoundError('Slot alert', params.id);
       }
     }),

@@ -18,7 +18,7 @@ import {getBookableTurf} from '../turfs/access';
 import type {PublishedTurf} from '../turfs/publishedTurf';
 import {findPublishedTurf} from '../turfs/turfIndex';
 import {
-  deleteAlert,
+  deleteAlertRow,
   insertAlert,
   listDueAlerts,
   listWaitingAlerts,
@@ -103,7 +103,7 @@ function checkAlert(context: DataContext, alert: SlotAlertRecord): void {
     notifyRunFree(context, alert, quote);
   }
   if (isFree || alert.start <= clock.now()) {
-    deleteAlert(db, alert.playerId, alert.id);
+    deleteAlertRow(db, alert.playerId, alert.id);
   } else {
     markAlertChecked(db, alert.id);
   }

@@ -13,3 +13,19 @@ export function listAllSports(db: Database): Sport[] {
 export function listActiveSports(db: Database): Sport[] {
   return listAllSports(db).filter(sport => sport.active);
 }
+
+export function upsertActiveSport(
+  db: Database,
+  code: string,
+  label: string,
+): void {
+  db.run(
+    'INSERT INTO sports (code, label) VALUES (:code, :label) ON CONFLICT DO UPDATE SET label = :label, active = 1',
+    {code, label},
+  );
+}
+
+/** Returns whether the sport exists. */
+export function markSportRetired(db: Database, code: string): boolean {
+  return db.run('UPDATE sports SET active = 0 WHERE code = ?', code) > 0;
+}

@@ -13,7 +13,8 @@ import {ApiError, createFieldsError} from '../http/apiError';
 import {getGazetteer} from '../places/gazetteer';
 import {listAllSports} from '../sports/queries';
 import {assignPitchIds} from './pitches';
-import {hasBookingHistory, listStoredPitches, type TurfRecord} from './queries';
+import {listStoredPitches} from './pitchQueries';
+import {hasBookingHistory, type TurfRecord} from './queries';
 
 export type TurfEdit = Partial<TurfFields>;
 

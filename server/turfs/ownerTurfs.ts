@@ -10,9 +10,9 @@ import {
   deleteTurfRow,
   findTurf,
   hasBookingHistory,
-  saveTurf,
   type TurfRecord,
 } from './queries';
+import {saveTurf} from './save';
 import {listStrandedBookings, type StrandedBookings} from './strandedBookings';
 
 const EMPTY_DRAFT: Omit<TurfRecord, 'id' | 'ownerId' | 'createdAt'> = {

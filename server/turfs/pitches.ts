@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import type {Pitch} from '../../domain/rules/schedule';
-import type {StoredPitch} from './queries';
+import type {StoredPitch} from './pitchQueries';
 
 type PitchInput = Omit<Pitch, 'id'> & {id?: string};
 type PitchMatcher = (input: PitchInput, stored: StoredPitch) => boolean;

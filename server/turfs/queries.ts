@@ -1,6 +1,5 @@
 import type {Booking} from '../../domain/api/bookings';
 import type {OwnerTurf} from '../../domain/api/ownerTurfs';
-import {DAY_MS} from '../../domain/rules/time';
 import type {Database} from '../db/database';
 
 /** A stored turf with its current pitches. */
@@ -53,8 +52,8 @@ export function listOwnedTurfs(db: Database, ownerId: string): TurfRecord[] {
     .map(row => JSON.parse(row.json));
 }
 
-/** Inserts or updates every field that an owner edits. Pitches that `turf` omits are marked removed. */
-export function saveTurf(db: Database, turf: TurfRecord): void {
+/** Inserts or updates every column that an owner edits. */
+export function upsertTurf(db: Database, turf: TurfRecord): void {
   db.run(
     `INSERT INTO turfs (id, owner_id, name, address, city, lat, lng, contact_phone, sports, facilities, photo_ids,
        price_per_hour_by_sport, price_bands, opening_hours, slot_minutes, cancel_window_hours, status, created_at)
@@ -74,43 +73,6 @@ export function saveTurf(db: Database, turf: TurfRecord): void {
       openingHours: JSON.stringify(turf.openingHours),
     },
   );
-  db.run('UPDATE pitches SET is_removed = 1 WHERE turf_id = ?', turf.id);
-  turf.pitches.forEach((pitch, sortIndex) => {
-    db.run(
-      `INSERT INTO pitches (turf_id, id, name, size, sports, sort_index)
-       VALUES (:turfId, :id, :name, :size, :sports, :sortIndex)
-       ON CONFLICT (turf_id, id) DO UPDATE
-       SET name = :name, size = :size, sports = :sports, sort_index = :sortIndex, is_removed = 0`,
-      {
-        ...pitch,
-        turfId: turf.id,
-        size: pitch.size ?? null,
-        sports: pitch.sports ? JSON.stringify(pitch.sports) : null,
-        sortIndex,
-      },
-    );
-  });
-}
-
-export interface StoredPitch {
-  id: string;
-  name: string;
-  /** 1 while a hold, booking or block on the pitch has not ended. */
-  isReserved: number;
-}
-
-/** Current pitches first, then removed ones. */
-export function listStoredPitches(
-  db: Database,
-  turfId: string,
-  now: number,
-): StoredPitch[] {
-  return db.all(
-    `SELECT id, name, id IN (SELECT pitch_id FROM reservations
-                             WHERE turf_id = :turfId AND start_at > :now - ${DAY_MS} AND end_at > :now) AS isReserved
-     FROM pitches WHERE turf_id = :turfId ORDER BY is_removed, sort_index`,
-    {turfId, now},
-  );
 }
 
 /** Counts counter bookings too, because they are the owner's accounts. */
@@ -126,32 +88,4 @@ export function hasBookingHistory(db: Database, turfId: string): boolean {
 
 export function deleteTurfRow(db: Database, turfId: string): void {
   db.run('DELETE FROM turfs WHERE id = ?', turfId);
-}
-
-export function findTurfRevision(
-  db: Database,
-  turfId: string,
-): number | undefined {
-  return db.get<{revision: number}>(
-    'SELECT revision FROM turf_revisions WHERE turf_id = ?',
-    turfId,
-  )?.revision;
-}
-
-export interface TurfChange {
-  revision: number;
-  turfId: string;
-  /** Null when the turf has been deleted. */
-  rowNumber: number | null;
-}
-
-export function listTurfChanges(
-  db: Database,
-  afterRevision: number,
-): TurfChange[] {
-  return db.all(
-    `SELECT revision, turf_id AS turfId, (SELECT rowid FROM turfs WHERE id = turf_id) AS rowNumber
-     FROM turf_revisions WHERE revision > ? ORDER BY revision`,
-    afterRevision,
-  );
 }

@@ -4,12 +4,12 @@ import type {Database} from '../db/database';
 import type {ReservationSnapshot} from '../reservations/snapshot';
 import {listActiveSports} from '../sports/queries';
 import {toPublishedTurf, type PublishedTurf} from './publishedTurf';
+import {findTurf} from './queries';
 import {
-  findTurf,
   findTurfRevision,
   listTurfChanges,
   type TurfChange,
-} from './queries';
+} from './revisionQueries';
 import {buildSearchText} from './searchText';
 import {SortedPointList} from './sortedPointList';
 

@@ -1,4 +1,5 @@
-import {findTurf, saveTurf} from '../../server/turfs/queries';
+import {findTurf} from '../../server/turfs/queries';
+import {saveTurf} from '../../server/turfs/save';
 import {getBody, getOutcome} from '../support/apiClient';
 import {FRIDAY, SATURDAY} from '../support/clock';
 import {

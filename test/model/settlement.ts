@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {DAY_MS, HOUR_MS} from '../../domain/rules/time';
-import {listFailedRefunds} from '../../server/cli/queries';
 import {listDuePayees} from '../../server/payouts/dueQueries';
+import {listFailedRefunds} from '../../server/refunds/queries';
 import {getNetAmount, sumAmounts} from '../standIns/gateway/ledger';
 import {getPayouts} from '../support/ownerActions';
 import {sendEvent} from './gatewaySteps';

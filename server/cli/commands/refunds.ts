@@ -2,10 +2,9 @@ import type {Command} from 'commander';
 import {formatRupees} from '../../../domain/rules/format';
 import {toIstDate} from '../../../domain/rules/time';
 import {createNotFoundError} from '../../http/apiError';
-import {requeueRefund} from '../../refunds/queries';
+import {listFailedRefunds, requeueRefund} from '../../refunds/queries';
 import type {ActionRunner, AdminContext} from '../action';
 import {formatTable} from '../output';
-import {listFailedRefunds} from '../queries';
 
 function listFailures({db}: AdminContext): string[] {
   const rows = listFailedRefunds(db).map(refund => ({

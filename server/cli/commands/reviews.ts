@@ -1,12 +1,12 @@
 import type {Command} from 'commander';
 import {createNotFoundError} from '../../http/apiError';
-import type {ActionRunner, AdminContext} from '../action';
-import {formatTable} from '../output';
 import {
   deleteReviewReports,
   listReportedReviews,
   markReviewHidden,
-} from '../queries';
+} from '../../reviews/moderationQueries';
+import type {ActionRunner, AdminContext} from '../action';
+import {formatTable} from '../output';
 
 function listReports({db}: AdminContext): string[] {
   const rows = listReportedReviews(db).map(review => ({

@@ -2,11 +2,14 @@ import type {Command} from 'commander';
 import {nameSchema, sportCodeSchema} from '../../../domain/api/fields';
 import {LIMITS} from '../../../domain/rules/limits';
 import {createNotFoundError} from '../../http/apiError';
-import {listAllSports} from '../../sports/queries';
+import {
+  listAllSports,
+  markSportRetired,
+  upsertActiveSport,
+} from '../../sports/queries';
 import type {ActionRunner, AdminContext} from '../action';
 import {createArgumentParser} from '../arguments';
 import {formatTable} from '../output';
-import {markSportRetired, saveActiveSport} from '../queries';
 
 const parseCode = createArgumentParser(
   sportCodeSchema,
@@ -31,7 +34,7 @@ async function addSport(
   code: string,
   label: string,
 ): Promise<string[]> {
-  await db.write(() => saveActiveSport(db, code, label));
+  await db.write(() => upsertActiveSport(db, code, label));
   return [`Sport ${code} is active with the label "${label}".`];
 }
 

@@ -2,11 +2,11 @@ import type {Command} from 'commander';
 import {formatRupees} from '../../../domain/rules/format';
 import type {Database} from '../../db/database';
 import {createNotFoundError} from '../../http/apiError';
+import {listMatchingTurfs} from '../../takedowns/queries';
 import {reinstateTurf, suspendTurf} from '../../takedowns/takedowns';
 import {findTurf, type TurfRecord} from '../../turfs/queries';
 import type {ActionRunner, AdminContext} from '../action';
 import {formatTable} from '../output';
-import {listMatchingTurfs} from '../queries';
 
 function getTurf(db: Database, turfId: string): TurfRecord {
   const turf = findTurf(db, turfId);

@@ -24,3 +24,15 @@ export function getPlayerBooking(
   }
   return booking;
 }
+
+export function getOwnerBooking(
+  context: DataContext,
+  ownerId: string,
+  bookingId: string,
+): BookingRecord {
+  const booking = getBooking(context, bookingId);
+  if (booking.ownerId !== ownerId) {
+    throw createNotFoundError('Booking', bookingId);
+  }
+  return booking;
+}

@@ -1,21 +1,8 @@
 import {LIMITS} from '../../domain/rules/limits';
 import {DAY_MS} from '../../domain/rules/time';
-import {findUser} from '../account/queries';
 import type {Database} from '../db/database';
 import {ApiError, createRetryLaterError} from '../http/apiError';
 import {listUnpaidHolds} from './queries';
-
-export function assertNoDeletionRequest(
-  db: Database,
-  userId: string | null,
-): void {
-  if (findUser(db, userId)?.deletionRequestedAt !== null) {
-    throw new ApiError(
-      'deletion_pending',
-      'The account has a deletion request; withdraw it with DELETE /me/deletion-request',
-    );
-  }
-}
 
 export function assertWithinHoldLimits(
   db: Database,

@@ -7,6 +7,7 @@ import {findPaymentSummary} from '../payments/queries';
 import {getCoverPhotoUrl} from '../photos/urls';
 import {listBookingRefunds} from '../refunds/queries';
 import {findBookingReview} from '../reviews/queries';
+import {toReviewResponse} from '../reviews/response';
 import {getBookedTurf} from '../turfs/queries';
 import {getBooking} from './access';
 import type {BookingRecord} from './queries';
@@ -36,6 +37,11 @@ function getPendingMove(
     holdExpiresAt: toIso(move.holdExpiresAt),
     payment: findPaymentSummary(db, {bookingId, moveId: move.id}),
   };
+}
+
+function getReview({db}: ServerContext, bookingId: string): Booking['review'] {
+  const review = findBookingReview(db, bookingId);
+  return review ? toReviewResponse(review) : null;
 }
 
 export function toBookingResponse(
@@ -75,7 +81,7 @@ export function toBookingResponse(
         ? getPendingMove(context, booking.id)
         : null,
     review:
-      booking.status === 'completed' ? findBookingReview(db, booking.id) : null,
+      booking.status === 'completed' ? getReview(context, booking.id) : null,
   };
 }
 

@@ -1,17 +1,14 @@
 import type {Booking, bookingRoutes} from '../../domain/api/bookings';
 import type {ServerContext} from '../context';
 import type {Handlers} from '../http/handler';
-import {buildPage, mapPage, parseCursor} from '../http/paging';
+import {mapPage} from '../http/paging';
 import {moveBooking} from '../moves/move';
 import {voidPendingMove} from '../moves/queries';
 import {getPlayerBooking} from './access';
 import {cancelBookingAsCaller} from './cancel';
 import {createHold} from './hold';
-import {
-  listLatestBookings,
-  listUpcomingBookings,
-  type BookingRecord,
-} from './queries';
+import {getBookingPage} from './list';
+import type {BookingRecord} from './queries';
 import {setReminder} from './reminders';
 import {getBookingResponse, toBookingResponse} from './response';
 
@@ -33,28 +30,9 @@ export const bookingHandlers: Handlers<typeof bookingRoutes> = {
       getBookingResponse(context, createHold(context, caller.id, body)),
     ),
 
-  listBookings(context, {caller, query: {scope, cursor, limit}}) {
-    const {db, clock} = context;
-    const [cursorStart, cursorRowNumber] = parseCursor<[number, number]>(
-      cursor,
-      [scope === 'upcoming' ? 0 : Number.MAX_SAFE_INTEGER, 0],
-    );
-    const filter = {
-      playerId: caller.id,
-      now: clock.now(),
-      cursorStart,
-      cursorRowNumber,
-      limit,
-    };
-    const bookings =
-      scope === 'upcoming'
-        ? listUpcomingBookings(db, filter)
-        : listLatestBookings(db, filter, scope === 'past');
-    const page = buildPage(bookings, limit, booking => [
-      booking.start,
-      booking.rowNumber,
-    ]);
-    return db.read(() =>
+  listBookings(context, {caller, query}) {
+    const page = getBookingPage(context, caller.id, query);
+    return context.db.read(() =>
       mapPage(page, booking => toBookingResponse(context, booking)),
     );
   },

@@ -8,14 +8,13 @@ import {
   updateCounterBooking,
 } from '../blocks/counterBookings';
 import {toBlockResponse} from '../blocks/response';
-import {getBooking} from '../bookings/access';
-import {createNotFoundError} from '../http/apiError';
+import {getOwnerBooking} from '../bookings/access';
+import {createClosure, previewClosure} from '../closures/closures';
 import type {Handlers} from '../http/handler';
 import {listOwnerBookingsByCode} from '../ownerBookings/queries';
 import {toOwnerBookingResponse} from '../ownerBookings/response';
 import {getOwnedTurf} from '../turfs/access';
 import {buildCalendar} from './calendar';
-import {createClosure, previewClosure} from './closures';
 
 export const ownerCalendarHandlers: Handlers<typeof ownerCalendarRoutes> = {
   getCalendar: (context, {caller, params, query}) =>
@@ -36,13 +35,11 @@ export const ownerCalendarHandlers: Handlers<typeof ownerCalendarRoutes> = {
     };
   },
 
-  getOwnerBooking(context, {caller, params}) {
-    const booking = getBooking(context, params.id);
-    if (booking.ownerId !== caller.id) {
-      throw createNotFoundError('Booking', params.id);
-    }
-    return toOwnerBookingResponse(context.db, booking);
-  },
+  getOwnerBooking: (context, {caller, params}) =>
+    toOwnerBookingResponse(
+      context.db,
+      getOwnerBooking(context, caller.id, params.id),
+    ),
 
   createBlock: (context, {caller, params, body}) =>
     context.db.write(() =>

@@ -2,7 +2,7 @@ import type {favouriteRoutes} from '../../domain/api/favourites';
 import type {Handlers} from '../http/handler';
 import {buildPage, mapPage, parseCursor} from '../http/paging';
 import {getPublishedTurf} from '../turfs/access';
-import {toTurfCard} from '../turfs/views';
+import {toTurfCardResponse} from '../turfs/response';
 import {deleteFavourite, insertFavourite, listFavourites} from './queries';
 
 export const favouriteHandlers: Handlers<typeof favouriteRoutes> = {
@@ -16,7 +16,7 @@ export const favouriteHandlers: Handlers<typeof favouriteRoutes> = {
       });
       return mapPage(
         buildPage(rows, limit, row => [row.rowNumber]),
-        row => toTurfCard(publicUrl, getPublishedTurf(db, row.turfId)),
+        row => toTurfCardResponse(publicUrl, getPublishedTurf(db, row.turfId)),
       );
     }),
 

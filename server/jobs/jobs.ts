@@ -8,7 +8,7 @@ import {lookUpDueOrders} from '../payments/orderLookup';
 import {sendDueRefunds} from '../refunds/settle';
 import {checkDueAlerts} from '../slotAlerts/slotAlerts';
 import {sendDueSms} from '../sms/outbox';
-import {pruneExpiredSplits} from '../splits/service';
+import {pruneExpiredSplits} from '../splits/splits';
 import type {Job} from './job';
 import {pruneExpiredRows} from './prune';
 

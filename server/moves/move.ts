@@ -5,13 +5,11 @@ import {getHoldExpiry} from '../../domain/rules/booking';
 import type {Interval} from '../../domain/rules/time';
 import {getPlayerBooking} from '../bookings/access';
 import {assertWithinDeadline} from '../bookings/cancel';
-import {
-  assertNoDeletionRequest,
-  assertWithinHoldLimits,
-} from '../bookings/holdLimits';
+import {assertWithinHoldLimits} from '../bookings/holdLimits';
 import type {BookingRecord, BookingSchedule} from '../bookings/queries';
 import {quoteSchedule} from '../bookings/quote';
 import type {DataContext, ServerContext} from '../context';
+import {assertNoDeletionRequest} from '../deletion/access';
 import {ApiError} from '../http/apiError';
 import {getCheckoutOrder} from '../payments/checkout';
 import {listReservations} from '../reservations/queries';

@@ -1,8 +1,4 @@
-import type {
-  Notification,
-  notificationRoutes,
-} from '../../domain/api/notifications';
-import {toIso} from '../../domain/rules/time';
+import type {notificationRoutes} from '../../domain/api/notifications';
 import {createNotFoundError} from '../http/apiError';
 import type {Handlers} from '../http/handler';
 import {buildPage, mapPage, parseCursor} from '../http/paging';
@@ -12,25 +8,8 @@ import {
   listNotifications,
   markAllNotificationsRead,
   saveNotificationRead,
-  type NotificationRow,
 } from './queries';
-
-function toNotification(row: NotificationRow): Notification {
-  const {id, userId, type, audience, bookingId, title, body} = row;
-  const slot = row.slot === null ? null : JSON.parse(row.slot);
-  return {
-    id,
-    userId,
-    type,
-    audience,
-    bookingId,
-    slot,
-    title,
-    body,
-    read: row.read === 1,
-    sendAt: toIso(row.sendAt),
-  };
-}
+import {toNotificationResponse} from './response';
 
 export const notificationHandlers: Handlers<typeof notificationRoutes> = {
   listNotifications({db, clock}, {caller, query: {cursor, limit}}) {
@@ -44,7 +23,7 @@ export const notificationHandlers: Handlers<typeof notificationRoutes> = {
     });
     const page = buildPage(rows, limit, row => [row.sequence]);
     return {
-      ...mapPage(page, toNotification),
+      ...mapPage(page, toNotificationResponse),
       unreadCount: countUnreadNotifications(db, caller.id, now),
     };
   },
@@ -56,7 +35,7 @@ export const notificationHandlers: Handlers<typeof notificationRoutes> = {
         throw createNotFoundError('Notification', params.id);
       }
       saveNotificationRead(db, row.id, body.read);
-      return {...toNotification(row), read: body.read};
+      return {...toNotificationResponse(row), read: body.read};
     }),
 
   markAllNotificationsRead: ({db, clock}, {caller}) =>

@@ -1,23 +1,8 @@
 import type {paymentRoutes} from '../../domain/api/payments';
-import type {DataContext} from '../context';
 import {ApiError} from '../http/apiError';
 import type {Handlers} from '../http/handler';
-import {recordRefundEvent} from '../refunds/settle';
-import type {GatewayEvent} from '../vendors/gateway';
-import {recordAttempt} from './attempts';
 import {getCheckoutOrder} from './checkout';
-import {findPaymentByOrder} from './queries';
-
-function recordEvent(context: DataContext, event: GatewayEvent): void {
-  if (event.kind === 'refund') {
-    recordRefundEvent(context, event.reference, event.outcome);
-  } else if (event.kind === 'payment') {
-    const payment = findPaymentByOrder(context.db, event);
-    if (payment) {
-      recordAttempt(context, payment, event.attempt, 'webhook');
-    }
-  }
-}
+import {recordGatewayEvent} from './webhook';
 
 export const paymentHandlers: Handlers<typeof paymentRoutes> = {
   payBooking: (context, {caller, params}) =>
@@ -34,7 +19,7 @@ export const paymentHandlers: Handlers<typeof paymentRoutes> = {
         'X-Gateway-Signature does not match the body',
       );
     }
-    await context.db.write(() => recordEvent(context, event));
+    await context.db.write(() => recordGatewayEvent(context, event));
     return {received: true};
   },
 };

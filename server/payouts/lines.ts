@@ -1,33 +1,9 @@
 import type {Page, PageQuery} from '../../domain/api/fields';
 import type {PayoutLine} from '../../domain/api/ownerReports';
-import {toIso, toIsoRange, toIstDate} from '../../domain/rules/time';
 import type {Database} from '../db/database';
 import {buildPage, mapPage, parseCursor} from '../http/paging';
-import {
-  listPayoutLines,
-  type PayoutFilter,
-  type PayoutLineRecord,
-} from './queries';
-
-function toPayoutLine(record: PayoutLineRecord): PayoutLine {
-  const {payoutReference, paidOutAt, paidAmount, refundedAmount} = record;
-  return {
-    bookingId: record.bookingId,
-    code: record.code,
-    turfName: record.turfName,
-    playerName: record.playerName,
-    gridDate: toIstDate(record.gridDay),
-    status: record.status,
-    paidAmount,
-    refundedAmount,
-    amount: paidAmount - refundedAmount,
-    payout:
-      payoutReference === null || paidOutAt === null
-        ? null
-        : {reference: payoutReference, paidAt: toIso(paidOutAt)},
-    ...toIsoRange(record),
-  };
-}
+import {listPayoutLines, type PayoutFilter} from './queries';
+import {toPayoutLineResponse} from './response';
 
 export function getPayoutPage(
   db: Database,
@@ -46,6 +22,6 @@ export function getPayoutPage(
   });
   return mapPage(
     buildPage(records, limit, ({start, rowNumber}) => [start, rowNumber]),
-    toPayoutLine,
+    toPayoutLineResponse,
   );
 }

@@ -1,10 +1,9 @@
 import type {Review} from '../../domain/api/reviews';
-import {toIso, toIsoOrNull} from '../../domain/rules/time';
 import type {Database} from '../db/database';
 
 const STAR_VALUES = [1, 2, 3, 4, 5];
 
-interface ReviewRow extends Omit<Review, 'createdAt' | 'editedAt'> {
+export interface ReviewRow extends Omit<Review, 'createdAt' | 'editedAt'> {
   sequence: number;
   createdAt: number;
   editedAt: number | null;
@@ -17,37 +16,18 @@ const SELECT_REVIEWS = `
          booking_id AS bookingId, stars, text, reviews.created_at AS createdAt, edited_at AS editedAt
   FROM reviews LEFT JOIN users ON users.id = player_id`;
 
-export function toReview(row: ReviewRow): Review {
-  return {
-    id: row.id,
-    turfId: row.turfId,
-    playerId: row.playerId,
-    authorName: row.authorName,
-    bookingId: row.bookingId,
-    stars: row.stars,
-    text: row.text,
-    createdAt: toIso(row.createdAt),
-    editedAt: toIsoOrNull(row.editedAt),
-  };
-}
-
-export function findReview(db: Database, reviewId: string): Review | undefined {
-  const row = db.get<ReviewRow>(
-    `${SELECT_REVIEWS} WHERE reviews.id = ?`,
-    reviewId,
-  );
-  return row && toReview(row);
+export function findReview(
+  db: Database,
+  reviewId: string,
+): ReviewRow | undefined {
+  return db.get(`${SELECT_REVIEWS} WHERE reviews.id = ?`, reviewId);
 }
 
 export function findBookingReview(
   db: Database,
   bookingId: string,
-): Review | null {
-  const row = db.get<ReviewRow>(
-    `${SELECT_REVIEWS} WHERE booking_id = ?`,
-    bookingId,
-  );
-  return row ? toReview(row) : null;
+): ReviewRow | undefined {
+  return db.get(`${SELECT_REVIEWS} WHERE booking_id = ?`, bookingId);
 }
 
 export function listVisibleReviews(

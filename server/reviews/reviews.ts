@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import type {Review, ReviewContent} from '../../domain/api/reviews';
+import type {ReviewContent} from '../../domain/api/reviews';
 import {getPlayerBooking} from '../bookings/access';
 import type {DataContext} from '../context';
 import type {Database} from '../db/database';
@@ -11,13 +11,14 @@ import {
   findReview,
   insertReview,
   saveReviewEdit,
+  type ReviewRow,
 } from './queries';
 
 function getOwnReview(
   db: Database,
   playerId: string,
   reviewId: string,
-): Review {
+): ReviewRow {
   const review = findReview(db, reviewId);
   if (review?.playerId !== playerId) {
     throw createNotFoundError('Review', reviewId);
@@ -29,7 +30,7 @@ export function createReview(
   context: DataContext,
   playerId: string,
   {bookingId, stars, text = null}: ReviewContent & {bookingId: string},
-): Review {
+): ReviewRow {
   const {db, clock} = context;
   const {turfId, ownerId, status} = getPlayerBooking(
     context,
@@ -72,7 +73,7 @@ export function updateReview(
   playerId: string,
   reviewId: string,
   edit: Partial<ReviewContent>,
-): Review {
+): ReviewRow {
   saveReviewEdit(db, {
     ...getOwnReview(db, playerId, reviewId),
     ...edit,

@@ -2,7 +2,8 @@ import type {reviewRoutes} from '../../domain/api/reviews';
 import type {Handlers} from '../http/handler';
 import {buildPage, mapPage, parseCursor} from '../http/paging';
 import {getPublishedTurf} from '../turfs/access';
-import {listStarCounts, listVisibleReviews, toReview} from './queries';
+import {listStarCounts, listVisibleReviews} from './queries';
+import {toReviewResponse} from './response';
 import {
   createReview,
   deleteReview,
@@ -16,14 +17,21 @@ export const reviewHandlers: Handlers<typeof reviewRoutes> = {
     const [beforeSequence] = parseCursor(cursor, [Number.MAX_SAFE_INTEGER]);
     const rows = listVisibleReviews(db, {turfId, beforeSequence, limit});
     const page = buildPage(rows, limit, row => [row.sequence]);
-    return {...mapPage(page, toReview), starCounts: listStarCounts(db, turfId)};
+    return {
+      ...mapPage(page, toReviewResponse),
+      starCounts: listStarCounts(db, turfId),
+    };
   },
 
   createReview: (context, {caller, body}) =>
-    context.db.write(() => createReview(context, caller.id, body)),
+    context.db.write(() =>
+      toReviewResponse(createReview(context, caller.id, body)),
+    ),
 
   updateReview: (context, {caller, params, body}) =>
-    context.db.write(() => updateReview(context, caller.id, params.id, body)),
+    context.db.write(() =>
+      toReviewResponse(updateReview(context, caller.id, params.id, body)),
+    ),
 
   deleteReview: ({db}, {caller, params}) =>
     db.write(() => deleteReview(db, caller.id, params.id)),

@@ -1,4 +1,3 @@
-import type {FreeTime} from '../../domain/api/turfs';
 import {quoteRun} from '../../domain/rules/availability';
 import {getGridDayStart, getGridInterval} from '../../domain/rules/slots';
 import {
@@ -6,8 +5,6 @@ import {
   HOUR_MS,
   MINUTE_MS,
   getDayStart,
-  toIso,
-  toIstDate,
   type Interval,
 } from '../../domain/rules/time';
 import type {Database} from '../db/database';
@@ -32,22 +29,6 @@ export interface FreeRun extends Interval {
   sport: string;
   dayStart: number;
   amount: number;
-}
-
-export function toFreeTime({
-  sport,
-  start,
-  end,
-  dayStart,
-  amount,
-}: FreeRun): FreeTime {
-  return {
-    sport,
-    start: toIso(start),
-    end: toIso(end),
-    gridDate: toIstDate(dayStart),
-    amount,
-  };
 }
 
 /** The run at `start` in the cheapest sport that can be held. */

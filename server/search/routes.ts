@@ -1,44 +1,19 @@
-import type {TurfPin, searchRoutes} from '../../domain/api/search';
+import type {searchRoutes} from '../../domain/api/search';
 import type {turfRoutes} from '../../domain/api/turfs';
-import type {Bounds} from '../../domain/rules/geo';
 import {parseIstDateTime, toIstClock, toIstDate} from '../../domain/rules/time';
 import type {Handlers} from '../http/handler';
 import {
   getAvailabilityEntry,
   getAvailabilityIndex,
 } from '../reservations/availabilityIndex';
-import type {TurfIndex} from '../turfs/turfIndex';
-import {serialiseCardPage} from './cards';
-import {
-  createRunSearch,
-  findOffer,
-  matchesFilter,
-  parseFilters,
-  type TurfFilter,
-} from './filters';
-import {toFreeTime} from './freeRuns';
+import {createRunSearch, parseFilters} from './filters';
 import {listAlternativeStarts, listNearestRuns} from './nearestTimes';
-import {listPointsInBounds, visitInSlices} from './scans';
+import {listPins} from './pins';
+import {serialiseCardPage, toFreeTimeResponse} from './response';
 import {searchTurfs} from './search';
 
 type SearchRoutes = typeof searchRoutes &
   Pick<typeof turfRoutes, 'listFreeTimes'>;
-
-async function listPins(
-  index: TurfIndex,
-  filter: TurfFilter,
-  bounds: Bounds,
-): Promise<TurfPin[]> {
-  const pins: TurfPin[] = [];
-  await visitInSlices(listPointsInBounds(index, bounds), ({item: entry}) => {
-    const offer = matchesFilter(filter, entry) && findOffer(filter, entry);
-    if (offer) {
-      const {id, name, lat, lng} = entry.turf;
-      pins.push({id, name, lat, lng, amount: offer.amount});
-    }
-  });
-  return pins;
-}
 
 export const searchHandlers: Handlers<SearchRoutes> = {
   async searchTurfs(context, {caller, query}) {
@@ -85,6 +60,6 @@ export const searchHandlers: Handlers<SearchRoutes> = {
     const filter = parseFilters(context, caller.id, query);
     const search = {...createRunSearch(filter, entry), pitchId: query.pitchId};
     const runs = listNearestRuns(search, query.near ?? filter.now);
-    return {items: runs.map(toFreeTime), nextCursor: null};
+    return {items: runs.map(toFreeTimeResponse), nextCursor: null};
   },
 };

@@ -1,51 +1,22 @@
-import type {SlotAlert, slotAlertRoutes} from '../../domain/api/slotAlerts';
-import {toIso} from '../../domain/rules/time';
-import {createNotFoundError} from '../http/apiError';
+import type {slotAlertRoutes} from '../../domain/api/slotAlerts';
 import type {Handlers} from '../http/handler';
 import {mapPage, slicePage} from '../http/paging';
-import {
-  deleteAlertRow,
-  listWaitingAlerts,
-  type SlotAlertRecord,
-} from './queries';
-import {createSlotAlert} from './slotAlerts';
-
-function toSlotAlert({
-  id,
-  turfId,
-  turfName,
-  sport,
-  start,
-  end,
-  createdAt,
-}: SlotAlertRecord): SlotAlert {
-  return {
-    id,
-    turfId,
-    turfName,
-    sport,
-    start: toIso(start),
-    end: toIso(end),
-    createdAt: toIso(createdAt),
-  };
-}
+import {listWaitingAlerts} from './queries';
+import {toSlotAlertResponse} from './response';
+import {createSlotAlert, deleteSlotAlert} from './slotAlerts';
 
 export const slotAlertHandlers: Handlers<typeof slotAlertRoutes> = {
   createSlotAlert: (context, {caller, body}) =>
     context.db.write(() =>
-      toSlotAlert(createSlotAlert(context, caller.id, body)),
+      toSlotAlertResponse(createSlotAlert(context, caller.id, body)),
     ),
 
   listSlotAlerts: ({db, clock}, {caller, query}) =>
     mapPage(
       slicePage(listWaitingAlerts(db, caller.id, clock.now()), query),
-      toSlotAlert,
+      toSlotAlertResponse,
     ),
 
   deleteSlotAlert: ({db}, {caller, params}) =>
-    db.write(() => {
-      if (!deleteAlertRow(db, caller.id, params.id)) {
-        throw createNotFoundError('Slot alert', params.id);
-      }
-    }),
+    db.write(() => deleteSlotAlert(db, caller.id, params.id)),
 };

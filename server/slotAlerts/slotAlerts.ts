@@ -10,7 +10,8 @@ import {LIMITS} from '../../domain/rules/limits';
 import {toIso, toIstDate} from '../../domain/rules/time';
 import {createRejectionError, isSameRun} from '../bookings/quote';
 import type {DataContext} from '../context';
-import {ApiError} from '../http/apiError';
+import type {Database} from '../db/database';
+import {ApiError, createNotFoundError} from '../http/apiError';
 import {processDueRows} from '../jobs/job';
 import {notifyUser} from '../notifications/notify';
 import {listReservations} from '../reservations/queries';
@@ -72,6 +73,16 @@ export function createSlotAlert(
   };
   insertAlert(db, alert);
   return alert;
+}
+
+export function deleteSlotAlert(
+  db: Database,
+  playerId: string,
+  alertId: string,
+): void {
+  if (!deleteAlertRow(db, playerId, alertId)) {
+    throw createNotFoundError('Slot alert', alertId);
+  }
 }
 
 function notifyRunFree(

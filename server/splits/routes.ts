@@ -1,29 +1,9 @@
-import type {Split, splitRoutes} from '../../domain/api/splits';
-import {buildShares} from '../../domain/rules/split';
+import type {splitRoutes} from '../../domain/api/splits';
 import {getPlayerBooking} from '../bookings/access';
-import type {BookingRecord} from '../bookings/queries';
-import type {ServerContext} from '../context';
 import type {Handlers} from '../http/handler';
-import {
-  deleteSplit,
-  findSplitByBooking,
-  getSplitDefaults,
-  type SplitRecord,
-} from './queries';
-import {markShare, saveSplit} from './service';
-import {getSplitUrl} from './urls';
-
-function toSplit(
-  {publicUrl}: ServerContext,
-  booking: BookingRecord,
-  {token, upiId, players}: SplitRecord,
-): Split {
-  return {
-    url: getSplitUrl(publicUrl, token),
-    upiId,
-    shares: buildShares(booking, players),
-  };
-}
+import {deleteSplit, findSplitByBooking, getSplitDefaults} from './queries';
+import {toSplitResponse} from './response';
+import {markShare, saveSplit} from './splits';
 
 export const splitHandlers: Handlers<typeof splitRoutes> = {
   saveSplit: (context, {caller, params, body}) =>
@@ -33,7 +13,7 @@ export const splitHandlers: Handlers<typeof splitRoutes> = {
         ...body,
         organiserId: caller.id,
       });
-      return toSplit(context, booking, split);
+      return toSplitResponse(context, booking, split);
     }),
 
   getSplit(context, {caller, params}) {
@@ -41,7 +21,7 @@ export const splitHandlers: Handlers<typeof splitRoutes> = {
     const booking = getPlayerBooking(context, caller.id, params.id);
     const split = findSplitByBooking(db, booking.id, clock.now());
     return {
-      split: split ? toSplit(context, booking, split) : null,
+      split: split ? toSplitResponse(context, booking, split) : null,
       defaults: getSplitDefaults(db, caller.id),
     };
   },
@@ -50,7 +30,7 @@ export const splitHandlers: Handlers<typeof splitRoutes> = {
     context.db.write(() => {
       const booking = getPlayerBooking(context, caller.id, params.id);
       const split = markShare(context, booking, params.index, body.paid);
-      return toSplit(context, booking, split);
+      return toSplitResponse(context, booking, split);
     }),
 
   deleteSplit: (context, {caller, params}) =>

@@ -6,9 +6,9 @@ import {
   type Pitch,
   type PriceBand,
 } from '../../domain/rules/schedule';
-import {assertNoDeletionRequest} from '../bookings/holdLimits';
 import type {DataContext} from '../context';
 import type {Database} from '../db/database';
+import {assertNoDeletionRequest} from '../deletion/access';
 import {ApiError, createFieldsError} from '../http/apiError';
 import {getGazetteer} from '../places/gazetteer';
 import {listAllSports} from '../sports/queries';

@@ -6,22 +6,22 @@ import {addTurfPhoto} from '../photos/upload';
 import {getOwnedTurf} from './access';
 import {createTurf, deleteTurf, updateTurf} from './ownerTurfs';
 import {listOwnedTurfs} from './queries';
-import {toTurfView} from './views';
+import {toTurfResponse} from './response';
 
 export const ownerTurfHandlers: Handlers<typeof ownerTurfRoutes> = {
   listOwnerTurfs: ({db, publicUrl}, {caller, query}) =>
     mapPage(slicePage(listOwnedTurfs(db, caller.id), query), turf =>
-      toTurfView(publicUrl, turf),
+      toTurfResponse(publicUrl, turf),
     ),
 
   getOwnerTurf: ({db, publicUrl}, {caller, params}) =>
-    toTurfView(publicUrl, getOwnedTurf(db, caller.id, params.id)),
+    toTurfResponse(publicUrl, getOwnedTurf(db, caller.id, params.id)),
 
   async createTurf(context, {caller, body}) {
     const turf = await context.db.write(() =>
       createTurf(context, caller.id, body),
     );
-    return toTurfView(context.publicUrl, turf);
+    return toTurfResponse(context.publicUrl, turf);
   },
 
   async updateTurf(context, {caller, params, body}) {
@@ -29,7 +29,7 @@ export const ownerTurfHandlers: Handlers<typeof ownerTurfRoutes> = {
       updateTurf(context, caller.id, params.id, body),
     );
     await deletePhotoFiles(context.photoDirectory, removedPhotoIds);
-    return {...toTurfView(context.publicUrl, turf), ...stranded};
+    return {...toTurfResponse(context.publicUrl, turf), ...stranded};
   },
 
   async deleteTurf({db, photoDirectory}, {caller, params}) {
@@ -43,6 +43,6 @@ export const ownerTurfHandlers: Handlers<typeof ownerTurfRoutes> = {
       {ownerId: caller.id, turfId: params.id, uploadId: query.uploadId},
       httpRequest,
     );
-    return toTurfView(context.publicUrl, turf);
+    return toTurfResponse(context.publicUrl, turf);
   },
 };

@@ -11,7 +11,7 @@ import {
 } from '../reservations/availabilityIndex';
 import {listActiveSports} from '../sports/queries';
 import {getPublishedTurf} from './access';
-import {toTurfView} from './views';
+import {toTurfResponse} from './response';
 
 type TurfRoutes = Omit<typeof turfRoutes, 'listFreeTimes'> &
   Pick<typeof catalogRoutes, 'listSports'>;
@@ -21,7 +21,7 @@ export const turfHandlers: Handlers<TurfRoutes> = {
 
   getTurf({db, publicUrl}, {params}) {
     const turf = getPublishedTurf(db, params.id);
-    return {...toTurfView(publicUrl, turf), lat: turf.lat, lng: turf.lng};
+    return {...toTurfResponse(publicUrl, turf), lat: turf.lat, lng: turf.lng};
   },
 
   getSlots({db, clock}, {params, query: {date, sport}}) {

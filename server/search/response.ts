@@ -1,9 +1,26 @@
 import type {Page} from '../../domain/api/fields';
 import type {FreeTime, TurfCard} from '../../domain/api/turfs';
-import {toTurfCard} from '../turfs/views';
+import {toIso, toIstDate} from '../../domain/rules/time';
+import {toTurfCardResponse} from '../turfs/response';
 import {createRunSearch, type TurfFilter} from './filters';
-import {listSuggestedRuns, toFreeTime} from './freeRuns';
+import {listSuggestedRuns, type FreeRun} from './freeRuns';
 import type {SearchResult} from './search';
+
+export function toFreeTimeResponse({
+  sport,
+  start,
+  end,
+  dayStart,
+  amount,
+}: FreeRun): FreeTime {
+  return {
+    sport,
+    start: toIso(start),
+    end: toIso(end),
+    gridDate: toIstDate(dayStart),
+    amount,
+  };
+}
 
 /** A card's times are all for one sport: the one searched for, or else the turf's first. */
 function listCardTimes(
@@ -17,7 +34,7 @@ function listCardTimes(
   const sport = run?.sport ?? filter.sport ?? entry.turf.sports[0];
   const search = createRunSearch(filter, entry, sport);
   return listSuggestedRuns(search, run?.start ?? filter.now, count).map(
-    toFreeTime,
+    toFreeTimeResponse,
   );
 }
 
@@ -30,10 +47,12 @@ export function serialiseCardPage(
 ): Buffer {
   const cards = items.map(result => {
     const {entry, distanceKm, run} = result;
-    entry.cardJson ??= JSON.stringify(toTurfCard(publicUrl, entry.turf));
+    entry.cardJson ??= JSON.stringify(
+      toTurfCardResponse(publicUrl, entry.turf),
+    );
     const searchFields: Partial<TurfCard> = {
       distanceKm: Math.round(distanceKm * 100) / 100,
-      match: run && toFreeTime(run),
+      match: run && toFreeTimeResponse(run),
       freeTimes: listCardTimes(filter, result, freeTimeCount),
     };
     return `${entry.cardJson.slice(0, -1)},${JSON.stringify(searchFields).slice(1)}`;

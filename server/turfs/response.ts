@@ -5,7 +5,7 @@ import {getCoverPhotoUrl, getPhotoUrl} from '../photos/urls';
 import type {PublishedTurf} from './publishedTurf';
 import type {TurfRecord} from './queries';
 
-export function toTurfView(
+export function toTurfResponse(
   publicUrl: string,
   {photoIds, createdAt, ...fields}: TurfRecord,
 ): OwnerTurf {
@@ -17,7 +17,10 @@ export function toTurfView(
   };
 }
 
-export function toTurfCard(publicUrl: string, turf: PublishedTurf): TurfCard {
+export function toTurfCardResponse(
+  publicUrl: string,
+  turf: PublishedTurf,
+): TurfCard {
   return {
     id: turf.id,
     name: turf.name,

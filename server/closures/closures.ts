@@ -15,23 +15,21 @@ import {
   saveCounterCancellation,
   type BlockRecord,
 } from '../blocks/queries';
-import {toBlockResponse} from '../blocks/response';
 import {getBooking} from '../bookings/access';
 import {cancelBooking} from '../bookings/cancel';
 import {describeBooking, notifyPlayer} from '../bookings/messages';
 import type {BookingRecord} from '../bookings/queries';
 import type {DataContext} from '../context';
-import type {Database} from '../db/database';
 import {voidPendingMove} from '../moves/queries';
 import {
   listBookingsMovingInto,
   listOverlappingBookings,
 } from '../ownerBookings/queries';
-import {toOwnerBookingResponse} from '../ownerBookings/response';
 import {listReservations} from '../reservations/queries';
 import {getOwnedTurf} from '../turfs/access';
 import type {TurfRecord} from '../turfs/queries';
 import {findClosure, insertClosure, type ClosureRecord} from './queries';
+import {toClosureImpactResponse} from './response';
 
 type ClosureRequest = BlockRequest & {id: string};
 
@@ -73,24 +71,6 @@ function findAffectedRecords(
 
 function countHolds({holds, movingBookings}: AffectedRecords): number {
   return holds.length + movingBookings.length;
-}
-
-function toImpactResponse(
-  db: Database,
-  {
-    bookings,
-    counterBookings,
-    holdCount,
-  }: Pick<AffectedRecords, 'bookings' | 'counterBookings'> & {
-    holdCount: number;
-  },
-): ClosureImpact {
-  return {
-    bookings: bookings.map(booking => toOwnerBookingResponse(db, booking)),
-    refundAmount: bookings.reduce((total, {amount}) => total + amount, 0),
-    holdCount,
-    counterBookings: counterBookings.map(toBlockResponse),
-  };
 }
 
 function rejectPendingMove(context: DataContext, booking: BookingRecord): void {
@@ -139,7 +119,10 @@ export function previewClosure(
   const {db} = context;
   const turf = getOwnedTurf(db, ownerId, turfId);
   const affected = findAffectedRecords(context, turf, target);
-  return toImpactResponse(db, {...affected, holdCount: countHolds(affected)});
+  return toClosureImpactResponse(db, {
+    ...affected,
+    holdCount: countHolds(affected),
+  });
 }
 
 function applyClosure(
@@ -184,7 +167,7 @@ export function createClosure(
     findClosure(db, turfId, id) ??
     applyClosure(context, turf, {...request, id});
   assertSameTarget(closure, request);
-  return toImpactResponse(db, {
+  return toClosureImpactResponse(db, {
     bookings: closure.bookingIds.map(bookingId =>
       getBooking(context, bookingId),
     ),

@@ -1,0 +1,26 @@
+import type {ClosureImpact} from '../../domain/api/ownerCalendar';
+import type {BlockRecord} from '../blocks/queries';
+import {toBlockResponse} from '../blocks/response';
+import type {BookingRecord} from '../bookings/queries';
+import type {Database} from '../db/database';
+import {toOwnerBookingResponse} from '../ownerBookings/response';
+
+export function toClosureImpactResponse(
+  db: Database,
+  {
+    bookings,
+    counterBookings,
+    holdCount,
+  }: {
+    bookings: BookingRecord[];
+    counterBookings: BlockRecord[];
+    holdCount: number;
+  },
+): ClosureImpact {
+  return {
+    bookings: bookings.map(booking => toOwnerBookingResponse(db, booking)),
+    refundAmount: bookings.reduce((total, {amount}) => total + amount, 0),
+    holdCount,
+    counterBookings: counterBookings.map(toBlockResponse),
+  };
+}

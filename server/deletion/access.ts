@@ -1,0 +1,15 @@
+import {findUser} from '../account/queries';
+import type {Database} from '../db/database';
+import {ApiError} from '../http/apiError';
+
+export function assertNoDeletionRequest(
+  db: Database,
+  userId: string | null,
+): void {
+  if (findUser(db, userId)?.deletionRequestedAt !== null) {
+    throw new ApiError(
+      'deletion_pending',
+      'The account has a deletion request; withdraw it with DELETE /me/deletion-request',
+    );
+  }
+}

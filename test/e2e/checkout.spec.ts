@@ -60,7 +60,7 @@ test('a device in Los Angeles with a fast clock shows IST and a full countdown',
     path: `turfs/${turf.id}?date=${SATURDAY}`,
     timezoneId: 'America/Los_Angeles',
   });
-  const expectedTime = /Sat 16 Jan.*6:00 – 6:30 am/;
+  const expectedTime = /Sat 16 Jan.*6:00 – 6:30\sam/;
   await getSlot(page, '6:00 am', 'Sat 16 Jan').click();
   await freezeClocks(server, page, 7 * MINUTE_MS);
 

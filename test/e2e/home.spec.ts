@@ -154,7 +154,7 @@ test('the next game opens its booking', async ({
   const page = await openApp({user: player});
 
   await page
-    .getByRole('button', {name: /Next game.*Fri 15 Jan, 7:00 – 8:30 pm/})
+    .getByRole('button', {name: /Next game.*Fri 15 Jan, 7:00 – 8:30\spm/})
     .click();
 
   await expect(page).toHaveURL(`bookings/${booking.id}`);

@@ -96,7 +96,7 @@ test('a player who set an alert books the slot after its player cancels', async 
   await page.getByRole('button', {name: /^Notifications/}).click();
   await page
     .getByRole('main')
-    .getByRole('button', {name: /7:00 – 8:00 pm/})
+    .getByRole('button', {name: /7:00 – 8:00\spm/})
     .click();
   await getButton(page, 'Book').click();
   await getButton(page, 'Pay ₹1,200').click();
@@ -205,7 +205,10 @@ test("last night's remaining slots are reachable after midnight", async ({
 
   await page.getByRole('radio', {name: 'Fri 15 Jan'}).click();
 
-  await expect(page.getByRole('checkbox')).toHaveText([/^1:00 am/, /^1:30 am/]);
+  await expect(page.getByRole('checkbox')).toHaveText([
+    /^1:00\sam/,
+    /^1:30\sam/,
+  ]);
 });
 
 test('a closed day leads to the next open one', async ({

@@ -108,7 +108,7 @@ test('closing earlier lists the bookings after closing and keeps them on the cal
   await pressButton(page, 'Save changes');
 
   const sheet = page.getByRole('dialog', {name: '2 bookings are kept'});
-  await expect(sheet).toContainText(/Test Player.*Fri 15 Jan, 11:00 pm/);
+  await expect(sheet).toContainText(/Test Player.*Fri 15 Jan, 11:00\spm/);
   await expect(sheet).toContainText('Imran');
   await page.goto(`./owner/calendar?date=${FRIDAY}`);
   await expect(

@@ -15,7 +15,7 @@ export const SLOT_APPEARANCES = {
     captionTone: 'warning',
   },
   booked: {
-    classes: 'border-transparent bg-line/60',
+    classes: 'border-transparent bg-line/80',
     timeTone: 'soft',
     captionTone: 'soft',
   },

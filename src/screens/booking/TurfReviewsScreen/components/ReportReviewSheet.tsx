@@ -64,7 +64,7 @@ export function ReportReviewSheet({
             label={option}
             isSelected={option === reason}
             onPress={() => setReason(option)}
-            className="min-w-[40%] grow"
+            className="min-w-[44%] grow"
           />
         ))}
       </View>

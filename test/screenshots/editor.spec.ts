@@ -16,6 +16,13 @@ test('editor steps', async ({openScreen, scenes}) => {
     await captureState(page, `editor-${title.toLowerCase()}`);
     await pressButton(page, 'Back');
   }
+
+  await openStep(page, 'Photos');
+  await captureSheet(page, 'Remove photo 1', 'remove-photo-sheet');
+  await pressButton(page, 'Back');
+  await openStep(page, 'Sports');
+  await page.getByRole('checkbox', {name: 'Football'}).click();
+  await captureState(page, 'remove-sport-sheet');
 });
 
 test('editor prices', async ({openScreen, scenes}) => {
@@ -45,4 +52,8 @@ test('editor for a draft', async ({openScreen, scenes: {draft}}) => {
   await captureState(page, 'editor-draft');
   await captureSheet(page, 'Delete turf', 'delete-turf-sheet');
   await captureSheet(page, 'Publish', 'published-sheet');
+  await pressButton(page, 'Unpublish');
+  await pressButton(page.getByRole('dialog'), 'Unpublish');
+  await page.getByRole('button', {name: 'Got it'}).waitFor();
+  await captureState(page, 'kept-bookings-sheet');
 });

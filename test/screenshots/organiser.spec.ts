@@ -1,5 +1,4 @@
 import {selectPastTab} from '../e2e/support/organiser';
-import {getButton} from '../e2e/support/booking';
 import {captureSheet, captureState} from './support/captureState';
 import {test} from './support/fixtures';
 

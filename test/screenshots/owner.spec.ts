@@ -1,6 +1,7 @@
 import {getButton} from '../e2e/support/ownerCalendar';
 import {captureSheet, captureState} from './support/captureState';
 import {test} from './support/fixtures';
+import {CLOSURE_DATE} from './support/seedScenes';
 
 test('dashboard', async ({openScreen, scenes}) => {
   const page = await openScreen(scenes.owner, 'owner');
@@ -34,6 +35,7 @@ test('counter bookings and blocks', async ({openScreen, scenes}) => {
   await captureState(page, 'counter-sheet');
   const stepButtons = {
     payment: 'Record payment',
+    move: 'Move',
     edit: 'Edit',
     removal: 'Remove',
   };
@@ -62,12 +64,14 @@ test('closure', async ({openScreen, scenes}) => {
 test('closure result', async ({openScreen, scenes: {long}}) => {
   const page = await openScreen(
     long.owner,
-    `owner/turfs/${long.turf.id}/closure?date=2027-01-20`,
+    `owner/turfs/${long.turf.id}/closure?date=${CLOSURE_DATE}`,
   );
   await getButton(page, 'Continue').click();
   await getButton(page, 'Close this time').click();
   await getButton(page, 'Done').waitFor();
   await captureState(page, 'closure-result');
+  await page.goto(`owner/calendar?date=${CLOSURE_DATE}`);
+  await captureSheet(page, 'View', 'call-list-sheet');
 });
 
 test('payouts', async ({openScreen, scenes}) => {

@@ -1,7 +1,7 @@
 import type {Page} from '@playwright/test';
 import {buildTurfPath, getButton} from '../e2e/support/booking';
 import {FRIDAY} from '../support/clock';
-import {captureState} from './support/captureState';
+import {captureSheet, captureState} from './support/captureState';
 import {test} from './support/fixtures';
 
 const REMOTE_POSITION = {lat: 26.9, lng: 70.9};
@@ -81,6 +81,7 @@ test('long names in a booking', async ({openScreen, scenes: {long}}) => {
   await captureState(page, 'long-booking');
   await getButton(page, 'Open').click();
   await captureState(page, 'long-pending-move');
+  await captureSheet(page, 'Discard move', 'discard-move-sheet');
   await page.goto(`checkout/${long.releasedHold.id}`);
   await captureState(page, 'long-ended-hold');
 });

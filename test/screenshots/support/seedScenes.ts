@@ -2,6 +2,7 @@ import {seedDemoData} from '../../../dev/server/demo/seedDemoData';
 import type {Booking} from '../../../domain/api/bookings';
 import {getBody, type ApiClient} from '../../support/apiClient';
 import {SATURDAY, toIstInstant} from '../../support/clock';
+import {bookAtCounter} from '../../support/ownerActions';
 import type {TestServer} from '../../support/server';
 import {
   bookSlots,
@@ -11,6 +12,8 @@ import {
   signInOwner,
   signInUser,
 } from '../../support/serverActions';
+
+export const CLOSURE_DATE = '2027-01-20';
 
 /** In another city, so that it stays out of the demo player's lists. It has no photo or review. */
 const LONG_TURF = {
@@ -89,8 +92,19 @@ async function seedLongNames(server: TestServer) {
       sport: 'football',
     }),
   );
+  await bookAtCounter(owner, turf, {
+    ...buildRange('19:00', '20:00', CLOSURE_DATE),
+    customerPhone: '9876543210',
+  });
   await getBody(player.put(`/favourites/${turf.id}`));
   return {owner, player, turf, lateRange, booking, movedBooking, releasedHold};
+}
+
+async function seedDraft(server: TestServer) {
+  const owner = await signInOwner(server);
+  const turf = await createTurf(owner, DRAFT_TURF);
+  await bookAtCounter(owner, turf, buildRange('19:00', '20:00'));
+  return turf;
 }
 
 /** The demo data, plus the users and records that only screenshots need. */
@@ -128,7 +142,7 @@ export async function seedScenes(server: TestServer) {
     },
     payer: await signInUser(server, {name: 'Asha Rao'}),
     newUser: await signInOwner(server, {name: 'Kabir Shah'}),
-    draft: await createTurf(await signInOwner(server), DRAFT_TURF),
+    draft: await seedDraft(server),
     long: await seedLongNames(server),
   };
 }

@@ -51,6 +51,7 @@ export function ItemList<Item extends {id: string}>({
   return (
     <FlashList
       ref={listRef}
+      tabIndex={0}
       data={items}
       renderItem={renderItem}
       keyExtractor={getItemId}

@@ -28,7 +28,8 @@ export function EmptyState({
   const isShortWindow = useIsShortWindow();
   useAnnouncement(isError ? title : undefined);
   return (
-    <View className={`items-center gap-4 ${isShortWindow ? 'py-2' : 'py-8'}`}>
+    <View
+      className={`items-center ${isShortWindow ? 'gap-2 py-1' : 'gap-4 py-8'}`}>
       <Drawing
         subject={icon}
         isLit={!isError}

@@ -23,7 +23,7 @@ function activateControl(event: KeyboardEvent): void {
 
 /** A browser downloads a font at its first use, which fails if the network has dropped by then. */
 function loadFonts(): void {
-  document.fonts.forEach(font => void Promise.allSettled([font.load()]));
+  void Promise.allSettled(Array.from(document.fonts, font => font.load()));
 }
 
 /** Call it once, before the app renders in a browser. */

@@ -40,7 +40,6 @@ export function PayoutAccount(): ReactNode {
         {user.payoutUpiId ? (
           <Card isPadded={false} className="px-4 py-1">
             <ListRow
-              icon={Bank}
               title={t('payouts.upi.current')}
               description={user.payoutUpiId}
               onPress={openSheet}

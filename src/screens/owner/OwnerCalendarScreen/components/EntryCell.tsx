@@ -108,8 +108,11 @@ export const EntryCell = memo(function EntryCellContent({
       style={{top, height}}>
       {Array.from({length: captionCount}, (_, index) => (
         <View key={index} className="flex-1">
-          <View className="flex-row items-center justify-between gap-1">
-            <AppText variant={isNarrow ? 'small' : 'label'} {...LINE_PROPS}>
+          <View className="flex-row justify-between gap-1">
+            <AppText
+              variant={isNarrow ? 'small' : 'label'}
+              {...LINE_PROPS}
+              numberOfLines={height > 2 * ROW_HEIGHT ? 2 : 1}>
               {title}
             </AppText>
             <Icon glyph={isWeekly ? Repeat : icon} size={16} color={tone} />

@@ -126,6 +126,8 @@ export async function seedScenes(server: TestServer) {
     player.get(`/turfs/${arena.id}/free-times?${freeTimeQuery}`),
   );
   const [{start, end}] = freeTimes.items;
+  const payer = await signInUser(server, {name: 'Asha Rao'});
+  await getBody(payer.put(`/favourites/${arena.id}`));
 
   return {
     player,
@@ -140,7 +142,7 @@ export async function seedScenes(server: TestServer) {
       reviewed: past.find(({review}) => review)!.id,
       cancelled: past.find(({cancelledBy}) => cancelledBy === 'owner')!.id,
     },
-    payer: await signInUser(server, {name: 'Asha Rao'}),
+    payer,
     newUser: await signInOwner(server, {name: 'Kabir Shah'}),
     draft: await seedDraft(server),
     long: await seedLongNames(server),

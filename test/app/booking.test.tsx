@@ -42,7 +42,7 @@ describe('payment sheet', () => {
   async function openPaymentSheet() {
     const {server, player, turf} = await setUpVenue();
     const hold = await getBody(requestHold(player, turf, EVENING));
-    const phone = await renderApp(server, {
+    const device = await renderApp(server, {
       user: player,
       path: `checkout/${hold.id}`,
       adapters: {PaymentSheet},
@@ -54,7 +54,7 @@ describe('payment sheet', () => {
       server,
       player,
       turf,
-      phone,
+      device,
       hold,
       code,
       orderId: payment.gatewayOrderId,
@@ -80,18 +80,18 @@ describe('payment sheet', () => {
   });
 
   test('leads back to the payment being checked after the app is killed', async () => {
-    const {phone} = await openPaymentSheet();
+    const {device} = await openPaymentSheet();
 
-    phone.restartApp();
+    device.restartApp();
 
     expect(await screen.findByText('Checking your payment')).toBeOnTheScreen();
   });
 
-  test('leaves a note on Home at the next launch once it is closed', async () => {
-    const {phone, turf} = await openPaymentSheet();
+  test('shows the pending payment on Home at the next launch once it is closed', async () => {
+    const {device, turf} = await openPaymentSheet();
     fireEvent.press(screen.getByText(SHEET_BUTTON));
 
-    phone.restartApp();
+    device.restartApp();
 
     expect(
       await screen.findByText(`Checking payment · ${turf.name}`),
@@ -99,7 +99,7 @@ describe('payment sheet', () => {
   });
 
   test('keeps a retried payment as being checked after another order is opened', async () => {
-    const {server, player, turf, phone, hold, orderId} =
+    const {server, player, turf, device, hold, orderId} =
       await openPaymentSheet();
     await server.gateway.payOrder(orderId, {status: 'failed'});
     fireEvent.press(screen.getByText(SHEET_BUTTON));
@@ -108,11 +108,11 @@ describe('payment sheet', () => {
     const otherHold = await getBody(
       requestHold(player, turf, buildRange('17:00', '18:00')),
     );
-    phone.restartApp(`checkout/${otherHold.id}`);
+    device.restartApp(`checkout/${otherHold.id}`);
     fireEvent.press(await screen.findByText('Pay ₹1,200'));
     await screen.findByText(SHEET_BUTTON);
 
-    phone.restartApp(`checkout/${hold.id}`);
+    device.restartApp(`checkout/${hold.id}`);
 
     expect(await screen.findByText('Checking your payment')).toBeOnTheScreen();
   });

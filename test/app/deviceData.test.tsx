@@ -14,7 +14,7 @@ import {setUpServer, setUpVenue} from '../support/serverFixture';
 import {setAirplaneMode} from './support/network';
 import {renderApp} from './support/renderApp';
 import {signIn, signOut} from './support/signInSteps';
-import {readStoredText, waitUntilStored} from './support/storedText';
+import {readStoredText, waitForStoredText} from './support/storedText';
 
 const readDeviceClock = Date.now;
 
@@ -34,15 +34,15 @@ async function setUpCachedBooking() {
     turf,
     buildRange('19:00', '20:00'),
   );
-  const phone = await renderApp(server, {user: player, path: 'profile'});
-  await waitUntilStored(booking.code);
-  await waitFor(() => expect(phone.notifier.scheduled).toHaveLength(1));
-  return {server, player, booking, phone};
+  const device = await renderApp(server, {user: player, path: 'profile'});
+  await waitForStoredText(booking.code);
+  await waitFor(() => expect(device.notifier.scheduled).toHaveLength(1));
+  return {server, player, booking, device};
 }
 
 describe('offline start', () => {
   test('shows the bookings three days after a failed refetch', async () => {
-    const {server, player, booking, phone} = await setUpCachedBooking();
+    const {server, player, booking, device} = await setUpCachedBooking();
     server.frontRouter.get('/bookings', (_request, response) =>
       response.sendStatus(500),
     );
@@ -50,11 +50,11 @@ describe('offline start', () => {
     // The new name marks a write of the cache that follows the failure.
     await player.patch('/me', {name: 'Renamed Player'});
     await queryClient.refetchQueries({queryKey: queryKeys.me});
-    await waitUntilStored('Renamed Player');
+    await waitForStoredText('Renamed Player');
 
     shiftDeviceClock(3 * DAY_MS);
     setAirplaneMode(true);
-    phone.restartApp('bookings');
+    device.restartApp('bookings');
 
     expect(
       await screen.findByText(booking.code, {exact: false}),
@@ -62,11 +62,11 @@ describe('offline start', () => {
     expect(screen.getByText('Offline')).toBeOnTheScreen();
   });
 
-  test('opens a booking that was only ever listed', async () => {
-    const {booking, phone} = await setUpCachedBooking();
+  test('opens a booking that is cached only in a list', async () => {
+    const {booking, device} = await setUpCachedBooking();
 
     setAirplaneMode(true);
-    phone.restartApp(`bookings/${booking.id}`);
+    device.restartApp(`bookings/${booking.id}`);
 
     expect(await screen.findByText(booking.code)).toBeOnTheScreen();
   });
@@ -78,29 +78,29 @@ describe('offline start', () => {
       turf,
       buildRange('19:00', '20:00'),
     );
-    const phone = await renderApp(server, {
+    const device = await renderApp(server, {
       user: player,
       path: `checkout/${booking.id}`,
     });
-    await waitUntilStored(booking.code);
+    await waitForStoredText(booking.code);
     server.frontRouter.get('/bookings', (_request, response) =>
       response.destroy(),
     );
     await server.gateway.payOrder(orderId);
-    await waitUntilStored('"status":"confirmed"');
+    await waitForStoredText('"status":"confirmed"');
 
     setAirplaneMode(true);
-    phone.restartApp(`bookings/${booking.id}`);
+    device.restartApp(`bookings/${booking.id}`);
 
     expect(await screen.findByText(booking.code)).toBeOnTheScreen();
   });
 
   test('keeps a role that is newer than the cached account', async () => {
-    const {phone} = await setUpCachedBooking();
+    const {device} = await setUpCachedBooking();
     setAirplaneMode(true);
     await selectRole('owner');
 
-    phone.restartApp('owner/profile');
+    device.restartApp('owner/profile');
 
     expect(
       await screen.findByRole('radio', {name: 'Turf owner'}),
@@ -109,12 +109,12 @@ describe('offline start', () => {
 
   test('corrects a wrong device clock with the stored offset', async () => {
     shiftDeviceClock(-40 * DAY_MS);
-    const {server, phone} = await setUpCachedBooking();
+    const {server, device} = await setUpCachedBooking();
     setAirplaneMode(true);
     // A killed app loses the offset in memory but not the stored one.
     serverClockStore.getState().offsetMs = 0;
 
-    phone.restartApp('profile');
+    device.restartApp('profile');
 
     await screen.findByText('Offline');
     expect(toIstDate(getServerNow())).toBe(toIstDate(server.clock.now()));
@@ -122,33 +122,33 @@ describe('offline start', () => {
 });
 
 describe('sign-out', () => {
-  test('leaves nothing of the user on the device, even offline', async () => {
-    const {player, booking, phone} = await setUpCachedBooking();
+  test('leaves no user data on the device, even offline', async () => {
+    const {player, booking, device} = await setUpCachedBooking();
     setAirplaneMode(true);
 
     await signOut();
 
-    expect(await phone.secrets.readSecret()).toBeNull();
+    expect(await device.secrets.readSecret()).toBeNull();
     expect(await readStoredText()).not.toMatch(
       new RegExp([player.id, player.name, booking.code].join('|')),
     );
-    await waitFor(() => expect(phone.notifier.scheduled).toEqual([]));
+    await waitFor(() => expect(device.notifier.scheduled).toEqual([]));
   });
 
   describe('ends the session on the server', () => {
     async function setUpSession() {
-      const {server, phone} = await setUpCachedBooking();
-      const {refreshToken} = JSON.parse((await phone.secrets.readSecret())!);
+      const {server, device} = await setUpCachedBooking();
+      const {refreshToken} = JSON.parse((await device.secrets.readSecret())!);
       const expectSessionToEnd = () =>
         waitFor(async () =>
           expect(
             await server.anonymous.post('/auth/refresh', {refreshToken}),
           ).toMatchObject({status: 401}),
         );
-      return {phone, expectSessionToEnd};
+      return {device, expectSessionToEnd};
     }
 
-    test('at once while online', async () => {
+    test('immediately while online', async () => {
       const {expectSessionToEnd} = await setUpSession();
 
       await signOut();
@@ -157,10 +157,10 @@ describe('sign-out', () => {
     });
 
     test('when the network returns, even after a restart', async () => {
-      const {phone, expectSessionToEnd} = await setUpSession();
+      const {device, expectSessionToEnd} = await setUpSession();
       setAirplaneMode(true);
       await signOut();
-      phone.restartApp();
+      device.restartApp();
 
       setAirplaneMode(false);
 
@@ -169,21 +169,21 @@ describe('sign-out', () => {
   });
 
   test("the next user sees none of the previous user's bookings or reminders offline", async () => {
-    const {server, booking, phone} = await setUpCachedBooking();
+    const {server, booking, device} = await setUpCachedBooking();
     const nextPlayer = await signInUser(server, {name: 'Next Player'});
     server.clock.advance(MINUTE_MS);
     await signOut();
-    phone.restartApp();
+    device.restartApp();
     await signIn(server, nextPlayer.phone);
-    await waitUntilStored(nextPlayer.name);
+    await waitForStoredText(nextPlayer.name);
 
     setAirplaneMode(true);
-    phone.restartApp('bookings');
+    device.restartApp('bookings');
 
     await screen.findByText('Offline');
     expect(screen.queryByText(booking.code, {exact: false})).toBeNull();
     expect(await readStoredText()).not.toContain(booking.code);
-    expect(phone.notifier).toMatchObject({scheduled: [], shown: []});
+    expect(device.notifier).toMatchObject({scheduled: [], shown: []});
   });
 
   test('the next sign-in opens Home', async () => {
@@ -199,13 +199,13 @@ describe('sign-out', () => {
 
 describe('crash reports', () => {
   test('carry the user id only while signed in', async () => {
-    const {player, phone} = await setUpCachedBooking();
-    expect(phone.crashReporter.setUserId).toHaveBeenLastCalledWith(player.id);
+    const {player, device} = await setUpCachedBooking();
+    expect(device.crashReporter.setUserId).toHaveBeenLastCalledWith(player.id);
 
     await signOut();
 
     await waitFor(() =>
-      expect(phone.crashReporter.setUserId).toHaveBeenLastCalledWith(null),
+      expect(device.crashReporter.setUserId).toHaveBeenLastCalledWith(null),
     );
   });
 
@@ -218,7 +218,7 @@ describe('crash reports', () => {
     server.frontRouter.get('/me', (_request, response, next) =>
       isResponseMalformed ? response.json({...user, name: null}) : next(),
     );
-    const phone = await renderApp(server, {user: player, path: 'profile'});
+    const device = await renderApp(server, {user: player, path: 'profile'});
     const recoverButton = await screen.findByRole('button', {
       name: 'Try again',
     });
@@ -227,7 +227,7 @@ describe('crash reports', () => {
     fireEvent.press(recoverButton);
 
     expect(await screen.findByText(player.name)).toBeOnTheScreen();
-    expect(phone.crashReporter.reportError).toHaveBeenCalledWith(
+    expect(device.crashReporter.reportError).toHaveBeenCalledWith(
       expect.any(TypeError),
     );
     consoleError.mockRestore();

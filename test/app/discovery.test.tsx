@@ -22,7 +22,7 @@ async function signInOnPhone(user: TestUser) {
   await act(() => beginSession(profile, user.tokens));
 }
 
-test('without a map adapter, the map screen says so and leads to the list', async () => {
+test('without a map adapter, the map screen shows a notice and links to the list', async () => {
   const {server, player, turf} = await setUpVenue();
   await renderApp(server, {user: player, path: 'map'});
   await screen.findByText('The map isn’t available');
@@ -48,7 +48,7 @@ test('a denied location permission is not requested again by Search or a reconne
 
 test('a launch with a stored place does not request the location', async () => {
   const {server, player, turf} = await setUpVenue();
-  const phone = await renderApp(server, {user: player, path: 'notifications'});
+  const device = await renderApp(server, {user: player, path: 'notifications'});
   await screen.findByText('Notifications');
   choosePlace({
     name: 'Indiranagar',
@@ -59,19 +59,19 @@ test('a launch with a stored place does not request the location', async () => {
   // A killed app loses the place in memory but not the stored one.
   usePlaceStore.getState().chosenPlace = null;
 
-  phone.restartApp();
+  device.restartApp();
 
   await screen.findAllByText(turf.name);
-  expect(phone.locator.getPosition).not.toHaveBeenCalled();
+  expect(device.locator.getPosition).not.toHaveBeenCalled();
 });
 
 test('a link to another screen does not request the location', async () => {
   const {server, player} = await setUpVenue();
 
-  const phone = await renderApp(server, {user: player, path: 'notifications'});
+  const device = await renderApp(server, {user: player, path: 'notifications'});
 
   await screen.findByText('Notifications');
-  expect(phone.locator.getPosition).not.toHaveBeenCalled();
+  expect(device.locator.getPosition).not.toHaveBeenCalled();
 });
 
 test('a link received while signed out opens after sign-in, with Home behind it', async () => {

@@ -16,7 +16,7 @@ async function selectCalendarSlot() {
   fireEvent.press(await screen.findByLabelText(/^9:00 – 9:30 am/));
 }
 
-async function pressAndRetry(label: string, urlSuffix: string) {
+async function retryAfterLostResponse(label: string, urlSuffix: string) {
   dropNextResponse(urlSuffix);
   await pressButton(label);
   await screen.findByText(/No connection/);
@@ -28,7 +28,7 @@ test('a retried block succeeds', async () => {
   await pressButton('Block');
   fireEvent.changeText(await screen.findByLabelText('Reason'), 'Repairs');
 
-  await pressAndRetry('Block time', '/blocks');
+  await retryAfterLostResponse('Block time', '/blocks');
 
   expect(await screen.findByText('Time blocked')).toBeOnTheScreen();
 });
@@ -39,7 +39,7 @@ test('a retried weekly booking does not clash with its own weeks', async () => {
   fireEvent.changeText(await screen.findByLabelText('Customer name'), 'Imran');
   fireEvent.press(screen.getByText('Repeat weekly'));
 
-  await pressAndRetry('Book 4 weeks', '/counter-bookings');
+  await retryAfterLostResponse('Book 4 weeks', '/counter-bookings');
 
   expect(await screen.findByText('Booked 4 weeks for Imran')).toBeOnTheScreen();
 });
@@ -51,7 +51,7 @@ test('a retried closure lists the customers to call', async () => {
   await renderApp(server, {user: owner, role: 'owner', path});
   await pressButton('Continue');
 
-  await pressAndRetry('Close this time', '/closures');
+  await retryAfterLostResponse('Close this time', '/closures');
 
   expect(
     await screen.findByLabelText('Move Imran to another time'),

@@ -11,7 +11,7 @@ import {setUpVenue} from '../support/serverFixture';
 import {createFakePushChannel} from './support/fakeAdapters';
 import {setAirplaneMode} from './support/network';
 import {renderApp} from './support/renderApp';
-import {waitUntilStored} from './support/storedText';
+import {waitForStoredText} from './support/storedText';
 
 const EVENING = buildRange('21:00', '22:00');
 const MORNING = buildRange('06:00', '07:00');
@@ -22,17 +22,17 @@ function setUpLiveVenue(clock = '12:00', date = '2027-01-14') {
 }
 
 function waitForFirstInbox() {
-  return waitUntilStored('hasLoadedInbox');
+  return waitForStoredText('hasLoadedInbox');
 }
 
 async function setUpScheduledReminder() {
   const venue = await setUpLiveVenue('15:00', FRIDAY);
   const {server, player, turf} = venue;
   const booking = await bookSlots(server, player, turf, EVENING);
-  const phone = await renderApp(server, {user: player, path: 'profile'});
-  await waitFor(() => expect(phone.notifier.scheduled).toHaveLength(1));
+  const device = await renderApp(server, {user: player, path: 'profile'});
+  await waitFor(() => expect(device.notifier.scheduled).toHaveLength(1));
   await waitForFirstInbox();
-  return {...venue, booking, phone};
+  return {...venue, booking, device};
 }
 
 describe('new notifications', () => {
@@ -54,24 +54,24 @@ describe('new notifications', () => {
   test('one that also arrives by push after a restart is shown once', async () => {
     const {server, player, turf} = await setUpLiveVenue();
     const pushChannel = createFakePushChannel('token');
-    const phone = await renderApp(server, {
+    const device = await renderApp(server, {
       user: player,
       path: 'profile',
       adapters: {pushChannel},
     });
     await waitForFirstInbox();
-    const first = await bookSlots(server, player, turf, MORNING);
-    await waitFor(() => expect(phone.notifier.shown).toHaveLength(1));
+    const firstBooking = await bookSlots(server, player, turf, MORNING);
+    await waitFor(() => expect(device.notifier.shown).toHaveLength(1));
 
-    phone.restartApp('profile');
+    device.restartApp('profile');
     await screen.findByText(player.name);
     pushChannel.deliverMessage((await listInbox(player))[0]);
-    const second = await bookSlots(server, player, turf, EVENING);
+    const secondBooking = await bookSlots(server, player, turf, EVENING);
 
     await waitFor(() =>
-      expect(phone.notifier.shown).toMatchObject([
-        {path: `/bookings/${first.id}`},
-        {path: `/bookings/${second.id}`},
+      expect(device.notifier.shown).toMatchObject([
+        {path: `/bookings/${firstBooking.id}`},
+        {path: `/bookings/${secondBooking.id}`},
       ]),
     );
   });
@@ -100,7 +100,7 @@ describe('new notifications', () => {
     await server.gateway.payOrder(orderId);
 
     const [confirmation] = await listInbox(player);
-    await waitUntilStored(confirmation.id);
+    await waitForStoredText(confirmation.id);
     await screen.findByText(booking.code);
     expect(screen.queryByText(confirmation.body)).toBeNull();
   });
@@ -146,7 +146,7 @@ describe('new notifications', () => {
     const {server, player} = await setUpLiveVenue();
     const {notifier} = await renderApp(server, {user: player, path: 'profile'});
 
-    await waitUntilStored('upcoming');
+    await waitForStoredText('upcoming');
     await waitForFirstInbox();
 
     expect(notifier.requestPermission).not.toHaveBeenCalled();
@@ -155,9 +155,9 @@ describe('new notifications', () => {
 
 describe('reminders', () => {
   test("are due two hours before the start by the server's clock", async () => {
-    const {server, phone} = await setUpScheduledReminder();
+    const {server, device} = await setUpScheduledReminder();
 
-    const deviceDelayMs = phone.notifier.scheduled[0]!.triggerAt - Date.now();
+    const deviceDelayMs = device.notifier.scheduled[0]!.triggerAt - Date.now();
     const serverDelayMs =
       parseIstDateTime(FRIDAY, '19:00') - server.clock.now();
 
@@ -173,53 +173,53 @@ describe('reminders', () => {
       buildRange('20:00', '21:00'),
     );
 
-    const phone = await renderApp(server, {
+    const device = await renderApp(server, {
       user: player,
       path: `confirmation/${booking.id}`,
     });
 
-    await waitUntilStored(booking.code);
-    await waitUntilStored(player.phone);
+    await waitForStoredText(booking.code);
+    await waitForStoredText(player.phone);
     expect(await screen.findByText(booking.code)).toBeOnTheScreen();
-    expect(phone.notifier.scheduled).toEqual([]);
-    expect(phone.crashReporter.reportError).not.toHaveBeenCalled();
+    expect(device.notifier.scheduled).toEqual([]);
+    expect(device.crashReporter.reportError).not.toHaveBeenCalled();
   });
 
   test("an owner's cancellation removes the reminder at the next sync", async () => {
-    const {owner, booking, phone} = await setUpScheduledReminder();
+    const {owner, booking, device} = await setUpScheduledReminder();
     setAirplaneMode(true);
     await owner.post(`/bookings/${booking.id}/cancel`, {reason: 'Rain'});
 
     setAirplaneMode(false);
 
-    await waitFor(() => expect(phone.notifier.scheduled).toEqual([]));
+    await waitFor(() => expect(device.notifier.scheduled).toEqual([]));
   });
 
   test('turning reminders off removes them', async () => {
-    const {phone} = await setUpScheduledReminder();
+    const {device} = await setUpScheduledReminder();
 
     fireEvent.press(screen.getByRole('switch', {name: 'Game reminders'}));
 
-    await waitFor(() => expect(phone.notifier.scheduled).toEqual([]));
+    await waitFor(() => expect(device.notifier.scheduled).toEqual([]));
   });
 
   test("the server's reminder is not shown in addition to the phone's own", async () => {
-    const {server, player, phone} = await setUpScheduledReminder();
+    const {server, player, device} = await setUpScheduledReminder();
 
     server.clock.set(parseIstDateTime(FRIDAY, '19:00'));
     await server.runJobs();
 
     const [reminder] = await listInbox(player);
-    await waitUntilStored(reminder.id);
+    await waitForStoredText(reminder.id);
     expect(reminder.type).toBe('reminder');
-    expect(phone.notifier.shown).toEqual([]);
+    expect(device.notifier.shown).toEqual([]);
   });
 
   test('pressing one opens its booking', async () => {
-    const {booking, phone} = await setUpScheduledReminder();
+    const {booking, device} = await setUpScheduledReminder();
 
     act(() =>
-      phone.notifier.pressNotification(phone.notifier.scheduled[0]!.path),
+      device.notifier.pressNotification(device.notifier.scheduled[0]!.path),
     );
 
     expect(await screen.findByText(booking.code)).toBeOnTheScreen();

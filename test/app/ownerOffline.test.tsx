@@ -4,7 +4,7 @@ import {bookSlots, buildRange} from '../support/serverActions';
 import {setUpVenue} from '../support/serverFixture';
 import {setAirplaneMode} from './support/network';
 import {renderApp} from './support/renderApp';
-import {waitUntilStored} from './support/storedText';
+import {waitForStoredText} from './support/storedText';
 
 /** Opens only the dashboard, then cuts the network. */
 async function setUpOfflineOwner(daysAhead: number) {
@@ -16,26 +16,26 @@ async function setUpOfflineOwner(daysAhead: number) {
     turf,
     buildRange('19:00', '20:00', date),
   );
-  const phone = await renderApp(server, {user: owner, role: 'owner'});
-  await waitUntilStored(booking.code);
-  await waitUntilStored('openingHours');
+  const device = await renderApp(server, {user: owner, role: 'owner'});
+  await waitForStoredText(booking.code);
+  await waitForStoredText('openingHours');
   setAirplaneMode(true);
-  return {phone, booking, date};
+  return {device, booking, date};
 }
 
 test("after an offline start, the dashboard opens today's booking", async () => {
-  const {phone, booking} = await setUpOfflineOwner(0);
+  const {device, booking} = await setUpOfflineOwner(0);
 
-  phone.restartApp();
+  device.restartApp();
   fireEvent.press(await screen.findByText('Test Player'));
 
   expect(await screen.findByText(booking.code)).toBeOnTheScreen();
 });
 
 test("after an offline start, tomorrow's calendar shows its bookings and their age", async () => {
-  const {phone, date} = await setUpOfflineOwner(1);
+  const {device, date} = await setUpOfflineOwner(1);
 
-  phone.restartApp(`owner/calendar?date=${date}`);
+  device.restartApp(`owner/calendar?date=${date}`);
 
   expect(
     await screen.findByLabelText(/^Test Player, Paid online/),

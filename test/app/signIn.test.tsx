@@ -27,11 +27,11 @@ function replaceSentCode(
 
 async function openCodeStep() {
   const server = await setUpServer();
-  const phone = await renderApp(server);
+  const device = await renderApp(server);
   await submitPhone(PHONE);
   await screen.findByLabelText('6-digit code');
   await replaceSentCode(server, CODE);
-  return {server, phone};
+  return {server, device};
 }
 
 describe('phone step', () => {
@@ -60,7 +60,7 @@ describe('phone step', () => {
     expect(server.smsRelay.messages).toEqual([]);
   });
 
-  test('shows the wait after a 429', async () => {
+  test('shows the retry delay after a 429', async () => {
     const server = await setUpServer();
     await server.anonymous.post('/auth/otp/request', {phone: PHONE});
     await renderApp(server);
@@ -116,7 +116,7 @@ describe('code step', () => {
     expect(screen.getByRole('button', {name: 'Verify'})).toBeDisabled();
   });
 
-  test('clears a wrong code and says so', async () => {
+  test('clears a wrong code and shows an error', async () => {
     await openCodeStep();
 
     await enterCode(WRONG_CODE);
@@ -127,7 +127,7 @@ describe('code step', () => {
     expect(await screen.findByDisplayValue('')).toBeOnTheScreen();
   });
 
-  test('shows the wait after five wrong codes', async () => {
+  test('shows the retry delay after five wrong codes', async () => {
     const {server} = await openCodeStep();
     for (let attempt = 0; attempt < 5; attempt++) {
       await server.anonymous.post('/auth/otp/verify', {
@@ -194,11 +194,11 @@ describe('name step', () => {
   });
 
   test('is shown again after the app is killed on it', async () => {
-    const {phone} = await openCodeStep();
+    const {device} = await openCodeStep();
     await enterCode(CODE);
     await screen.findByLabelText('Your name');
 
-    phone.restartApp();
+    device.restartApp();
 
     expect(await screen.findByLabelText('Your name')).toBeOnTheScreen();
   });

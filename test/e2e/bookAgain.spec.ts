@@ -6,7 +6,8 @@ import {
   requestHold,
   signInUser,
 } from '../support/serverActions';
-import {getButton, submitGatewayPage} from './support/booking';
+import {payAtCheckout} from './support/booking';
+import {getButton, pressButton} from './support/buttons';
 import {expect} from './support/fixtures';
 import {selectPastTab, test} from './support/organiser';
 
@@ -23,11 +24,10 @@ test('a past game is booked for the same time next week and listed under Upcomin
   const page = await openApp({user: player, path: 'bookings'});
   await selectPastTab(page);
 
-  await getButton(page, 'Book again').click();
-  await getButton(page, NEXT_WEEK_LABEL).click();
-  await getButton(page, 'Pay ₹1,800').click();
-  await submitGatewayPage(page, 'Pay ₹1,800');
-  await getButton(page, 'Done').click();
+  await pressButton(page, 'Book again');
+  await pressButton(page, NEXT_WEEK_LABEL);
+  await payAtCheckout(page, '₹1,800');
+  await pressButton(page, 'Done');
 
   await expect(page.getByRole('button', {name: 'Confirmed'})).toContainText(
     'Fri 22 Jan, 7:00 – 8:30 pm',
@@ -77,7 +77,7 @@ test("the player's own hold on that time is resumed", async ({
   const hold = await getBody(requestHold(player, turf, NEXT_WEEK_RANGE));
   const page = await openBooking();
 
-  await getButton(page, 'Resume').click();
+  await pressButton(page, 'Resume');
 
   await expect(page).toHaveURL(`./checkout/${hold.id}`);
 });
@@ -112,7 +112,7 @@ test('the same pitch is kept when another is cheaper', async ({
   });
   const page = await openApp({user: player, path: `bookings/${booking.id}`});
 
-  await getButton(page, NEXT_WEEK_LABEL).click();
+  await pressButton(page, NEXT_WEEK_LABEL);
 
   await expect(getButton(page, 'Pay ₹1,800')).toBeVisible();
   await expect(page.getByRole('main')).toContainText('Sevens');

@@ -7,7 +7,7 @@ import {
   signInUser,
   startCheckout,
 } from '../support/serverActions';
-import {getButton} from './support/booking';
+import {pressButton} from './support/buttons';
 import {expect} from './support/fixtures';
 import {cancelOpenBooking, selectPastTab, test} from './support/organiser';
 
@@ -50,7 +50,7 @@ test('the cancel sheet states the refund and can keep the booking', async ({
     'We’ll refund the full ₹1,800',
   );
 
-  await getButton(page, 'Keep booking').click();
+  await pressButton(page, 'Keep booking');
 
   await expect(page.getByRole('dialog')).toBeHidden();
   expect((await reloadBooking(player, booking)).status).toBe('confirmed');
@@ -66,7 +66,7 @@ test('a failed cancellation shows its error in the sheet', async ({
   const page = await openBooking();
   await page.getByRole('button', {name: 'Cancel booking'}).click();
 
-  await getButton(page, 'Cancel and refund').click();
+  await pressButton(page, 'Cancel and refund');
 
   await expect(page.getByRole('dialog').getByRole('alert')).toContainText(
     'Something went wrong',
@@ -166,7 +166,7 @@ test('a pending move leads to its payment', async ({
     page.getByText('To Fri 15 Jan, 7:00 – 9:00 pm, for ₹600 more'),
   ).toBeVisible();
 
-  await getButton(page, 'Open').click();
+  await pressButton(page, 'Open');
 
   await expect(page).toHaveURL(`./bookings/${booking.id}/move`);
 });
@@ -188,7 +188,7 @@ test('a released hold shows neither a code nor a payment', async ({
   await expect(page.getByRole('heading', {name: 'Payment'})).toBeHidden();
 });
 
-test('an expired hold turns into a ticket when its payment arrives late', async ({
+test('an expired hold is confirmed when its payment arrives late', async ({
   server,
   openApp,
   player,

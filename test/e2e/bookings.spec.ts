@@ -8,7 +8,8 @@ import {
   requestHold,
   startCheckout,
 } from '../support/serverActions';
-import {getButton, submitGatewayPage} from './support/booking';
+import {payAtCheckout} from './support/booking';
+import {getButton, pressButton} from './support/buttons';
 import {expect} from './support/fixtures';
 import {selectPastTab, test} from './support/organiser';
 
@@ -20,7 +21,7 @@ test('an empty list leads to Home', async ({openApp, player}) => {
   await selectPastTab(page);
   await expect(page.getByText('No past games yet')).toBeVisible();
 
-  await getButton(page, 'Find a turf').click();
+  await pressButton(page, 'Find a turf');
 
   await expect(
     page.getByRole('tab', {name: 'Home', selected: true}),
@@ -81,14 +82,13 @@ test('an unpaid hold shows its countdown and can be paid', async ({
   const page = await openApp({user: player, path: 'bookings'});
   await expect(page.getByRole('timer')).toHaveText(/^\d+:\d\d left$/);
 
-  await getButton(page, 'Continue to pay').click();
-  await getButton(page, 'Pay ₹1,200').click();
-  await submitGatewayPage(page, 'Pay ₹1,200');
+  await pressButton(page, 'Continue to pay');
+  await payAtCheckout(page, '₹1,200');
 
   await expect(page).toHaveURL(`./confirmation/${hold.id}`);
 });
 
-test('a hold with an order reads as being checked until its webhook arrives', async ({
+test('a hold with an order is shown as being checked until its webhook arrives', async ({
   server,
   openApp,
   player,
@@ -140,7 +140,7 @@ test('an expired hold leaves Upcoming', async ({
   await expect(page.getByText('No games coming up')).toBeVisible();
 });
 
-test('offline, codes stay under the Offline banner while booking and paying are disabled', async ({
+test('offline, booking codes stay visible while booking and paying are disabled', async ({
   openApp,
   player,
   turf,

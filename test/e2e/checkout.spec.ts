@@ -13,10 +13,11 @@ import {
 } from '../support/serverActions';
 import {
   buildTurfPath,
-  getButton,
   getSlot,
+  payAtCheckout,
   submitGatewayPage,
 } from './support/booking';
+import {getButton, pressButton} from './support/buttons';
 import {expect, test} from './support/fixtures';
 
 const EVENING = buildRange('19:00', '20:00');
@@ -40,7 +41,7 @@ test('90 minutes at ₹1,200 an hour opens Checkout with ₹1,800 and a 10:00 co
   await getSlot(page, '8:00 pm').click();
   await freezeClocks(server, page);
 
-  await getButton(page, 'Book').click();
+  await pressButton(page, 'Book');
 
   await expect(getButton(page, 'Pay ₹1,800')).toBeVisible();
   await expect(page.getByRole('timer')).toHaveText('10:00');
@@ -64,12 +65,11 @@ test('a device in Los Angeles with a fast clock shows IST and a full countdown',
   await getSlot(page, '6:00 am', 'Sat 16 Jan').click();
   await freezeClocks(server, page, 7 * MINUTE_MS);
 
-  await getButton(page, 'Book').click();
+  await pressButton(page, 'Book');
   await expect(page.getByRole('timer')).toHaveText('10:00');
   await expect(page.getByRole('main')).toContainText(expectedTime);
 
-  await getButton(page, 'Pay ₹600').click();
-  await submitGatewayPage(page, 'Pay ₹600');
+  await payAtCheckout(page, '₹600');
   await expect(page.getByText('You’re booked')).toBeVisible();
   await expect(page.getByRole('main')).toContainText(expectedTime);
 });
@@ -85,8 +85,8 @@ test('the payment page is three taps from Home', async ({
     .getByRole('button', {name: `free at ${turf.name}`})
     .first()
     .click();
-  await getButton(page, 'Book').click();
-  await getButton(page, 'Pay ₹1,200').click();
+  await pressButton(page, 'Book');
+  await pressButton(page, 'Pay ₹1,200');
 
   await expect(page).toHaveTitle('Test gateway');
 });
@@ -118,7 +118,7 @@ test('a hold left unpaid for 10 minutes expires and its slot is free again', asy
   server.clock.advance(10 * MINUTE_MS);
 
   await expect(page.getByText('Your hold has ended')).toBeVisible();
-  await getButton(page, 'Choose a time').click();
+  await pressButton(page, 'Choose a time');
   await expect(getSlot(page, '7:00 pm')).toContainText('₹600');
   expect((await reloadBooking(player, hold)).status).toBe('expired');
 });
@@ -130,11 +130,11 @@ test('Retry after a failed payment confirms the booking', async ({
 }) => {
   const hold = await getBody(requestHold(player, turf, EVENING));
   const page = await openApp({user: player, path: `checkout/${hold.id}`});
-  await getButton(page, 'Pay ₹1,200').click();
+  await pressButton(page, 'Pay ₹1,200');
   await submitGatewayPage(page, 'Fail payment');
   await expect(page.getByText('Payment failed')).toBeVisible();
 
-  await getButton(page, 'Retry').click();
+  await pressButton(page, 'Retry');
   await submitGatewayPage(page, 'Pay ₹1,200');
 
   await expect(page.getByText('You’re booked')).toBeVisible();
@@ -150,7 +150,7 @@ test('an earlier failure is not shown while a later attempt awaits its webhook',
   await server.gateway.payOrder(orderId, {status: 'failed'});
   const page = await openApp({user: player, path: `checkout/${booking.id}`});
 
-  await getButton(page, 'Retry').click();
+  await pressButton(page, 'Retry');
   await submitGatewayPage(page, 'Pay late');
 
   await expect(page.getByText('Checking your payment')).toBeVisible();
@@ -182,17 +182,17 @@ test('a player who went back from the payment page can still pay', async ({
 }) => {
   const hold = await getBody(requestHold(player, turf, EVENING));
   const page = await openApp({user: player, path: `checkout/${hold.id}`});
-  await getButton(page, 'Pay ₹1,200').click();
+  await pressButton(page, 'Pay ₹1,200');
   await expect(page).toHaveTitle('Test gateway');
   await page.goBack();
 
-  await getButton(page, 'I haven’t paid yet').click();
+  await pressButton(page, 'I haven’t paid yet');
   await submitGatewayPage(page, 'Pay ₹1,200');
 
   await expect(page.getByText('You’re booked')).toBeVisible();
 });
 
-test('backing out before Pay releases the hold', async ({
+test('leaving Checkout before Pay releases the hold', async ({
   openApp,
   player,
   turf,
@@ -201,7 +201,7 @@ test('backing out before Pay releases the hold', async ({
     user: player,
     path: buildTurfPath(turf, EVENING),
   });
-  await getButton(page, 'Book').click();
+  await pressButton(page, 'Book');
   await expect(page.getByRole('timer')).toBeVisible();
 
   await page.goBack();
@@ -216,7 +216,7 @@ for (const [choice, expectedStatus] of [
   ['Keep slot and leave', 'held'],
   ['Release slot', 'cancelled'],
 ] as const) {
-  test(`backing out with an open order asks first, and "${choice}" leaves the booking ${expectedStatus}`, async ({
+  test(`leaving Checkout with an open order asks for confirmation, and "${choice}" leaves the booking ${expectedStatus}`, async ({
     openApp,
     player,
     turf,
@@ -225,15 +225,15 @@ for (const [choice, expectedStatus] of [
     const page = await openApp({user: player, path: `checkout/${booking.id}`});
     await expect(page.getByRole('timer')).toBeVisible();
 
-    await getButton(page, 'Back').click();
-    await getButton(page, choice).click();
+    await pressButton(page, 'Back');
+    await pressButton(page, choice);
 
     await expect(page.getByRole('tab', {name: 'Home'})).toBeVisible();
     expect((await reloadBooking(player, booking)).status).toBe(expectedStatus);
   });
 }
 
-test('a payment after the hold confirms a slot that is still free, and says so', async ({
+test('a payment after the hold confirms a slot that is still free, with a notice', async ({
   server,
   openApp,
   player,
@@ -251,7 +251,7 @@ test('a payment after the hold confirms a slot that is still free, and says so',
   ).toBeVisible();
 });
 
-test('a payment after the hold for a slot that has gone shows its refund', async ({
+test('a payment after the hold for a slot that is now booked shows its refund', async ({
   server,
   openApp,
   player,

@@ -1,6 +1,7 @@
 import {FRIDAY, toIstInstant} from '../support/clock';
 import {bookSlots, buildRange, reloadBooking} from '../support/serverActions';
-import {buildTurfPath, getButton, submitGatewayPage} from './support/booking';
+import {buildTurfPath, payAtCheckout} from './support/booking';
+import {pressButton} from './support/buttons';
 import {expect, test} from './support/fixtures';
 
 const EVENING = buildRange('20:00', '21:00');
@@ -16,12 +17,11 @@ test('a successful payment confirms the booking, notifies the player and lists i
   });
   const main = page.getByRole('main');
 
-  await getButton(page, 'Book').click();
-  await getButton(page, 'Pay ₹1,200').click();
-  await submitGatewayPage(page, 'Pay ₹1,200');
+  await pressButton(page, 'Book');
+  await payAtCheckout(page, '₹1,200');
 
   await expect(main).toContainText(/You’re booked[A-Z\d]{8}/);
-  await getButton(page, 'Done').click();
+  await pressButton(page, 'Done');
   await expect(page.getByRole('radio', {name: 'Upcoming'})).toBeChecked();
   await expect(main).toContainText('8:00 – 9:00 pm');
   await page.getByRole('tab', {name: 'Home'}).click();
@@ -38,12 +38,11 @@ test('Back from Confirmation skips Checkout and the payment page', async ({
     user: player,
     path: buildTurfPath(turf, EVENING),
   });
-  await getButton(page, 'Book').click();
-  await getButton(page, 'Pay ₹1,200').click();
-  await submitGatewayPage(page, 'Pay ₹1,200');
+  await pressButton(page, 'Book');
+  await payAtCheckout(page, '₹1,200');
   await expect(page.getByText('You’re booked')).toBeVisible();
 
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
 
   await expect(page.getByRole('tab', {name: 'Home'})).toBeVisible();
 });

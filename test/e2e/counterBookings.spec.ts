@@ -7,16 +7,17 @@ import {
   requestBlock,
 } from '../support/ownerActions';
 import {buildRange, requestHold, type TestUser} from '../support/serverActions';
+import {getButton, pressButton} from './support/buttons';
 import {expect} from './support/fixtures';
-import {getButton, getSlot, test} from './support/ownerCalendar';
+import {getCalendarSlot, test} from './support/ownerCalendar';
 
 const NEXT_FRIDAY = '2027-01-22';
 const EVENING_GAME = {...buildRange('19:00', '20:00'), pitchId: 'north'};
 
 async function startEveningBooking(page: Page) {
-  await getSlot(page, '7:00 – 7:30 pm').click();
-  await getSlot(page, '7:30 – 8:00 pm').click();
-  await getButton(page, 'Add booking').click();
+  await getCalendarSlot(page, '7:00 – 7:30 pm').click();
+  await getCalendarSlot(page, '7:30 – 8:00 pm').click();
+  await pressButton(page, 'Add booking');
   await page.getByLabel('Customer name').fill('Imran');
 }
 
@@ -29,7 +30,7 @@ test('a counter booking needs only slots and a name', async ({
 }) => {
   const page = await openCalendar();
   await startEveningBooking(page);
-  await getButton(page, 'Save booking').click();
+  await pressButton(page, 'Save booking');
 
   await expect(
     getButton(page, 'Imran, ₹1,200 due, 7:00 – 8:00 pm, North'),
@@ -49,7 +50,7 @@ test('a counter booking stores a phone number, a changed price and an advance', 
   await expect(page.getByLabel('Amount paid')).toHaveValue('1,100');
   await page.getByLabel('Amount paid').fill('300');
   await page.getByLabel('Price').fill('1,000');
-  await getButton(page, 'Save booking').click();
+  await pressButton(page, 'Save booking');
 
   await expect(getButton(page, /Imran, ₹700 due/)).toBeVisible();
   expect((await getCalendar(owner, turf)).blocks[0].counter).toMatchObject({
@@ -74,9 +75,9 @@ test('a retry after a lost response stores one counter booking', async ({
     {times: 1},
   );
   await startEveningBooking(page);
-  await getButton(page, 'Save booking').click();
+  await pressButton(page, 'Save booking');
   await expect(page.getByText('No connection')).toBeVisible();
-  await getButton(page, 'Save booking').click();
+  await pressButton(page, 'Save booking');
 
   await expect(page.getByText('Booked for Imran')).toBeVisible();
   expect(await countCounterBookings(owner)).toBe(1);
@@ -90,12 +91,12 @@ test('the typed name is kept when a player takes the slot first', async ({
   const page = await openCalendar();
   await startEveningBooking(page);
   await requestHold(player, turf, EVENING_GAME);
-  await getButton(page, 'Save booking').click();
+  await pressButton(page, 'Save booking');
   await expect(page.getByRole('dialog')).toContainText('Slot just taken');
 
-  await getButton(page, 'Close').click();
-  await getSlot(page, '7:00 – 7:30 pm', 'South').click();
-  await getButton(page, 'Add booking').click();
+  await pressButton(page, 'Close');
+  await getCalendarSlot(page, '7:00 – 7:30 pm', 'South').click();
+  await pressButton(page, 'Add booking');
   await expect(page.getByLabel('Customer name')).toHaveValue('Imran');
 });
 
@@ -113,7 +114,7 @@ test('a weekly repeat shows a clash before saving and skips that week', async ({
   await expect(
     page.getByRole('status').filter({hasText: '1 week is taken'}),
   ).toContainText('22 Jan');
-  await getButton(page, 'Book 25 weeks').click();
+  await pressButton(page, 'Book 25 weeks');
   await expect(page.getByText('Booked 25 weeks for Imran')).toBeVisible();
   expect(await countCounterBookings(owner)).toBe(25);
 });
@@ -129,11 +130,11 @@ for (const {label, expectedCount} of [
   }) => {
     await bookAtCounter(owner, turf, {...EVENING_GAME, weekCount: 4});
     const page = await openCalendar(NEXT_FRIDAY);
-    await getButton(page, /Imran/).click();
-    await getButton(page, 'Remove').click();
-    await getButton(page, label).click();
+    await pressButton(page, /Imran/);
+    await pressButton(page, 'Remove');
+    await pressButton(page, label);
 
-    await expect(getSlot(page, '7:00 – 7:30 pm')).toBeVisible();
+    await expect(getCalendarSlot(page, '7:00 – 7:30 pm')).toBeVisible();
     expect(await countCounterBookings(owner)).toBe(expectedCount);
   });
 }
@@ -149,9 +150,9 @@ test('a recorded payment is added to the advance', async ({
     paidMethod: 'upi',
   });
   const page = await openCalendar();
-  await getButton(page, /Imran, ₹700 due/).click();
-  await getButton(page, 'Record payment').click();
-  await getButton(page, 'Save payment').click();
+  await pressButton(page, /Imran, ₹700 due/);
+  await pressButton(page, 'Record payment');
+  await pressButton(page, 'Save payment');
 
   await expect(getButton(page, /Imran, Paid/)).toBeVisible();
   expect((await getPayouts(owner)).counter).toEqual({
@@ -168,14 +169,14 @@ test('an edit is saved once its invalid phone number is corrected', async ({
 }) => {
   await bookAtCounter(owner, turf, EVENING_GAME);
   const page = await openCalendar();
-  await getButton(page, /Imran/).click();
-  await getButton(page, 'Edit').click();
+  await pressButton(page, /Imran/);
+  await pressButton(page, 'Edit');
   await page.getByLabel('Customer name').fill('Imran Sheikh');
   await page.getByLabel('Phone').fill('98765');
-  await getButton(page, 'Save changes').click();
+  await pressButton(page, 'Save changes');
   await expect(page.getByText('Enter a valid phone number')).toBeVisible();
 
   await page.getByLabel('Phone').fill('98765 43210');
-  await getButton(page, 'Save changes').click();
+  await pressButton(page, 'Save changes');
   await expect(getButton(page, /^Imran Sheikh, /)).toBeVisible();
 });

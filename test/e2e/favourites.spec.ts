@@ -24,7 +24,7 @@ test('a favourite is listed until it is removed, which leaves the empty state', 
   await expect.poll(listSavedTurfs).toHaveLength(0);
 });
 
-test('the heart fills before the server answers', async ({
+test('the favourite button updates before the server responds', async ({
   openApp,
   player,
   turf,

@@ -160,7 +160,7 @@ test('the next game opens its booking', async ({
   await expect(page).toHaveURL(`bookings/${booking.id}`);
 });
 
-test('an unpaid hold takes the place of the next game and opens Checkout', async ({
+test('an unpaid hold replaces the next game and opens Checkout', async ({
   openApp,
   server,
   player,

@@ -1,6 +1,7 @@
 import type {Locator} from '@playwright/test';
 import {buildDailyHours, createTurf} from '../support/serverActions';
-import {getButton, getSlot} from './support/booking';
+import {getSlot} from './support/booking';
+import {getButton} from './support/buttons';
 import {getNearbyCards} from './support/discovery';
 import {expect, test} from './support/fixtures';
 

@@ -1,15 +1,16 @@
 import type {Page} from '@playwright/test';
-import {getButton, submitGatewayPage} from './support/booking';
+import {submitGatewayPage} from './support/booking';
+import {pressButton} from './support/buttons';
 import {expect} from './support/fixtures';
 import {openMoveSheet, test} from './support/move';
 import {cancelOpenBooking} from './support/organiser';
 
 function confirmFreeMove(page: Page) {
-  return getButton(page, 'Move booking').click();
+  return pressButton(page, 'Move booking');
 }
 
 async function confirmPaidMove(page: Page) {
-  await getButton(page, 'Pay ₹300 and move').click();
+  await pressButton(page, 'Pay ₹300 and move');
   await submitGatewayPage(page, 'Pay ₹300');
 }
 

@@ -1,26 +1,23 @@
 import {MINUTE_MS} from '../../domain/rules/time';
 import {getBody} from '../support/apiClient';
 import {buildRange, reloadBooking} from '../support/serverActions';
-import {getButton, getSlot, submitGatewayPage} from './support/booking';
+import {getSlot, submitGatewayPage} from './support/booking';
+import {pressButton} from './support/buttons';
 import {expect} from './support/fixtures';
 import {openMoveSheet, test} from './support/move';
 
 const PEAK_RANGE = buildRange('21:00', '22:00');
 
 test('a move at the same price can overlap the old time', async ({
-  openApp,
-  player,
+  openMoveScreen,
   booking,
 }) => {
-  const page = await openApp({
-    user: player,
-    path: `bookings/${booking.id}/move`,
-  });
+  const page = await openMoveScreen();
   const sheet = await openMoveSheet(page, '7:30 pm');
   await expect(sheet).toContainText('nothing to pay');
   await expect(sheet).toContainText('Full refund until Thu 14 Jan, 7:30 pm');
 
-  await getButton(page, 'Move booking').click();
+  await pressButton(page, 'Move booking');
 
   await expect(page).toHaveURL(`./bookings/${booking.id}`);
   await expect(page.getByRole('main')).toContainText('7:30 – 8:30 pm');
@@ -28,18 +25,14 @@ test('a move at the same price can overlap the old time', async ({
 
 test('a move to a lower price refunds the difference', async ({
   server,
-  openApp,
-  player,
+  openMoveScreen,
   booking,
 }) => {
-  const page = await openApp({
-    user: player,
-    path: `bookings/${booking.id}/move`,
-  });
+  const page = await openMoveScreen();
   const sheet = await openMoveSheet(page, '7:00 am');
   await expect(sheet).toContainText('we’ll refund ₹400');
 
-  await getButton(page, 'Move booking').click();
+  await pressButton(page, 'Move booking');
 
   await expect(page).toHaveURL(`./bookings/${booking.id}`);
   await expect.poll(server.gateway.getNetAmount).toBe(80_000);
@@ -47,17 +40,13 @@ test('a move to a lower price refunds the difference', async ({
 
 test('a move to a higher price completes once the difference is paid', async ({
   server,
-  openApp,
-  player,
+  openMoveScreen,
   booking,
 }) => {
-  const page = await openApp({
-    user: player,
-    path: `bookings/${booking.id}/move`,
-  });
+  const page = await openMoveScreen();
   await openMoveSheet(page, '9:00 pm');
 
-  await getButton(page, 'Pay ₹300 and move').click();
+  await pressButton(page, 'Pay ₹300 and move');
   await submitGatewayPage(page, 'Pay ₹300');
 
   await expect(page).toHaveURL(`./bookings/${booking.id}`);
@@ -66,14 +55,9 @@ test('a move to a higher price completes once the difference is paid', async ({
 });
 
 test('the sheet warns when the new time cannot be cancelled', async ({
-  openApp,
-  player,
-  booking,
+  openMoveScreen,
 }) => {
-  const page = await openApp({
-    user: player,
-    path: `bookings/${booking.id}/move`,
-  });
+  const page = await openMoveScreen();
   await page.getByRole('radio', {name: 'Today 8 Jan'}).click();
 
   const sheet = await openMoveSheet(page, '7:00 pm', 'Fri 8 Jan');
@@ -82,17 +66,14 @@ test('the sheet warns when the new time cannot be cancelled', async ({
 });
 
 test('discarding a pending move keeps the old time', async ({
-  openApp,
+  openMoveScreen,
   player,
   booking,
 }) => {
   await getBody(player.post(`/bookings/${booking.id}/move`, PEAK_RANGE));
-  const page = await openApp({
-    user: player,
-    path: `bookings/${booking.id}/move`,
-  });
+  const page = await openMoveScreen();
 
-  await getButton(page, 'Discard move').click();
+  await pressButton(page, 'Discard move');
   await page
     .getByRole('dialog')
     .getByRole('button', {name: 'Discard move'})
@@ -104,22 +85,19 @@ test('discarding a pending move keeps the old time', async ({
   expect((await reloadBooking(player, booking)).pendingMove).toBeNull();
 });
 
-test('a pending move that lapses leads back to the grid', async ({
+test('a pending move that expires leads back to the grid', async ({
   server,
-  openApp,
+  openMoveScreen,
   player,
   booking,
 }) => {
   await getBody(player.post(`/bookings/${booking.id}/move`, PEAK_RANGE));
-  const page = await openApp({
-    user: player,
-    path: `bookings/${booking.id}/move`,
-  });
+  const page = await openMoveScreen();
   await expect(page.getByRole('timer')).toBeVisible();
 
   server.clock.advance(10 * MINUTE_MS);
 
-  await getButton(page, 'Choose another time').click();
+  await pressButton(page, 'Choose another time');
   await expect(getSlot(page, '7:00 pm')).toContainText('Yours');
   await expect(getSlot(page, '9:00 pm')).toContainText('₹750');
 });

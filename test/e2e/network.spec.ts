@@ -36,7 +36,7 @@ test('a call that times out shows Retry, which loads the screen', async ({
   await expect(page.getByText(player.name)).toBeVisible();
 });
 
-test('two tabs stay signed in when they refresh together and in turn', async ({
+test('two tabs stay signed in when they refresh concurrently and sequentially', async ({
   server,
   player,
   openApp,
@@ -68,7 +68,7 @@ test('the Offline banner follows the network', async ({player, openApp}) => {
   await expect(banner).toBeHidden();
 });
 
-test('a change made offline is refused and undone', async ({
+test('a change made offline is rejected and reverted', async ({
   player,
   openApp,
 }) => {

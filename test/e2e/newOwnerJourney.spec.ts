@@ -1,16 +1,16 @@
 import type {Page} from '@playwright/test';
 import {buildRange, signInUser} from '../support/serverActions';
-import {buildTurfPath, submitGatewayPage} from './support/booking';
+import {buildTurfPath, payAtCheckout} from './support/booking';
+import {pressButton} from './support/buttons';
 import {
   addPhoto,
   addPresetBand,
   listOwnerTurfs,
   pickTime,
-  pressButton,
 } from './support/editor';
 import {expect, test} from './support/fixtures';
 
-async function enterVenue(page: Page) {
+async function fillEditorSteps(page: Page) {
   await page.getByLabel('Turf name').fill('Nutmeg Arena');
   await page.getByLabel('Contact phone').fill('098450 12345');
   await pressButton(page, 'Next');
@@ -59,7 +59,7 @@ test("a new owner publishes a two-pitch venue, and a player's booking reaches th
   await ownerPage.getByRole('radio', {name: /owner/i}).click();
   await ownerPage.getByRole('tab', {name: 'Dashboard'}).click();
   await pressButton(ownerPage, 'Add turf');
-  await enterVenue(ownerPage);
+  await fillEditorSteps(ownerPage);
   await pressButton(ownerPage, 'Publish');
   await pressButton(ownerPage, 'Open calendar');
   await expect(ownerPage.getByText('Pitch 2', {exact: true})).toBeVisible();
@@ -70,8 +70,7 @@ test("a new owner publishes a two-pitch venue, and a player's booking reaches th
     path: buildTurfPath(turf, buildRange('17:00', '19:00')),
   });
   await pressButton(playerPage, 'Book');
-  await pressButton(playerPage, 'Pay ₹2,400');
-  await submitGatewayPage(playerPage, 'Pay ₹2,400');
+  await payAtCheckout(playerPage, '₹2,400');
   await playerPage.waitForURL('**/confirmation/**');
 
   await ownerPage.getByRole('radio', {name: 'Fri 15 Jan'}).click();

@@ -7,6 +7,7 @@ import {
   listInbox,
   signInUser,
 } from '../support/serverActions';
+import {pressButton} from './support/buttons';
 import {expect, test} from './support/fixtures';
 
 const EVENING = buildRange('19:00', '20:30');
@@ -54,7 +55,7 @@ test('pressing a notification marks it read and opens its booking', async ({
 
   await page.getByRole('button', {name: 'Booking confirmed Unread'}).click();
   await expect(page).toHaveURL(`./bookings/${booking.id}`);
-  await page.getByRole('button', {name: 'Back', exact: true}).click();
+  await pressButton(page, 'Back');
 
   await expect(
     page.getByRole('button', {name: 'Booking confirmed'}),

@@ -7,8 +7,9 @@ import {
   reloadBooking,
   requestHold,
 } from '../support/serverActions';
+import {getButton, pressButton} from './support/buttons';
 import {expect} from './support/fixtures';
-import {getButton, getSlot, test} from './support/ownerCalendar';
+import {getCalendarSlot, test} from './support/ownerCalendar';
 
 const EVENING_GAME = {...buildRange('19:00', '20:30'), pitchId: 'north'};
 
@@ -16,16 +17,16 @@ test('an owner blocks every pitch with a reason and unblocks them', async ({
   openCalendar,
 }) => {
   const page = await openCalendar();
-  await getSlot(page, '7:00 – 7:30 pm').click();
-  await getButton(page, 'Block').click();
+  await getCalendarSlot(page, '7:00 – 7:30 pm').click();
+  await pressButton(page, 'Block');
   await page.getByRole('radio', {name: 'Maintenance'}).click();
   await page.getByRole('switch', {name: 'Block every pitch'}).click();
-  await getButton(page, 'Block time').click();
+  await pressButton(page, 'Block time');
   await expect(getButton(page, /Maintenance, Blocked/)).toHaveCount(2);
 
-  await getButton(page, /^Maintenance.*South$/).click();
-  await getButton(page, 'Unblock').click();
-  await expect(getSlot(page, '7:00 – 7:30 pm')).toBeVisible();
+  await pressButton(page, /^Maintenance.*South$/);
+  await pressButton(page, 'Unblock');
+  await expect(getCalendarSlot(page, '7:00 – 7:30 pm')).toBeVisible();
 });
 
 test("a player's hold appears without a refresh and invalidates the selection", async ({
@@ -34,7 +35,7 @@ test("a player's hold appears without a refresh and invalidates the selection", 
   turf,
 }) => {
   const page = await openCalendar();
-  await getSlot(page, '7:00 – 7:30 pm').click();
+  await getCalendarSlot(page, '7:00 – 7:30 pm').click();
   await requestHold(player, turf, EVENING_GAME);
 
   await expect(
@@ -52,13 +53,13 @@ test('an owner finds a booking by its code and cancels it with a full refund', a
 }) => {
   const booking = await bookSlots(server, player, turf, EVENING_GAME);
   const page = await openCalendar(SATURDAY);
-  await getButton(page, 'Find a booking').click();
+  await pressButton(page, 'Find a booking');
   await page.getByLabel('Booking code').fill(booking.code.toLowerCase());
-  await getButton(page, /Test Player/).click();
+  await pressButton(page, /Test Player/);
   await expect(getButton(page, 'Call Test Player')).toBeVisible();
-  await getButton(page, 'Cancel booking').click();
+  await pressButton(page, 'Cancel booking');
   await page.getByRole('radio', {name: 'Power cut'}).click();
-  await getButton(page, 'Cancel and refund ₹1,800').click();
+  await pressButton(page, 'Cancel and refund ₹1,800');
 
   await expect(page.getByText('You cancelled this booking')).toBeVisible();
   expect(await reloadBooking(player, booking)).toMatchObject({
@@ -68,7 +69,7 @@ test('an owner finds a booking by its code and cancels it with a full refund', a
   });
 });
 
-test('after midnight the calendar opens on the day that is still running', async ({
+test('after midnight the calendar opens on the previous date until closing time', async ({
   openApp,
   server,
   owner,
@@ -76,7 +77,7 @@ test('after midnight the calendar opens on the day that is still running', async
 }) => {
   server.clock.set(toIstInstant(SATURDAY, '00:40'));
   const page = await openApp({user: owner, role: 'owner', path: 'owner'});
-  await getButton(page, `Open calendar of ${turf.name}`).click();
+  await pressButton(page, `Open calendar of ${turf.name}`);
 
   await expect(page.getByRole('radio', {name: 'Fri 15 Jan'})).toBeChecked();
   await expect(page.getByRole('img', {name: /^Now, 12:4/})).toBeInViewport();
@@ -93,7 +94,7 @@ test('a change of date keeps the time of day in view', async ({
   await page.getByRole('radio', {name: 'Sat 16 Jan'}).click();
 
   await expect(nowMarker).toBeHidden();
-  await expect(getSlot(page, '7:00 – 7:30 pm')).toBeInViewport();
+  await expect(getCalendarSlot(page, '7:00 – 7:30 pm')).toBeInViewport();
 });
 
 test('a booking outside shortened opening hours still opens from the calendar', async ({
@@ -113,8 +114,8 @@ test('a booking outside shortened opening hours still opens from the calendar', 
     openingHours: buildDailyHours('05:00', '22:00'),
   });
   const page = await openCalendar();
-  await expect(getSlot(page, '10:00 – 10:30 pm')).toHaveText('Closed');
-  await getButton(page, /Test Player, Paid online/).click();
+  await expect(getCalendarSlot(page, '10:00 – 10:30 pm')).toHaveText('Closed');
+  await pressButton(page, /Test Player, Paid online/);
 
   await expect(page.getByText(booking.code, {exact: true})).toBeVisible();
 });
@@ -133,13 +134,13 @@ test('a rain closure shows its effect first, refunds players and lists the custo
   });
   server.clock.set(toIstInstant(FRIDAY, '18:10'));
   const page = await openCalendar();
-  await getButton(page, 'Close for rain or repairs').click();
+  await pressButton(page, 'Close for rain or repairs');
   await expect(
     page.getByText('Cancels 2 bookings, refunds ₹1,800'),
   ).toBeVisible();
 
-  await getButton(page, 'Continue').click();
-  await getButton(page, 'Close and refund ₹1,800').click();
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Close and refund ₹1,800');
   await expect(
     page.getByRole('heading', {name: 'Customers to call'}),
   ).toBeVisible();
@@ -148,11 +149,11 @@ test('a rain closure shows its effect first, refunds players and lists the custo
     refunds: [{amount: 180_000}],
   });
 
-  await getButton(page, 'Done').click();
+  await pressButton(page, 'Done');
   await expect(getButton(page, /Rain, Blocked, 6:00 pm – 2:00 am/)).toHaveCount(
     2,
   );
-  await getButton(page, 'View').click();
+  await pressButton(page, 'View');
   await expect(getButton(page, 'Call Imran')).toBeVisible();
 });
 
@@ -160,16 +161,16 @@ test('a closure can cover one pitch for several days', async ({
   openCalendar,
 }) => {
   const page = await openCalendar();
-  await getButton(page, 'Close for rain or repairs').click();
-  await getButton(page, 'Until: Sat 16 Jan').click();
+  await pressButton(page, 'Close for rain or repairs');
+  await pressButton(page, 'Until: Sat 16 Jan');
   await page
     .getByRole('dialog')
     .getByRole('radio', {name: 'Mon 18 Jan'})
     .click();
   await page.getByRole('radio', {name: 'South'}).click();
-  await getButton(page, 'Continue').click();
-  await getButton(page, 'Close this time').click();
-  await getButton(page, 'Done').click();
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Close this time');
+  await pressButton(page, 'Done');
 
   await expect(getButton(page, /Rain, Blocked/)).toHaveAccessibleName(
     'Rain, Blocked, Fri 15 Jan, 5:00 am – Mon 18 Jan, 2:00 am, South',

@@ -1,8 +1,9 @@
 import {SATURDAY, toIstInstant} from '../support/clock';
 import {bookAtCounter} from '../support/ownerActions';
 import {bookSlots, buildRange} from '../support/serverActions';
+import {getButton, pressButton} from './support/buttons';
 import {expect} from './support/fixtures';
-import {getButton, test} from './support/ownerCalendar';
+import {test} from './support/ownerCalendar';
 
 const TODAY = '2027-01-08';
 
@@ -18,7 +19,7 @@ test('a new booking appears on the dashboard and opens from its notification', a
   await bookSlots(server, player, turf, buildRange('19:00', '20:30', TODAY));
   await expect(page.getByText('1 booking · ₹1,800')).toBeVisible();
 
-  await getButton(page, 'Notifications, 1 unread').click();
+  await pressButton(page, 'Notifications, 1 unread');
   await page
     .getByRole('main')
     .getByRole('button', {name: /New booking/})
@@ -35,10 +36,10 @@ test("collecting yesterday's balance adds it to that day's takings", async ({
   await bookAtCounter(owner, turf, buildRange('19:00', '20:00'));
   server.clock.set(toIstInstant(SATURDAY, '10:00'));
   const page = await openApp({user: owner, role: 'owner', path: 'owner'});
-  await getButton(page, /₹1,200 to collect/).click();
-  await getButton(page, /Imran/).click();
-  await getButton(page, 'Record payment').click();
-  await getButton(page, 'Save payment').click();
+  await pressButton(page, /₹1,200 to collect/);
+  await pressButton(page, /Imran/);
+  await pressButton(page, 'Record payment');
+  await pressButton(page, 'Save payment');
 
   await expect(
     page.getByRole('main').getByText('Nothing to collect'),

@@ -4,7 +4,7 @@ import {runAdmin} from '../support/admin';
 import {getBody} from '../support/apiClient';
 import {bookAtCounter} from '../support/ownerActions';
 import {bookSlots, buildRange} from '../support/serverActions';
-import {pressButton} from './support/editor';
+import {pressButton} from './support/buttons';
 import {expect, test as base} from './support/fixtures';
 
 const test = base.extend<{openPayouts(): Promise<Page>}>({
@@ -19,19 +19,19 @@ test('payouts separate paid, due, upcoming, refunded and counter money', async (
   player,
   turf,
 }) => {
-  const book = (from: string, to: string) =>
+  const bookRange = (from: string, to: string) =>
     bookSlots(server, player, turf, buildRange(from, to));
-  const paid = await book('06:00', '06:30');
-  const due = await book('07:00', '08:00');
-  await book('19:00', '20:30');
-  const refunded = await book('21:00', '23:00');
-  await getBody(player.post(`/bookings/${refunded.id}/cancel`));
+  const paidBooking = await bookRange('06:00', '06:30');
+  const dueBooking = await bookRange('07:00', '08:00');
+  await bookRange('19:00', '20:30');
+  const refundedBooking = await bookRange('21:00', '23:00');
+  await getBody(player.post(`/bookings/${refundedBooking.id}/cancel`));
   await bookAtCounter(owner, turf, {
     ...buildRange('10:00', '11:00'),
     paidAmount: 50_000,
     paidMethod: 'cash',
   });
-  server.clock.set(paid.end);
+  server.clock.set(paidBooking.end);
   await runAdmin(
     server,
     'payouts',
@@ -40,7 +40,7 @@ test('payouts separate paid, due, upcoming, refunded and counter money', async (
     '--amount=600',
     '--reference=UTR1',
   );
-  server.clock.set(due.end);
+  server.clock.set(dueBooking.end);
   const page = await openPayouts();
 
   for (const name of [
@@ -58,19 +58,19 @@ test('payouts separate paid, due, upcoming, refunded and counter money', async (
   await expect(page.getByText('reference UTR1')).toBeVisible();
 });
 
-test('the CSV download holds the chosen dates and starts with a byte order mark', async ({
+test('the CSV download contains the selected dates and starts with a byte order mark', async ({
   openPayouts,
   server,
   player,
   turf,
 }) => {
-  const january = await bookSlots(
+  const januaryBooking = await bookSlots(
     server,
     player,
     turf,
     buildRange('19:00', '20:00', '2027-01-31'),
   );
-  const february = await bookSlots(
+  const februaryBooking = await bookSlots(
     server,
     player,
     turf,
@@ -87,8 +87,8 @@ test('the CSV download holds the chosen dates and starts with a byte order mark'
     'pitchlight-payouts-2027-01-01-to-2027-01-31.csv',
   );
   expect(csv).toMatch(/^\ufeff"Day",/);
-  expect(csv).toContain(january.code);
-  expect(csv).not.toContain(february.code);
+  expect(csv).toContain(januaryBooking.code);
+  expect(csv).not.toContain(februaryBooking.code);
 });
 
 test('a UPI ID is checked and then saved', async ({openPayouts, owner}) => {

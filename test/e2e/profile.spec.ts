@@ -12,7 +12,7 @@ test('an edited name is saved and shown', async ({player, openApp}) => {
   await expect(page.getByText('आशा राव')).toBeVisible();
 });
 
-test('switching to owner adds the role and lasts across a reload', async ({
+test('switching to owner adds the role and persists across a reload', async ({
   player,
   openApp,
 }) => {
@@ -75,7 +75,7 @@ test('a deletion request can be withdrawn from Profile', async ({
   expect((await getBody(player.get('/me'))).deletionRequestedAt).toBeNull();
 });
 
-test('signing out leaves nothing of the user in the browser', async ({
+test('signing out leaves no user data in browser storage', async ({
   player,
   openApp,
 }) => {

@@ -9,7 +9,8 @@ import {uploadPhoto} from '../support/photoActions';
 import {deployRelease, type ReleaseServer} from '../support/release';
 import {createTemporaryDirectory} from '../support/server';
 import {buildDailyHours, createTurf} from '../support/serverActions';
-import {getButton, submitGatewayPage} from './support/booking';
+import {payAtCheckout} from './support/booking';
+import {pressButton} from './support/buttons';
 import {test as base, expect} from './support/fixtures';
 import {runWebpack} from './support/runWebpack';
 import {signUp} from './support/signIn';
@@ -63,9 +64,8 @@ test('a new player books and pays through the release build, within its content 
     .getByRole('button', {name: `free at ${turf.name}`})
     .last()
     .click();
-  await getButton(page, 'Book').click();
-  await getButton(page, 'Pay ₹1,200').click();
-  await submitGatewayPage(page, 'Pay ₹1,200');
+  await pressButton(page, 'Book');
+  await payAtCheckout(page, '₹1,200');
 
   await expect(page.getByText('You’re booked')).toBeVisible();
   expect(await getBody(owner.get('/owner/payouts'))).toMatchObject({
@@ -73,7 +73,7 @@ test('a new player books and pays through the release build, within its content 
   });
 });
 
-test('the web bundle holds nothing from dev/, test/, bench/ or server/', async () => {
+test('the web bundle contains no module from dev/, test/, bench/ or server/', async () => {
   const {compilation} = await runWebpack(
     createWebpackConfig({}, {mode: 'production'}),
   );

@@ -1,4 +1,5 @@
 import {bookSlots, buildRange, createTurf} from '../support/serverActions';
+import {pressButton} from './support/buttons';
 import {
   applyFilters,
   filterByFridayTime,
@@ -137,7 +138,7 @@ test('a map pin opens a summary that leads to the turf', async ({
   turf,
 }) => {
   const page = await openApp({user: player, path: 'search'});
-  await page.getByRole('button', {name: 'Map', exact: true}).click();
+  await pressButton(page, 'Map');
 
   await page.getByRole('button', {name: `${turf.name}, ₹1,200`}).click();
   const summary = page.getByRole('dialog', {name: turf.name});
@@ -159,7 +160,7 @@ test("the map keeps the list's filters", async ({
   const page = await openApp({user: player, path: 'search'});
   await filterByFridayTime(page, '7:00 pm', '90 min');
 
-  await page.getByRole('button', {name: 'Map', exact: true}).click();
+  await pressButton(page, 'Map');
 
   await expect(page.getByRole('button', {name: '₹'})).toHaveAccessibleName(
     'Open Ground, ₹1,800',

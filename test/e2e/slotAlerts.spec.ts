@@ -1,7 +1,8 @@
 import {getBody} from '../support/apiClient';
 import {buildRange} from '../support/serverActions';
 import {blockSlots} from '../support/turfActions';
-import {getButton, getSlot} from './support/booking';
+import {getSlot} from './support/booking';
+import {pressButton} from './support/buttons';
 import {expect, test} from './support/fixtures';
 
 test.beforeEach(async ({owner, player, turf}) => {
@@ -17,7 +18,7 @@ test("an alert opens its turf's grid on that day", async ({
   player,
 }) => {
   const page = await openApp({user: player, path: 'bookings'});
-  await getButton(page, 'Slot alerts').click();
+  await pressButton(page, 'Slot alerts');
 
   await page.getByRole('button', {name: /^Greenfield Arena/}).click();
 

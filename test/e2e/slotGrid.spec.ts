@@ -8,12 +8,8 @@ import {
   requestHold,
   signInUser,
 } from '../support/serverActions';
-import {
-  buildTurfPath,
-  getButton,
-  getSlot,
-  submitGatewayPage,
-} from './support/booking';
+import {buildTurfPath, getSlot, payAtCheckout} from './support/booking';
+import {getButton, pressButton} from './support/buttons';
 import {expect, test} from './support/fixtures';
 
 const EVENING = buildRange('19:00', '20:00');
@@ -39,7 +35,7 @@ test('of two players who book one slot at the same moment, one gets Checkout and
   const statuses = await Promise.all(
     pages.map(async page => {
       const response = page.waitForResponse(`${server.url}/bookings`);
-      await getButton(page, 'Book').click();
+      await pressButton(page, 'Book');
       return (await response).status();
     }),
   );
@@ -63,7 +59,7 @@ test("one player's hold appears on another's grid and ends that selection, witho
   const watcherPage = await openApp({user: await signInUser(server), path});
   await expect(getSlot(watcherPage, '7:00 pm')).toBeChecked();
 
-  await getButton(holderPage, 'Book').click();
+  await pressButton(holderPage, 'Book');
 
   await expect(getSlot(watcherPage, '7:00 pm')).toContainText('Held');
   await expect(
@@ -82,7 +78,7 @@ test('a player who set an alert books the slot after its player cancels', async 
   const booking = await bookSlots(server, otherPlayer, turf, EVENING);
   const page = await openApp({user: player, path: buildTurfPath(turf)});
   await getSlot(page, '7:00 pm').click();
-  await getButton(page, 'Set alert').click();
+  await pressButton(page, 'Set alert');
   await expect(page.getByRole('dialog')).toBeHidden();
 
   const otherPage = await openApp({
@@ -90,17 +86,16 @@ test('a player who set an alert books the slot after its player cancels', async 
     path: `bookings/${booking.id}`,
   });
   await otherPage.getByRole('button', {name: 'Cancel booking'}).click();
-  await getButton(otherPage, 'Cancel and refund').click();
+  await pressButton(otherPage, 'Cancel and refund');
 
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
   await page.getByRole('button', {name: /^Notifications/}).click();
   await page
     .getByRole('main')
     .getByRole('button', {name: /7:00 – 8:00\spm/})
     .click();
-  await getButton(page, 'Book').click();
-  await getButton(page, 'Pay ₹1,200').click();
-  await submitGatewayPage(page, 'Pay ₹1,200');
+  await pressButton(page, 'Book');
+  await payAtCheckout(page, '₹1,200');
   await expect(page.getByText('You’re booked')).toBeVisible();
 });
 
@@ -125,9 +120,9 @@ test('Retry after a lost response opens the first hold instead of making another
     },
     {times: 1},
   );
-  await getButton(page, 'Book').click();
+  await pressButton(page, 'Book');
 
-  await getButton(page, 'Retry').click();
+  await pressButton(page, 'Retry');
 
   await expect(getButton(page, 'Pay ₹1,200')).toBeVisible();
   expect((await getBody(player.get('/bookings'))).items).toHaveLength(1);
@@ -142,7 +137,7 @@ test("the player's own hold can be resumed", async ({
   const page = await openApp({user: player, path: buildTurfPath(turf)});
   await expect(getSlot(page, '7:00 pm')).toContainText('Yours');
 
-  await getButton(page, 'Resume').click();
+  await pressButton(page, 'Resume');
 
   await expect(page).toHaveURL(`./checkout/${hold.id}`);
 });
@@ -170,7 +165,7 @@ test('the chosen pitch is held at its own price', async ({
   });
 
   await page.getByRole('radio', {name: 'South · ₹2,000'}).click();
-  await getButton(page, 'Book').click();
+  await pressButton(page, 'Book');
 
   await expect(getButton(page, 'Pay ₹2,000')).toBeVisible();
 });
@@ -222,7 +217,7 @@ test('a closed day leads to the next open one', async ({
   const page = await openApp({user: player, path: buildTurfPath(turf)});
   await expect(page.getByText('Closed on Fri 15 Jan')).toBeVisible();
 
-  await getButton(page, 'See Sun 17 Jan').click();
+  await pressButton(page, 'See Sun 17 Jan');
 
   await expect(getSlot(page, '6:00 am', 'Sun 17 Jan')).toBeVisible();
 });

@@ -3,11 +3,11 @@ import type {Split} from '../../domain/api/splits';
 import {getBody} from '../support/apiClient';
 import {bookSlots, buildRange} from '../support/serverActions';
 import {editTurf} from '../support/turfActions';
-import {getButton} from './support/booking';
+import {getButton, pressButton} from './support/buttons';
 import {expect} from './support/fixtures';
 import {cancelOpenBooking, test as base} from './support/organiser';
 
-const HOSTILE_NAME = '<img src=x onerror=alert(1)> & "Sons" {{url}}';
+const MARKUP_NAME = '<img src=x onerror=alert(1)> & "Sons" {{url}}';
 
 /** `split` is three shares of ₹600. Asha is the organiser, Ravi has paid and Sam has not. */
 const test = base.extend<{split: Split}>({
@@ -35,16 +35,18 @@ function getShare(page: Page, name: string) {
 
 /** Chromium has no share sheet on Linux, so the message goes to the clipboard. */
 async function shareMessage(page: Page) {
-  await getButton(page, 'Share').click();
+  await pressButton(page, 'Share');
   await expect(page.getByRole('dialog')).toBeHidden();
   return page.evaluate<string>('navigator.clipboard.readText()');
 }
 
-test('the amount each follows the player count', async ({openBooking}) => {
+test('the share amount updates with the player count', async ({
+  openBooking,
+}) => {
   const page = await openBooking('/split');
   await expect(page.getByText('₹180 each')).toBeVisible();
 
-  await getButton(page, 'Increase Players').click();
+  await pressButton(page, 'Increase Players');
 
   await expect(page.getByText('₹163 each')).toBeVisible();
   await expect(page.getByText('The first 7 pay ₹1 more')).toBeVisible();
@@ -54,7 +56,7 @@ test('an invalid UPI ID is refused beside its field', async ({openBooking}) => {
   const page = await openBooking('/split');
   await getField(page, 'Your UPI ID').fill('9876543210');
 
-  await getButton(page, 'Preview').click();
+  await pressButton(page, 'Preview');
 
   await expect(
     page.getByText('Enter a UPI ID, such as name@bank'),
@@ -66,40 +68,40 @@ test('the organiser sees the UPI ID and the page before sharing', async ({
 }) => {
   const page = await openBooking('/split');
   await getField(page, 'Your UPI ID').fill(' Asha@OkBank ');
-  await getButton(page, 'Add names').click();
+  await pressButton(page, 'Add names');
   await getField(page, 'Player 2').fill('रवि');
 
-  await getButton(page, 'Preview').click();
+  await pressButton(page, 'Preview');
   await expect(page.getByRole('dialog')).toContainText('asha@okbank');
   const openedPage = page.context().waitForEvent('page');
-  await getButton(page, 'See the page').click();
+  await pressButton(page, 'See the page');
 
   await expect(
     (await openedPage).getByRole('link', {name: 'Pay ₹180 for रवि'}),
   ).toBeVisible();
 });
 
-test('the shared link opens signed out and shows a hostile turf name as text', async ({
+test('the shared link opens signed out and shows markup in a turf name as text', async ({
   owner,
   turf,
   booking,
   openApp,
   openBooking,
 }) => {
-  await getBody(editTurf(owner, turf, {name: HOSTILE_NAME}));
+  await getBody(editTurf(owner, turf, {name: MARKUP_NAME}));
   const page = await openBooking('/split');
   await getField(page, 'Your UPI ID').fill('asha@okbank');
-  await getButton(page, 'Preview').click();
+  await pressButton(page, 'Preview');
   const message = await shareMessage(page);
   expect(message).toContain(
-    `Football at ${HOSTILE_NAME}, Fri 15 Jan, 7:00 – 8:30 pm.\nIt’s ₹180 each.`,
+    `Football at ${MARKUP_NAME}, Fri 15 Jan, 7:00 – 8:30 pm.\nIt’s ₹180 each.`,
   );
 
   const friendPage = await openApp();
   await friendPage.goto(message.split(' ').at(-1)!);
 
   await expect(friendPage.getByRole('heading', {level: 1})).toHaveText(
-    HOSTILE_NAME,
+    MARKUP_NAME,
   );
   await expect(friendPage.locator('img[src="x"]')).toHaveCount(0);
   expect(await friendPage.content()).not.toContain(booking.code);
@@ -120,7 +122,11 @@ test('a cancelled booking without a split has nothing to split', async ({
 test.describe('with a split', () => {
   test.beforeEach(({split}) => expect(split.shares).toHaveLength(3));
 
-  test('a tick is saved', async ({player, booking, openBooking}) => {
+  test('a change of the paid checkbox is saved', async ({
+    player,
+    booking,
+    openBooking,
+  }) => {
     const page = await openBooking('/split');
 
     await getShare(page, 'Sam').click();
@@ -133,7 +139,7 @@ test.describe('with a split', () => {
       });
   });
 
-  test('a tick shows before the server answers, and is reverted if it fails', async ({
+  test('a share is marked paid optimistically, and reverted if the request fails', async ({
     server,
     openBooking,
   }) => {
@@ -160,7 +166,7 @@ test.describe('with a split', () => {
   }) => {
     const page = await openBooking('/split');
 
-    await getButton(page, 'Remind 1').click();
+    await pressButton(page, 'Remind 1');
 
     expect(await shareMessage(page)).toBe(
       `Still to pay for Greenfield Arena, Fri 15 Jan, 7:00 – 8:30 pm:\nSam: ₹600\nPay me by UPI: ${split.url}`,
@@ -196,8 +202,8 @@ test.describe('with a split', () => {
     const page = await openBooking('/split');
     await page.getByRole('button', {name: 'Edit split'}).click();
 
-    await getButton(page, 'Remove Sam').click();
-    await getButton(page, 'Save').click();
+    await pressButton(page, 'Remove Sam');
+    await pressButton(page, 'Save');
 
     await expect(page.getByText('Owes you ₹300 more')).toBeVisible();
     await expect(getShare(page, 'Sam')).toBeHidden();
@@ -210,7 +216,7 @@ test.describe('with a split', () => {
     await getShare(page, 'Sam').click();
     await page.getByRole('button', {name: 'Edit split'}).click();
 
-    await getButton(page, 'Decrease Players').click();
+    await pressButton(page, 'Decrease Players');
 
     await expect(
       page.getByText('A player who has paid is no longer listed'),
@@ -228,7 +234,7 @@ test.describe('with a split', () => {
     const page = await openBooking('/split');
     await expect(page.getByText('You owe ₹200')).toBeVisible();
 
-    await getButton(page, 'Mark as settled with Ravi').click();
+    await pressButton(page, 'Mark as settled with Ravi');
     await page.getByRole('button', {name: 'I paid back'}).click();
 
     await expect(getShare(page, 'Ravi, ₹400')).toBeChecked();
@@ -246,11 +252,15 @@ test.describe('with a split', () => {
     await expect(getButton(page, 'Share link')).toBeHidden();
   });
 
-  test('Stop sharing ends the link', async ({split, booking, openBooking}) => {
+  test('Stop sharing revokes the link', async ({
+    split,
+    booking,
+    openBooking,
+  }) => {
     const page = await openBooking();
     await page.getByRole('button', {name: '₹600 still to collect'}).click();
 
-    await getButton(page, 'Stop sharing').click();
+    await pressButton(page, 'Stop sharing');
     await page
       .getByRole('dialog')
       .getByRole('button', {name: 'Stop sharing'})

@@ -8,11 +8,12 @@ import {
   type TestUser,
 } from '../support/serverActions';
 import {editTurf} from '../support/turfActions';
-import {getButton, getSlot} from './support/booking';
+import {getSlot} from './support/booking';
+import {getButton, pressButton} from './support/buttons';
 import {getNearbyCards} from './support/discovery';
 import {expect, test} from './support/fixtures';
 
-async function playGame(
+async function createCompletedBooking(
   server: TestServer,
   player: TestUser,
   turf: {id: string},
@@ -32,7 +33,7 @@ async function postReview(
   player: TestUser,
   turf: {id: string},
 ) {
-  const {id: bookingId} = await playGame(server, player, turf);
+  const {id: bookingId} = await createCompletedBooking(server, player, turf);
   return getBody(
     player.post('/reviews', {bookingId, stars: 4, text: 'Even bounce'}),
   );
@@ -80,12 +81,12 @@ test('a review can be reported with a reason', async ({
 }) => {
   await postReview(server, await signInUser(server), turf);
   const page = await openApp({user: player, path: `turfs/${turf.id}`});
-  await getButton(page, 'See all reviews').click();
+  await pressButton(page, 'See all reviews');
   await expect(page.getByRole('img', {name: '1 review rated 4'})).toBeVisible();
 
-  await getButton(page, 'Report review').click();
+  await pressButton(page, 'Report review');
   await page.getByRole('radio', {name: 'Spam'}).click();
-  await getButton(page, 'Send report').click();
+  await pressButton(page, 'Send report');
 
   await expect(page.getByRole('dialog')).toBeHidden();
   expect(server.db.all('SELECT reason FROM review_reports')).toEqual([
@@ -102,7 +103,7 @@ test("the player's own review opens for editing", async ({
   const review = await postReview(server, player, turf);
   const page = await openApp({user: player, path: `turfs/${turf.id}/reviews`});
 
-  await getButton(page, 'Edit your review').click();
+  await pressButton(page, 'Edit your review');
 
   await expect(page).toHaveURL(`./bookings/${review.bookingId}/review`);
 });
@@ -113,10 +114,10 @@ test('without reviews, a player who has played there is asked to rate', async ({
   player,
   turf,
 }) => {
-  const booking = await playGame(server, player, turf);
+  const booking = await createCompletedBooking(server, player, turf);
   const page = await openApp({user: player, path: `turfs/${turf.id}/reviews`});
 
-  await getButton(page, 'Rate your game').click();
+  await pressButton(page, 'Rate your game');
 
   await expect(page).toHaveURL(`./bookings/${booking.id}/review`);
 });
@@ -128,7 +129,7 @@ test('without reviews, any other player is led to the slots', async ({
 }) => {
   const page = await openApp({user: player, path: `turfs/${turf.id}`});
 
-  await getButton(page, 'Play here first').click();
+  await pressButton(page, 'Play here first');
 
   await expect(getSlot(page, '10:00 am', 'Fri 8 Jan')).toBeInViewport();
 });

@@ -1,11 +1,6 @@
 import type {Page} from '@playwright/test';
-import {
-  getOwnerTurf,
-  listOwnerTurfs,
-  openStep,
-  pressButton,
-  test,
-} from './support/editor';
+import {pressButton} from './support/buttons';
+import {getOwnerTurf, listOwnerTurfs, openStep, test} from './support/editor';
 import {expect} from './support/fixtures';
 
 async function typeUnsavedPrice(page: Page, rupees: string) {
@@ -86,7 +81,7 @@ test('a save that fails offline succeeds once the network is back', async ({
   });
 });
 
-test('discarded changes do not come back after a reload', async ({
+test('discarded changes are not restored after a reload', async ({
   openEditor,
   turf,
 }) => {
@@ -100,7 +95,7 @@ test('discarded changes do not come back after a reload', async ({
   await expect(page.getByText('Football: ₹1,200')).toBeVisible();
 });
 
-test('a save leaves a field that another device changed', async ({
+test('a save preserves a field that another device changed', async ({
   openEditor,
   owner,
   turf,

@@ -7,12 +7,12 @@ import {
   createTurf,
   reloadBooking,
 } from '../support/serverActions';
+import {pressButton} from './support/buttons';
 import {
   getOwnerTurf,
   listOwnerTurfs,
   openStep,
   pickTime,
-  pressButton,
   test,
 } from './support/editor';
 import {expect} from './support/fixtures';
@@ -190,7 +190,7 @@ test('a price band that overlaps another cannot be set', async ({
   await expect(setButton).toBeEnabled();
 });
 
-test('removing a sport asks before its price bands go with it', async ({
+test('removing a sport asks for confirmation before removing its price bands', async ({
   openEditor,
   owner,
 }) => {
@@ -262,7 +262,7 @@ test('a draft that was never booked can be deleted', async ({
   expect(await listOwnerTurfs(owner)).toEqual([]);
 });
 
-test('a suspended turf explains itself and cannot be published', async ({
+test('a suspended turf shows a notice and cannot be published', async ({
   openEditor,
   server,
   turf,

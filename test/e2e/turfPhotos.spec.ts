@@ -1,13 +1,8 @@
 import {LIMITS} from '../../domain/rules/limits';
 import type {ApiClient} from '../support/apiClient';
 import {uploadPhoto} from '../support/photoActions';
-import {
-  addPhoto,
-  getOwnerTurf,
-  openStep,
-  pressButton,
-  test,
-} from './support/editor';
+import {pressButton} from './support/buttons';
+import {addPhoto, getOwnerTurf, openStep, test} from './support/editor';
 import {expect} from './support/fixtures';
 
 async function listPhotoUrls(
@@ -36,15 +31,15 @@ test('reordering changes the cover and keeps a photo added on another device', a
   await uploadPhotos(owner, turf, 2);
   const page = await openEditor(turf);
   await openStep(page, 'Photos');
-  const [first, second, third] = await uploadPhotos(owner, turf, 1);
+  const [firstUrl, secondUrl, thirdUrl] = await uploadPhotos(owner, turf, 1);
   await pressButton(page, 'Move photo 2 earlier');
 
   await expect
     .poll(() => listPhotoUrls(owner, turf))
-    .toEqual([second, first, third]);
+    .toEqual([secondUrl, firstUrl, thirdUrl]);
 });
 
-test('removing one of eight photos makes room for another', async ({
+test('removing one of eight photos allows another upload', async ({
   openEditor,
   owner,
   turf,

@@ -1,7 +1,7 @@
 import type {Page} from '@playwright/test';
 import {getBody} from '../support/apiClient';
 import {reloadBooking} from '../support/serverActions';
-import {getButton} from './support/booking';
+import {getButton, pressButton} from './support/buttons';
 import {expect} from './support/fixtures';
 import {selectPastTab, test} from './support/organiser';
 
@@ -31,10 +31,10 @@ test.describe('after the game', () => {
   }) => {
     const page = await openApp({user: player, path: 'bookings'});
     await selectPastTab(page);
-    await getButton(page, 'Rate').click();
+    await pressButton(page, 'Rate');
 
     await selectStars(page, 4);
-    await getButton(page, 'Post review').click();
+    await pressButton(page, 'Post review');
 
     await expect(
       page.getByRole('button', {name: '4 out of 5 stars'}),
@@ -56,7 +56,7 @@ test.describe('after the game', () => {
     await getTextField(page).fill('Second thoughts');
     await getBody(player.post('/reviews', {bookingId: booking.id, stars: 4}));
 
-    await getButton(page, 'Post review').click();
+    await pressButton(page, 'Post review');
 
     await expect(
       page.getByText('You’ve already reviewed this game'),
@@ -69,7 +69,7 @@ test.describe('after the game', () => {
   test('stars are required', async ({openBooking}) => {
     const page = await openBooking('/review');
 
-    await getButton(page, 'Post review').click();
+    await pressButton(page, 'Post review');
 
     await expect(page.getByText('Choose 1 to 5 stars')).toBeVisible();
   });
@@ -87,20 +87,24 @@ test.describe('after the game', () => {
     await expect(page.getByText('Use at most 500 characters')).toBeHidden();
   });
 
-  test('leaving with typed text asks first', async ({openBooking}) => {
+  test('leaving with typed text asks for confirmation', async ({
+    openBooking,
+  }) => {
     const page = await openBooking('/review');
     await getTextField(page).fill('Great lights');
 
-    await getButton(page, 'Back').click();
-    await getButton(page, 'Keep editing').click();
+    await pressButton(page, 'Back');
+    await pressButton(page, 'Keep editing');
     await expect(getTextField(page)).toHaveValue('Great lights');
 
-    await getButton(page, 'Back').click();
-    await getButton(page, 'Discard').click();
+    await pressButton(page, 'Back');
+    await pressButton(page, 'Discard');
     await expect(page.getByRole('tab', {name: 'Home'})).toBeVisible();
   });
 
-  test('posting is disabled offline, and says why', async ({openBooking}) => {
+  test('posting is disabled offline, with the reason', async ({
+    openBooking,
+  }) => {
     const page = await openBooking('/review');
     await selectStars(page, 4);
 
@@ -138,12 +142,12 @@ test.describe('after the game', () => {
       openBooking,
     }) => {
       const page = await openBooking();
-      await getButton(page, 'Edit your review').click();
+      await pressButton(page, 'Edit your review');
       await expect(getTextField(page)).toHaveValue('Great lights');
 
       await selectStars(page, 5);
       await getTextField(page).clear();
-      await getButton(page, 'Save changes').click();
+      await pressButton(page, 'Save changes');
 
       await expect(
         page.getByRole('img', {name: '5 out of 5 stars'}),
@@ -160,9 +164,9 @@ test.describe('after the game', () => {
       openBooking,
     }) => {
       const page = await openBooking();
-      await getButton(page, 'Edit your review').click();
+      await pressButton(page, 'Edit your review');
 
-      await getButton(page, 'Delete review').click();
+      await pressButton(page, 'Delete review');
       await page
         .getByRole('dialog')
         .getByRole('button', {name: 'Delete review'})

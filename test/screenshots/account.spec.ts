@@ -1,11 +1,11 @@
+import {pressButton} from '../e2e/support/buttons';
 import {PHONE, requestCode} from '../e2e/support/signIn';
-import {getButton} from '../e2e/support/booking';
 import {captureSheet, captureState} from './support/captureState';
 import {test} from './support/fixtures';
 
 test('sign in', async ({page, request}) => {
   await page.goto('./');
-  await getButton(page, 'Hide development inbox').click();
+  await pressButton(page, 'Hide development inbox');
   await captureState(page, 'sign-in');
   await requestCode(page);
   await captureState(page, 'sign-in-code');
@@ -21,7 +21,7 @@ test('profile and inbox', async ({openScreen, scenes}) => {
   await captureState(page, 'profile', {isLong: true});
   await captureSheet(page, 'Edit name', 'name-sheet');
   await captureSheet(page, 'Sign out', 'sign-out-sheet');
-  await getButton(page, 'Request data deletion').click();
+  await pressButton(page, 'Request data deletion');
   await captureState(page, 'deletion');
   await captureSheet(page, 'Request data deletion', 'deletion-sheet');
   await page.goto('notifications');

@@ -1,4 +1,4 @@
-import {getButton} from '../e2e/support/booking';
+import {pressButton} from '../e2e/support/buttons';
 import {captureSheet, captureState} from './support/captureState';
 import {test} from './support/fixtures';
 
@@ -14,7 +14,7 @@ test('search and compare', async ({openScreen, scenes}) => {
   const page = await openScreen(scenes.player, 'search');
   await captureState(page, 'search');
   await captureSheet(page, /^Sort and distance/, 'sort-sheet');
-  await getButton(page, 'Filters').click();
+  await pressButton(page, 'Filters');
   await captureState(page, 'filter-sheet');
   await captureSheet(page, /^Start time/, 'time-sheet');
   await page.goto(`compare?turfIds=${scenes.turfIds.slice(0, 3)}`);

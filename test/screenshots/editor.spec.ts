@@ -1,4 +1,5 @@
-import {openStep, pressButton} from '../e2e/support/editor';
+import {pressButton} from '../e2e/support/buttons';
+import {openStep} from '../e2e/support/editor';
 import {captureSheet, captureState} from './support/captureState';
 import {test} from './support/fixtures';
 

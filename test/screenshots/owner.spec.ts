@@ -1,4 +1,4 @@
-import {getButton} from '../e2e/support/ownerCalendar';
+import {getButton, pressButton} from '../e2e/support/buttons';
 import {captureSheet, captureState} from './support/captureState';
 import {test} from './support/fixtures';
 import {CLOSURE_DATE} from './support/seedScenes';
@@ -31,7 +31,7 @@ test('counter bookings and blocks', async ({openScreen, scenes}) => {
     `owner/calendar?turfId=${scenes.arena.id}&date=2027-01-09`,
   );
   await captureSheet(page, /^Turf brushing/, 'unblock-sheet');
-  await getButton(page, /^Little Boots/).click();
+  await pressButton(page, /^Little Boots/);
   await captureState(page, 'counter-sheet');
   const stepButtons = {
     payment: 'Record payment',
@@ -40,11 +40,11 @@ test('counter bookings and blocks', async ({openScreen, scenes}) => {
     removal: 'Remove',
   };
   for (const [step, buttonName] of Object.entries(stepButtons)) {
-    await getButton(page, buttonName).click();
+    await pressButton(page, buttonName);
     await captureState(page, `counter-${step}-sheet`);
     await page.keyboard.press('Escape');
   }
-  await getButton(page, 'Close').click();
+  await pressButton(page, 'Close');
 
   await page.getByRole('checkbox').first().click();
   await captureState(page, 'calendar-selection');
@@ -66,8 +66,8 @@ test('closure result', async ({openScreen, scenes: {long}}) => {
     long.owner,
     `owner/turfs/${long.turf.id}/closure?date=${CLOSURE_DATE}`,
   );
-  await getButton(page, 'Continue').click();
-  await getButton(page, 'Close this time').click();
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Close this time');
   await getButton(page, 'Done').waitFor();
   await captureState(page, 'closure-result');
   await page.goto(`owner/calendar?date=${CLOSURE_DATE}`);

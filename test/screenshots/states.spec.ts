@@ -1,5 +1,6 @@
 import type {Page} from '@playwright/test';
-import {buildTurfPath, getButton} from '../e2e/support/booking';
+import {buildTurfPath} from '../e2e/support/booking';
+import {pressButton} from '../e2e/support/buttons';
 import {FRIDAY} from '../support/clock';
 import {captureSheet, captureState} from './support/captureState';
 import {test} from './support/fixtures';
@@ -17,7 +18,7 @@ async function captureTabs(page: Page, prefix: string, tabNames: string[]) {
 test('empty player screens', async ({openScreen, scenes}) => {
   const page = await openScreen(scenes.newUser, '', REMOTE_POSITION);
   await captureTabs(page, 'empty', ['Favourites', 'Bookings', 'Home']);
-  await getButton(page, 'Notifications').click();
+  await pressButton(page, 'Notifications');
   await captureState(page, 'empty-inbox');
   await page.goto('alerts');
   await captureState(page, 'empty-alerts');
@@ -60,14 +61,14 @@ test('offline', async ({context, openScreen, scenes}) => {
   await page.getByRole('checkbox', {checked: true}).first().waitFor();
   await context.setOffline(true);
   await captureState(page, 'offline-turf');
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
   await captureTabs(page, 'offline', ['Home', 'Bookings']);
 });
 
 test('long names in lists', async ({openScreen, scenes: {long}}) => {
   const page = await openScreen(long.player, '', long.turf);
   await captureTabs(page, 'long', ['Home', 'Profile', 'Bookings']);
-  await getButton(page, 'Slot alerts').click();
+  await pressButton(page, 'Slot alerts');
   await captureState(page, 'long-alerts');
 });
 
@@ -79,7 +80,7 @@ test('long names in a booking', async ({openScreen, scenes: {long}}) => {
   await captureState(page, 'long-turf', {isLong: true});
   await page.goto(`bookings/${long.movedBooking.id}`);
   await captureState(page, 'long-booking');
-  await getButton(page, 'Open').click();
+  await pressButton(page, 'Open');
   await captureState(page, 'long-pending-move');
   await captureSheet(page, 'Discard move', 'discard-move-sheet');
   await page.goto(`checkout/${long.releasedHold.id}`);

@@ -11,6 +11,6 @@ export async function readStoredText() {
   return entries.flatMap(Object.values).join('\n');
 }
 
-export function waitUntilStored(text: string) {
+export function waitForStoredText(text: string) {
   return waitFor(async () => expect(await readStoredText()).toContain(text));
 }

@@ -1,5 +1,6 @@
 import type {Page} from '@playwright/test';
 import {FRIDAY} from '../../support/clock';
+import {pressButton} from './buttons';
 
 /** Friday's grid, with `range` preselected if given. */
 export function buildTurfPath(
@@ -14,13 +15,15 @@ export function getSlot(page: Page, time: string, day = 'Fri 15 Jan') {
   return page.getByRole('main').getByLabel(`${day}, ${time},`);
 }
 
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', {name, exact: true});
-}
-
 /** Presses a button on the gateway's page and waits for the redirect back to the app. */
 export async function submitGatewayPage(page: Page, buttonName: string) {
   await page.getByText('Test gateway').waitFor();
-  await getButton(page, buttonName).click();
+  await pressButton(page, buttonName);
   await page.waitForURL('**/app/**');
+}
+
+/** Pays from Checkout. `amount` is as shown, such as `₹1,200`. */
+export async function payAtCheckout(page: Page, amount: string) {
+  await pressButton(page, `Pay ${amount}`);
+  await submitGatewayPage(page, `Pay ${amount}`);
 }

@@ -1,6 +1,7 @@
-import type {Locator, Page} from '@playwright/test';
+import type {Page} from '@playwright/test';
 import {getBody, type ApiClient} from '../../support/apiClient';
 import {createImage} from '../../support/photoActions';
+import {pressButton} from './buttons';
 import {expect, test as base} from './fixtures';
 
 interface EditorFixtures {
@@ -18,10 +19,6 @@ export const test = base.extend<EditorFixtures>({
       }),
     ),
 });
-
-export function pressButton(scope: Page | Locator, name: string | RegExp) {
-  return scope.getByRole('button', {name, exact: true}).click();
-}
 
 /** `time` is as shown, such as `5:00 am`. */
 export async function pickTime(page: Page, label: string, time: string) {

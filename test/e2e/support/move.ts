@@ -1,12 +1,18 @@
 import type {Page} from '@playwright/test';
 import {bookSlots, buildRange, createTurf} from '../../support/serverActions';
-import {getButton, getSlot} from './booking';
+import {getSlot} from './booking';
+import {pressButton} from './buttons';
 import {test as base} from './fixtures';
 
 const FRIDAY_BAND = {sport: 'football', weekdays: [5]};
 
-/** `booking` is Friday 19:00 to 20:00 at ₹1,200. Mornings cost ₹800 and nights ₹1,500. */
-export const test = base.extend<{booking: {id: string}}>({
+interface Fixtures {
+  /** Friday 19:00 to 20:00 at ₹1,200. Mornings cost ₹800 and nights ₹1,500. */
+  booking: {id: string};
+  openMoveScreen(): Promise<Page>;
+}
+
+export const test = base.extend<Fixtures>({
   booking: async ({server, owner, player}, provide) => {
     const turf = await createTurf(owner, {
       priceBands: [
@@ -18,10 +24,12 @@ export const test = base.extend<{booking: {id: string}}>({
       await bookSlots(server, player, turf, buildRange('19:00', '20:00')),
     );
   },
+  openMoveScreen: ({openApp, player, booking}, provide) =>
+    provide(() => openApp({user: player, path: `bookings/${booking.id}/move`})),
 });
 
 export async function openMoveSheet(page: Page, time: string, day?: string) {
   await getSlot(page, time, day).click();
-  await getButton(page, 'Move').click();
+  await pressButton(page, 'Move');
   return page.getByRole('dialog', {name: 'Move this booking?'});
 }

@@ -1,7 +1,7 @@
 import type {Page} from '@playwright/test';
 import type {Booking} from '../../../domain/api/bookings';
 import {bookSlots, buildRange} from '../../support/serverActions';
-import {getButton} from './booking';
+import {pressButton} from './buttons';
 import {test as base, expect} from './fixtures';
 
 interface Fixtures {
@@ -33,6 +33,6 @@ export function selectPastTab(page: Page) {
 /** Cancels the booking whose detail screen is open. */
 export async function cancelOpenBooking(page: Page) {
   await page.getByRole('button', {name: 'Cancel booking'}).click();
-  await getButton(page, 'Cancel and refund').click();
+  await pressButton(page, 'Cancel and refund');
   await expect(page.getByRole('heading', {name: 'Cancelled'})).toBeVisible();
 }

@@ -18,13 +18,13 @@ export const test = base.extend<{openCalendar(date?: string): Promise<Page>}>({
     ),
 });
 
-export function getSlot(page: Page, timeRange: string, pitchName = 'North') {
+export function getCalendarSlot(
+  page: Page,
+  timeRange: string,
+  pitchName = 'North',
+) {
   return page.getByRole('checkbox', {
     name: `${timeRange}, ${pitchName}`,
     exact: true,
   });
-}
-
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', {name, exact: true});
 }

@@ -16,7 +16,7 @@ import {
 import {ScreenAnchor} from './ScreenAnchor';
 import {useViewport} from './useViewport';
 
-const NO_DRAG = {translationX: 0, translationY: 0};
+const ZERO_TRANSLATION = {translationX: 0, translationY: 0};
 
 export function DraggablePinMap({
   position,
@@ -26,9 +26,12 @@ export function DraggablePinMap({
 }: DraggablePinMapProps): ReactElement {
   const controller = useViewport(position);
   const {viewport} = controller;
-  const [drag, setDrag] = useState(NO_DRAG);
+  const [drag, setDrag] = useState(ZERO_TRANSLATION);
 
-  function getPinTip({translationX, translationY}: typeof NO_DRAG): Point {
+  function getPinTip({
+    translationX,
+    translationY,
+  }: typeof ZERO_TRANSLATION): Point {
     const {x, y} = toScreenPoint(viewport, toMercator(position));
     return {x: x + translationX, y: y + translationY};
   }
@@ -41,7 +44,7 @@ export function DraggablePinMap({
     .onEnd(event =>
       onPositionChange(getCoordinatesAt(viewport, getPinTip(event))),
     )
-    .onFinalize(() => setDrag(NO_DRAG));
+    .onFinalize(() => setDrag(ZERO_TRANSLATION));
 
   const tip = getPinTip(drag);
   const pinCenter = {x: tip.x, y: tip.y - LOCATION_PIN_SIZE.height / 2};

@@ -16,7 +16,7 @@ import type {ViewportController} from './useViewport';
 interface MapCanvasProps {
   controller: ViewportController;
   isDark: boolean;
-  /** Screen positions that place names keep clear of. */
+  /** Screen positions that place labels must not overlap. */
   markerPoints: Point[];
   children: ReactNode;
   onPanningChange?(isPanning: boolean): void;

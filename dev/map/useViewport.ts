@@ -17,9 +17,13 @@ export interface ViewportController {
 }
 
 function interpolateCamera(from: Camera, to: Camera, fraction: number): Camera {
-  const interpolate = (key: keyof Camera): number =>
+  const interpolateField = (key: keyof Camera): number =>
     from[key] * (1 - fraction) + to[key] * fraction;
-  return {x: interpolate('x'), y: interpolate('y'), zoom: interpolate('zoom')};
+  return {
+    x: interpolateField('x'),
+    y: interpolateField('y'),
+    zoom: interpolateField('zoom'),
+  };
 }
 
 /** Follows `center` and `zoom`. Without `zoom`, it opens at `STREET_ZOOM` and keeps the user's zoom. */
@@ -60,7 +64,7 @@ export function useViewport(
     renderFrame();
   }
 
-  const followProps = useEffectEvent(() => {
+  const syncCameraToProps = useEffectEvent(() => {
     const target = {...toMercator({lat, lng}), zoom: zoom ?? viewport.zoom};
     if (
       target.x !== viewport.x ||
@@ -72,7 +76,7 @@ export function useViewport(
   });
 
   useEffect(() => {
-    followProps();
+    syncCameraToProps();
     return stopAnimation;
   }, [lat, lng, zoom]);
 

@@ -1,4 +1,8 @@
-import {getPathFromState, getStateFromPath, type LinkingOptions} from '@react-navigation/native';
+import {
+  getPathFromState,
+  getStateFromPath,
+  type LinkingOptions,
+} from '@react-navigation/native';
 import {Linking} from 'react-native';
 import type {StackParams} from '../models/navigation';
 import {takeInterruptedReturnUrl} from '../store/paymentStore';
@@ -26,7 +30,7 @@ let pendingPath: string | undefined;
 
 export const linking: LinkingOptions<StackParams> = {
   prefixes: [URL_PREFIX],
-  // The default gives up after 150 ms, which loses the link on a slow cold start.
+  // The default times out after 150 ms, which loses the link on a slow cold start.
   getInitialURL: getLaunchUrl,
   getStateFromPath: (path, config) => {
     if (useSessionStore.getState().status !== 'signedIn') {

@@ -15,7 +15,7 @@ interface PaymentState {
   /** Newest first, each with how many of its attempts had failed when it was last opened. */
   openedOrders: {orderId: string; failedAttemptCount: number}[];
   /** Set while the gateway's page is open. At launch it means that the app was killed there. */
-  gatewayVisit: {returnUrl: string; openedAt: number} | null;
+  gatewaySession: {returnUrl: string; openedAt: number} | null;
   /** The server drops a pending move once it ends, so its outcome is found by comparing with this. */
   awaitedMove: (PitchRun & {bookingId: string}) | null;
 }
@@ -25,7 +25,7 @@ export const usePaymentStore = create(
   persist(
     (): PaymentState => ({
       openedOrders: [],
-      gatewayVisit: null,
+      gatewaySession: null,
       awaitedMove: null,
     }),
     {
@@ -37,7 +37,7 @@ export const usePaymentStore = create(
 );
 
 /** Resolves once the state is stored. */
-export async function beginGatewayVisit(
+export async function beginGatewaySession(
   {orderId, returnUrl}: CheckoutOrder,
   failedAttemptCount: number,
 ): Promise<void> {
@@ -46,23 +46,24 @@ export async function beginGatewayVisit(
       {orderId, failedAttemptCount},
       ...openedOrders.filter(order => order.orderId !== orderId),
     ].slice(0, MAX_OPENED_ORDER_COUNT),
-    gatewayVisit: {returnUrl, openedAt: getServerNow()},
+    gatewaySession: {returnUrl, openedAt: getServerNow()},
   }));
 }
 
-export function endGatewayVisit(): void {
-  usePaymentStore.setState({gatewayVisit: null});
+export function endGatewaySession(): void {
+  usePaymentStore.setState({gatewaySession: null});
 }
 
 /** Returns, once, the return URL of the payment during which the app was recently killed. */
 export function takeInterruptedReturnUrl(): string | null {
-  const {gatewayVisit} = usePaymentStore.getState();
-  if (!gatewayVisit) {
+  const {gatewaySession} = usePaymentStore.getState();
+  if (!gatewaySession) {
     return null;
   }
-  endGatewayVisit();
-  const isRecent = getServerNow() - gatewayVisit.openedAt < MAX_INTERRUPTION_MS;
-  return isRecent ? gatewayVisit.returnUrl : null;
+  endGatewaySession();
+  const isRecent =
+    getServerNow() - gatewaySession.openedAt < MAX_INTERRUPTION_MS;
+  return isRecent ? gatewaySession.returnUrl : null;
 }
 
 useSessionStore.subscribe(({status}) => {

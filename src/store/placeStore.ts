@@ -7,24 +7,24 @@ import {userStorage} from './storage';
 
 interface PlaceState {
   /** Null when distances are measured from the device's position, which is never stored. */
-  chosenPlace: Place | null;
+  selectedPlace: Place | null;
 }
 
 export const usePlaceStore = create(
-  persist((): PlaceState => ({chosenPlace: null}), {
+  persist((): PlaceState => ({selectedPlace: null}), {
     name: 'place',
     storage: createJSONStorage(() => userStorage),
     skipHydration: true,
   }),
 );
 
-export function choosePlace(chosenPlace: Place | null): void {
-  usePlaceStore.setState({chosenPlace});
+export function setSelectedPlace(selectedPlace: Place | null): void {
+  usePlaceStore.setState({selectedPlace});
   updateFilters({radiusKm: DEFAULT_RADIUS_KM});
 }
 
 useSessionStore.subscribe(({status}) => {
-  if (status === 'signedOut' && usePlaceStore.getState().chosenPlace) {
-    usePlaceStore.setState({chosenPlace: null});
+  if (status === 'signedOut' && usePlaceStore.getState().selectedPlace) {
+    usePlaceStore.setState({selectedPlace: null});
   }
 });

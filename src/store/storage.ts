@@ -1,6 +1,6 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 
-/** Settings of the device, which outlive a sign-out. */
+/** Settings of the device, which persist after sign-out. */
 export const deviceStorage = createAsyncStorage('device');
 
 /** Data of the signed-in user. Sign-out clears all of it. */

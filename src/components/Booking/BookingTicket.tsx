@@ -10,7 +10,7 @@ import {Card} from '../Card/Card';
 import type {Glyph} from '../Icon/Icon';
 import {AppText} from '../Text/AppText';
 import {BookingDetails} from './BookingDetails';
-import {StatusDisc} from './StatusDisc';
+import {StatusIcon} from './StatusIcon';
 import {TurfSummary} from './TurfSummary';
 
 /** The narrowest window that fits eight wide letters at the display size. */
@@ -44,7 +44,7 @@ function BookingCode({booking}: {booking: Booking}): ReactElement {
   );
 }
 
-function Perforation(): ReactElement {
+function TicketDivider(): ReactElement {
   const {colors} = useTheme();
   return (
     <View className="-mx-px flex-row items-center gap-2">
@@ -79,7 +79,7 @@ export function BookingTicket({
           </AppText>
           {isBooked(booking.status) && <BookingCode booking={booking} />}
         </View>
-        <Perforation />
+        <TicketDivider />
         <View className="px-4 pb-4 pt-1">
           <BookingDetails booking={booking}>
             <TurfSummary turf={booking.turf} />
@@ -87,7 +87,7 @@ export function BookingTicket({
         </View>
       </Card>
       <View className="pointer-events-none absolute -top-1 left-0 right-0 items-center">
-        <StatusDisc icon={status.icon} tone={status.tone} />
+        <StatusIcon icon={status.icon} tone={status.tone} />
       </View>
     </View>
   );

@@ -5,7 +5,7 @@ import {AppText} from '../Text/AppText';
 interface DetailRowProps {
   label: string;
   value: string;
-  /** Emphasises `value` as the amount that matters. */
+  /** Renders `value` in the heading style. */
   isTotal?: boolean;
 }
 

@@ -7,7 +7,7 @@ import {formatDayTime} from '../../../domain/rules/format';
 import {LIMITS} from '../../../domain/rules/limits';
 import {MINUTE_MS} from '../../../domain/rules/time';
 import {formatDuration} from '../../utils/helpers/formatDuration';
-import type {ReminderSetting} from '../../utils/hooks/Booking/useSetReminder';
+import type {ReminderSetting} from '../../utils/hooks/Booking/useReminderSetting';
 import {useServerNow} from '../../utils/hooks/Time/useServerNow';
 import {useIsOnline} from '../../utils/hooks/useIsOnline';
 import {Card} from '../Card/Card';

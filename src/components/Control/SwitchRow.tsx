@@ -3,7 +3,7 @@ import {Pressable, View} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 import {RowContent, type RowContentProps} from '../List/RowContent';
 
-const THUMB_TRAVEL = 20;
+const THUMB_OFFSET = 20;
 const ANIMATION_MS = 160;
 
 interface SwitchRowProps extends Omit<RowContentProps, 'tone'> {
@@ -22,7 +22,7 @@ export function SwitchRow({
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
       {
-        translateX: withTiming(isOn ? THUMB_TRAVEL : 0, {
+        translateX: withTiming(isOn ? THUMB_OFFSET : 0, {
           duration: ANIMATION_MS,
         }),
       },

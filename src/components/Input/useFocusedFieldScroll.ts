@@ -28,7 +28,7 @@ export function useFocusedFieldScroll(
   const contentRef = useRef<View>(null);
   const scrollYRef = useRef(0);
 
-  function revealFocusedField(event: LayoutChangeEvent): void {
+  function scrollToFocusedField(event: LayoutChangeEvent): void {
     const viewportHeight = event.nativeEvent.layout.height;
     if (!contentRef.current) {
       return;
@@ -51,7 +51,7 @@ export function useFocusedFieldScroll(
     focusedFieldRef,
     contentRef,
     scrollProps: {
-      onLayout: revealFocusedField,
+      onLayout: scrollToFocusedField,
       onScroll: event => {
         scrollYRef.current = event.nativeEvent.contentOffset.y;
       },

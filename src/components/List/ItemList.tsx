@@ -6,7 +6,7 @@ import {
 import {useEffect, useRef, type ReactElement} from 'react';
 import {Keyboard, View} from 'react-native';
 import {LAYOUT} from '../../constants/theme';
-import {useBottomClearance} from '../Screen/useBottomClearance';
+import {useBottomPadding} from '../Screen/useBottomPadding';
 import {useRefreshControl} from '../Screen/useRefreshControl';
 
 export interface ItemListProps<Item> {
@@ -41,7 +41,7 @@ export function ItemList<Item extends {id: string}>({
   onEndReached,
   scrollResetKey,
 }: ItemListProps<Item>): ReactElement {
-  const paddingBottom = useBottomClearance();
+  const paddingBottom = useBottomPadding();
   const refreshControl = useRefreshControl(onRefresh);
   const listRef = useRef<FlashListRef<Item>>(null);
   useEffect(() => {

@@ -8,7 +8,7 @@ interface OfflineHintProps {
   className?: string;
 }
 
-/** Says why the controls beside it are disabled. Renders nothing while online. */
+/** Explains why the controls beside it are disabled. Renders nothing while online. */
 export function OfflineHint({
   message,
   className = '',

@@ -4,7 +4,7 @@ import {formatDayTime} from '../../../domain/rules/format';
 import {toServerTime} from '../../store/serverClock';
 import {OfflineHint} from '../Notice/OfflineHint';
 
-/** Says, while offline, how old the bookings on screen are. `updatedAt` is on the device's clock. */
+/** Shows, while offline, when the bookings were last fetched. `updatedAt` is on the device's clock. */
 export function LastUpdateHint({updatedAt}: {updatedAt: number}): ReactElement {
   const {t} = useTranslation();
   const time = formatDayTime(toServerTime(updatedAt));

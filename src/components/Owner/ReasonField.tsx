@@ -7,7 +7,7 @@ import {Chip} from '../Chip/Chip';
 import {ChipRow} from '../Chip/ChipRow';
 import {FormTextField} from '../Input/FormTextField';
 
-const QUICK_REASONS = [
+const PRESET_REASONS = [
   'rain',
   'maintenance',
   'powerCut',
@@ -34,7 +34,7 @@ export function ReasonField({control, hint}: ReasonFieldProps): ReactElement {
         hint={hint}
       />
       <ChipRow>
-        {QUICK_REASONS.map(key => t(`calendar.reason.quick.${key}`)).map(
+        {PRESET_REASONS.map(key => t(`calendar.reason.quick.${key}`)).map(
           reason => (
             <Chip
               key={reason}

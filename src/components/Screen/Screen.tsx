@@ -4,7 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {OfflineBanner} from '../Notice/OfflineBanner';
 import {ScreenContent, type ScreenContentProps} from './ScreenContent';
 import {ScreenHeader} from './ScreenHeader';
-import {useBottomClearance} from './useBottomClearance';
+import {useBottomPadding} from './useBottomPadding';
 import {LAYOUT} from '../../constants/theme';
 
 interface ScreenProps extends ScreenContentProps {
@@ -31,7 +31,7 @@ export function Screen({
   ...contentProps
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const bottomClearance = useBottomClearance();
+  const bottomClearance = useBottomPadding();
   return (
     <View role="main" className="flex-1 bg-ground">
       {backdrop}

@@ -2,7 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import {AppText} from '../Text/AppText';
 import {BackButton} from './BackButton';
-import {useIsTabScreen} from './useBottomClearance';
+import {useIsTabScreen} from './useIsTabScreen';
 
 interface ScreenHeaderProps {
   title: string;

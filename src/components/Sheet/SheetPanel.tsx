@@ -22,7 +22,7 @@ import {
 import {SHEET_ANIMATION, useSheetPresence} from './useSheetPresence';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
-/** The vertical travel that starts a drag, so that rows inside the sheet can scroll sideways. */
+/** The vertical distance that starts a drag, so that rows inside the sheet can scroll sideways. */
 const DRAG_THRESHOLD: [number, number] = [-8, 8];
 
 export interface SheetPanelProps {

@@ -5,7 +5,7 @@ import {Button, type ButtonProps} from '../Button/Button';
 import type {Glyph} from '../Icon/Icon';
 import {useIsShortWindow} from '../Screen/useIsShortWindow';
 import {AppText} from '../Text/AppText';
-import {Drawing} from './Drawing';
+import {PitchIllustration} from './PitchIllustration';
 
 interface EmptyStateProps {
   /** The subject of the drawing. */
@@ -30,7 +30,7 @@ export function EmptyState({
   return (
     <View
       className={`items-center ${isShortWindow ? 'gap-2 py-1' : 'gap-4 py-8'}`}>
-      <Drawing
+      <PitchIllustration
         subject={icon}
         isLit={!isError}
         scale={isShortWindow ? 0.6 : 1}

@@ -43,7 +43,7 @@ interface AppTextProps extends TextProps {
 const TIME_SPACE_PATTERN = /(\d) (?=[ap]m\b)/g;
 
 /** Uses a non-breaking space in `7:00 pm`, so that a line never starts with `pm`. */
-function joinTimes(children: ReactNode): ReactNode {
+function preventTimeBreaks(children: ReactNode): ReactNode {
   return typeof children === 'string'
     ? children.replace(TIME_SPACE_PATTERN, '$1\u00A0')
     : children;
@@ -63,7 +63,7 @@ export function AppText({
       accessibilityLiveRegion={textProps['aria-live'] && 'polite'}
       className={`${VARIANT_CLASSES[variant]} ${TONE_CLASSES[tone]} ${className}`}
       {...textProps}>
-      {joinTimes(children)}
+      {preventTimeBreaks(children)}
     </Text>
   );
 }

@@ -13,7 +13,7 @@ import {SHADOWS} from '../../constants/theme';
 import {Icon, type Glyph} from '../Icon/Icon';
 import {AppText} from '../Text/AppText';
 
-/** Clears the header, so that a toast never covers the back button. */
+/** Larger than the header height, so that a toast never covers the back button. */
 const TOP_OFFSET = 68;
 
 function renderToast(

@@ -11,7 +11,6 @@ import {Icon} from '../Icon/Icon';
 import {getSportGlyph} from '../Icon/sportGlyphs';
 import {Photo} from '../Photo/Photo';
 import {RatingSummary} from '../Rating/RatingSummary';
-import {Skeleton, SkeletonLines, SkeletonList} from '../State/Skeleton';
 import {AppText} from '../Text/AppText';
 import {CompareToggle} from './CompareToggle';
 import {FreeTimeChips} from './FreeTimeChips';
@@ -19,30 +18,13 @@ import {TurfPrice} from './TurfPrice';
 
 const MAX_SPORT_ICONS = 5;
 
-export function TurfCardSkeletons({count}: {count: number}): ReactElement {
-  return (
-    <SkeletonList
-      count={count}
-      item={
-        <Card isPadded={false} className="p-2">
-          <Skeleton className="h-36 rounded-2xl" />
-          <View className="px-2 py-4">
-            <SkeletonLines />
-          </View>
-          <Skeleton className="h-12 rounded-2xl" />
-        </Card>
-      }
-    />
-  );
-}
-
 interface TurfCardProps {
   turf: TurfCardData;
   /** The sport whose price is shown. */
   sport?: string;
   isFavourite: boolean;
   isCompared?: boolean;
-  /** Shortens the photo, which then has no room for the Compare chip. */
+  /** Reduces the photo height. Do not combine it with `onToggleCompare`. */
   isCompact?: boolean;
   onOpen(turf: TurfCardData, freeTime?: FreeTime): void;
   onToggleFavourite(turf: TurfCardData): void;

@@ -14,7 +14,7 @@ import {
 import {endSession, restoreSession} from './sessionLifecycle';
 
 /** Tokens that another browser tab stored this recently are used without a refresh. */
-const MAX_ADOPTED_AGE_MS = MINUTE_MS;
+const MAX_REUSE_AGE_MS = MINUTE_MS;
 
 let pendingRenewal: Promise<Credentials> | null = null;
 
@@ -45,10 +45,10 @@ async function replaceCredentials(rejected: Credentials): Promise<Credentials> {
     await restoreSession();
     throw new ApiError('unauthenticated', 'The stored session has changed');
   }
-  const canAdoptStored =
+  const canReuseStored =
     stored.accessToken !== rejected.accessToken &&
-    getServerNow() - stored.issuedAt < MAX_ADOPTED_AGE_MS;
-  const renewed = canAdoptStored ? stored : await rotateTokens(stored);
+    getServerNow() - stored.issuedAt < MAX_REUSE_AGE_MS;
+  const renewed = canReuseStored ? stored : await rotateTokens(stored);
   assertCurrentUser(renewed.userId);
   setCredentials(renewed);
   await storeCredentials(renewed);

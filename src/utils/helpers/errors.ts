@@ -10,7 +10,7 @@ const MESSAGE_VALUES = {
 };
 
 /** Rounds up, so that a retry after the stated wait is accepted. */
-function formatWait(seconds: number): string {
+function formatRetryDelay(seconds: number): string {
   if (seconds < 60) {
     return t('errors.wait.seconds', {count: seconds});
   }
@@ -34,7 +34,7 @@ export function getErrorMessage(error: unknown): string {
     ? cause
     : t('errors.retryAfter', {
         cause,
-        wait: formatWait(Math.max(1, getSecondsUntil(error.retryAt))),
+        wait: formatRetryDelay(Math.max(1, getSecondsUntil(error.retryAt))),
       });
 }
 

@@ -22,7 +22,7 @@ function listCityNames(city: string): string[] {
 }
 
 /** The address part just before the city, such as `Indiranagar`, or else the city. */
-function getArea({address, city}: TurfAddress): string {
+function getLocality({address, city}: TurfAddress): string {
   const cityNames = listCityNames(city);
   const parts = address.split(',').map(part => part.trim());
   const cityIndex = parts.findIndex(part =>
@@ -33,15 +33,15 @@ function getArea({address, city}: TurfAddress): string {
 
 /** The address, followed by the city unless it names it. */
 export function formatFullAddress({address, city}: TurfAddress): string {
-  const namesCity = listCityNames(city).some(name =>
+  const includesCity = listCityNames(city).some(name =>
     address.toLowerCase().includes(name),
   );
-  return namesCity ? address : `${address}, ${city}`;
+  return includesCity ? address : `${address}, ${city}`;
 }
 
 /** `2.4 km · Indiranagar`, or `Indiranagar, Bengaluru` when the distance is unknown. */
 export function formatTurfLocation(turf: TurfCard): string {
-  const area = getArea(turf);
+  const area = getLocality(turf);
   if (turf.distanceKm !== undefined) {
     return `${formatDistance(turf.distanceKm)} · ${area}`;
   }

@@ -2,7 +2,7 @@ import {useEffect, useEffectEvent} from 'react';
 import {AccessibilityInfo} from 'react-native';
 
 /**
- * Has the screen reader say `message` when it appears, which the `alert` role does only on the web.
+ * Announces `message` to screen readers when it appears, which the `alert` role does only on the web.
  * A change of text is not announced, because a message can contain a countdown.
  */
 export function useAnnouncement(message: string | undefined): void {

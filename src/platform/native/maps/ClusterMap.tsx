@@ -77,7 +77,7 @@ export function ClusterMap({
   return (
     <MapboxCanvas
       {...canvasProps}
-      // Mapbox keeps clear of the safe area by itself on iOS only.
+      // Mapbox applies the safe area insets on iOS only.
       bottomInset={Platform.OS === 'android' ? insets.bottom : 0}
       mapRef={mapRef}
       cameraRef={cameraRef}

@@ -9,18 +9,18 @@ import {useHasPassed} from '../../../utils/hooks/Time/useHasPassed';
 import {GatewaySheet} from '../components/GatewaySheet';
 import {useBookingRedirect} from '../hooks/useBookingRedirect';
 import {EndedHold} from './components/EndedHold';
-import {LiveHold} from './components/LiveHold';
+import {ActiveHold} from './components/ActiveHold';
 
 function UnconfirmedBooking({booking}: {booking: Booking}): ReactElement {
   const flow = usePaymentFlow(booking.id, booking.payment);
   // A slot that has started can no longer be paid for.
-  const hasLapsed = useHasPassed(
+  const hasExpired = useHasPassed(
     Math.min(Date.parse(booking.holdExpiresAt), Date.parse(booking.start)),
   );
   return (
     <>
-      {booking.status === 'held' && !hasLapsed ? (
-        <LiveHold booking={booking} flow={flow} />
+      {booking.status === 'held' && !hasExpired ? (
+        <ActiveHold booking={booking} flow={flow} />
       ) : (
         <EndedHold booking={booking} phase={flow.phase} />
       )}

@@ -20,14 +20,14 @@ import type {
 } from '../../../models/navigation';
 import {useSessionStore} from '../../../store/sessionStore';
 import {useBooking} from '../../../utils/hooks/Booking/useBooking';
-import {useSetReminder} from '../../../utils/hooks/Booking/useSetReminder';
+import {useReminderSetting} from '../../../utils/hooks/Booking/useReminderSetting';
 import {useBookingRedirect} from '../hooks/useBookingRedirect';
 
 function ConfirmedBooking({booking}: {booking: Booking}): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation<StackNavigation>();
   const hasBookingsTab = useSessionStore(state => state.role === 'player');
-  const reminderSetting = useSetReminder(booking);
+  const reminderSetting = useReminderSetting(booking);
   const wasPaidLate =
     booking.confirmedAt !== null &&
     booking.confirmedAt >= booking.holdExpiresAt;

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {endGatewayVisit} from '../../../store/paymentStore';
+import {endGatewaySession} from '../../../store/paymentStore';
 import type {PaymentFlow} from '../../../utils/hooks/Payment/usePaymentFlow';
 import {useAdapters} from '../../../utils/hooks/useAdapters';
 
@@ -13,7 +13,7 @@ export function GatewaySheet({flow}: {flow: PaymentFlow}): ReactNode {
 
   // A confirmation replaces the screen without a call to `closeGateway`.
   useEffect(
-    () => navigation.addListener('beforeRemove', endGatewayVisit),
+    () => navigation.addListener('beforeRemove', endGatewaySession),
     [navigation],
   );
   return (

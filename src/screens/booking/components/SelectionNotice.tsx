@@ -7,7 +7,7 @@ import {Notice} from '../../../components/Notice/Notice';
 import {formatDuration} from '../../../utils/helpers/formatDuration';
 import type {SlotPickerState} from '../hooks/useSlotPicker';
 
-/** Says that the selected run is no longer free, or why a press did not extend it. */
+/** Reports that the selected run is no longer free, or why a press did not extend it. */
 export function SelectionNotice({
   picker,
 }: {

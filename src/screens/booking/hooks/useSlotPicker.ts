@@ -49,7 +49,7 @@ export function useSlotPicker(
   movedRun?: PitchRun,
 ): SlotPickerState {
   const [sport, setSport] = useState(initialChoice.sport);
-  const [chosenDate, setChosenDate] = useState(initialChoice.date);
+  const [selectedDate, setSelectedDate] = useState(initialChoice.date);
   const [pitchId, setPitchId] = useState(initialChoice.pitchId);
   const [{run, hint}, setSelection] = useState<Selection>({
     run: initialChoice.run,
@@ -61,7 +61,7 @@ export function useSlotPicker(
     turf && initialChoice.run
       ? toIstDate(getGridDayStart(turf, initialChoice.run.start))
       : undefined;
-  const dates = useGridDates(turf, chosenDate ?? initialRunDate);
+  const dates = useGridDates(turf, selectedDate ?? initialRunDate);
   const slotsQuery = useSlots(turfId, turf, {date: dates.date, sport});
   const slots = useMemo(
     () =>
@@ -82,13 +82,13 @@ export function useSlotPicker(
     setSelection({run: null});
   }, []);
   const selectDate = useCallback((newDate: string) => {
-    setChosenDate(newDate);
+    setSelectedDate(newDate);
     setSelection({run: null});
   }, []);
   const toggleSlot = useCallback(
     (slot: GridSlot) => {
       // Keeps the grid on its date when the default date changes at midnight.
-      setChosenDate(dates.date);
+      setSelectedDate(dates.date);
       setSelection(selection =>
         selectSlot(
           slots ?? [],

@@ -6,7 +6,7 @@ import {ItemList} from '../../../components/List/ItemList';
 import {Screen} from '../../../components/Screen/Screen';
 import {EmptyState} from '../../../components/State/EmptyState';
 import {QueryView} from '../../../components/State/QueryView';
-import {TurfCardSkeletons} from '../../../components/Turf/TurfCard';
+import {TurfCardSkeletons} from '../../../components/Turf/TurfCardSkeletons';
 import type {TabScreenProps} from '../../../models/navigation';
 import {useFavourites} from '../../../utils/hooks/Favourite/useFavourites';
 import {useOrigin} from '../../../utils/hooks/Place/useOrigin';

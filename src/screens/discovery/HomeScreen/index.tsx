@@ -18,7 +18,7 @@ import {useRefreshActiveQueries} from '../../../utils/hooks/useRefreshActiveQuer
 import {NoTurfsNearby} from '../components/NoTurfsNearby';
 import {PlaceRequired} from '../components/PlaceRequired';
 import {PlaceSheet} from '../components/PlaceSheet';
-import {SportChips} from '../components/SportChips';
+import {SportFilterChips} from '../components/SportFilterChips';
 import {usePlacePicker} from '../hooks/usePlacePicker';
 import {HomeHeader} from './components/HomeHeader';
 import {LocatingNotice} from './components/LocatingNotice';
@@ -52,7 +52,7 @@ export function HomeScreen({navigation}: TabScreenProps<'Home'>): ReactElement {
     limit: TOP_RATED_COUNT,
   });
 
-  // A short window has room for the nearest turf's free times or for this card, but not for both.
+  // A short window fits either the nearest turf's free times or this card.
   const isNextGameFirst =
     !useIsShortWindow() ||
     placePicker.isPlaceRequired ||
@@ -83,7 +83,7 @@ export function HomeScreen({navigation}: TabScreenProps<'Home'>): ReactElement {
       }>
       <View className="pt-3">
         <ChipRow>
-          <SportChips />
+          <SportFilterChips />
         </ChipRow>
       </View>
       {isNextGameFirst && nextGameCard}

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {PagedList} from '../../../components/List/PagedList';
 import {Screen} from '../../../components/Screen/Screen';
-import {TurfCardSkeletons} from '../../../components/Turf/TurfCard';
+import {TurfCardSkeletons} from '../../../components/Turf/TurfCardSkeletons';
 import type {StackScreenProps} from '../../../models/navigation';
 import {
   getSearchRadiusKm,

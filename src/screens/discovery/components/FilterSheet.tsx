@@ -13,7 +13,7 @@ import {
   useSearchStore,
 } from '../../../store/searchStore';
 import {toggleItem} from '../../../utils/helpers/toggleItem';
-import {SportChips} from './SportChips';
+import {SportFilterChips} from './SportFilterChips';
 import {TimeFilters} from './TimeFilters';
 
 interface FilterSheetProps {
@@ -47,7 +47,7 @@ export function FilterSheet({isOpen, onClose}: FilterSheetProps): ReactElement {
       <TimeFilters />
       <Field label={t('discovery.filters.sport')}>
         <View className="flex-row flex-wrap gap-2">
-          <SportChips />
+          <SportFilterChips />
         </View>
       </Field>
       <Field label={t('discovery.filters.facilities')}>

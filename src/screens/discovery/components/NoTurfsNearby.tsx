@@ -2,38 +2,12 @@ import SearchNormal1 from 'iconsax-react-nativejs/dist/esm/SearchNormal1';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button, type ButtonProps} from '../../../components/Button/Button';
+import {Button} from '../../../components/Button/Button';
 import {EmptyState} from '../../../components/State/EmptyState';
-import {choosePlace} from '../../../store/placeStore';
-import {
-  clearFilters,
-  RADIUS_OPTIONS_KM,
-  updateFilters,
-} from '../../../store/searchStore';
+import {setSelectedPlace} from '../../../store/placeStore';
+import {clearFilters} from '../../../store/searchStore';
 import {useDistantPlace} from '../../../utils/hooks/Place/useDistantPlace';
-
-interface WidenRadiusButtonProps extends Pick<ButtonProps, 'variant'> {
-  radiusKm: number;
-}
-
-/** Renders nothing at the widest radius. */
-export function WidenRadiusButton({
-  radiusKm,
-  variant,
-}: WidenRadiusButtonProps): ReactElement | null {
-  const {t} = useTranslation();
-  const widerRadiusKm = RADIUS_OPTIONS_KM.find(option => option > radiusKm);
-  if (!widerRadiusKm) {
-    return null;
-  }
-  return (
-    <Button
-      variant={variant}
-      label={t('discovery.empty.widen', {radiusKm: widerRadiusKm})}
-      onPress={() => updateFilters({radiusKm: widerRadiusKm})}
-    />
-  );
-}
+import {WidenRadiusButton} from './WidenRadiusButton';
 
 interface NoTurfsNearbyProps {
   radiusKm: number;
@@ -60,7 +34,7 @@ export function NoTurfsNearby({
         {distantPlace && (
           <Button
             label={t('discovery.empty.distantPlace', {city: distantPlace.city})}
-            onPress={() => choosePlace(distantPlace)}
+            onPress={() => setSelectedPlace(distantPlace)}
           />
         )}
         <WidenRadiusButton

@@ -6,25 +6,25 @@ import type {Place} from '../../../../domain/api/catalog';
 import {Button} from '../../../components/Button/Button';
 import {Notice} from '../../../components/Notice/Notice';
 import {Sheet} from '../../../components/Sheet/Sheet';
-import {choosePlace, usePlaceStore} from '../../../store/placeStore';
+import {setSelectedPlace, usePlaceStore} from '../../../store/placeStore';
 import {usePosition} from '../../../utils/hooks/Place/usePosition';
 import type {PlacePicker} from '../hooks/usePlacePicker';
 import {PlaceSearch} from './PlaceSearch';
 
 export function PlaceSheet({picker}: {picker: PlacePicker}): ReactElement {
   const {t} = useTranslation();
-  const position = usePosition();
+  const positionQuery = usePosition();
 
-  const selectPlace = (chosenPlace: Place | null): void => {
-    choosePlace(chosenPlace);
+  const selectPlace = (selectedPlace: Place | null): void => {
+    setSelectedPlace(selectedPlace);
     picker.closePicker();
   };
 
   const locateDevice = async (): Promise<void> => {
-    const previousPlace = usePlaceStore.getState().chosenPlace;
-    const {isSuccess} = await position.refetch({cancelRefetch: false});
+    const previousPlace = usePlaceStore.getState().selectedPlace;
+    const {isSuccess} = await positionQuery.refetch({cancelRefetch: false});
     // A place chosen while the device was locating takes priority.
-    if (isSuccess && usePlaceStore.getState().chosenPlace === previousPlace) {
+    if (isSuccess && usePlaceStore.getState().selectedPlace === previousPlace) {
       selectPlace(null);
     }
   };
@@ -37,11 +37,11 @@ export function PlaceSheet({picker}: {picker: PlacePicker}): ReactElement {
       onClose={picker.closePicker}
       title={t('discovery.place.title')}>
       <PlaceSearch onSelect={selectPlace}>
-        {position.error && !position.isFetching ? (
+        {positionQuery.error && !positionQuery.isFetching ? (
           <Notice
             tone="warning"
             icon={GpsSlash}
-            message={t(`discovery.place.failure.${position.error.status}`)}
+            message={t(`discovery.place.failure.${positionQuery.error.status}`)}
             action={{label: t('common.retry'), onPress: locateDevice}}
           />
         ) : (
@@ -49,7 +49,7 @@ export function PlaceSheet({picker}: {picker: PlacePicker}): ReactElement {
             variant="tonal"
             icon={Gps}
             label={t('discovery.place.useLocation')}
-            isLoading={position.isFetching}
+            isLoading={positionQuery.isFetching}
             onPress={locateDevice}
           />
         )}

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../../components/Card/Card';
 import {ListRow} from '../../../components/List/ListRow';
-import {choosePlace} from '../../../store/placeStore';
+import {setSelectedPlace} from '../../../store/placeStore';
 import {updateFilters} from '../../../store/searchStore';
 import {usePlaceSearch} from '../../../utils/hooks/Place/usePlaceSearch';
 
@@ -15,7 +15,7 @@ export function PlaceSuggestion({text}: {text: string}): ReactElement | null {
     return null;
   }
   const moveSearch = (): void => {
-    choosePlace(place);
+    setSelectedPlace(place);
     updateFilters({text: ''});
   };
   return (

@@ -17,7 +17,7 @@ import {
   formatRelativeDate,
 } from '../../../utils/helpers/dateLabels';
 import {countActiveFilters} from '../../../utils/helpers/searchQuery';
-import {useOriginLabel} from '../../../utils/hooks/Place/useOrigin';
+import {useOriginLabel} from '../../../utils/hooks/Place/useOriginLabel';
 import {useToday} from '../../../utils/hooks/Time/useToday';
 import {useSportLabel} from '../../../utils/hooks/Turf/useSports';
 import {FilterSheet} from './FilterSheet';

@@ -18,7 +18,7 @@ import {useBookings} from '../../../utils/hooks/Booking/useBookings';
 import {getPollInterval} from '../getPollInterval';
 import {BookAgainSheet} from './components/BookAgainSheet';
 import {BookingCard} from './components/BookingCard';
-import {useScope} from './hooks/useScope';
+import {useBookingScope} from './hooks/useBookingScope';
 
 const SCOPES = ['upcoming', 'past'] as const;
 
@@ -27,7 +27,7 @@ export function BookingsScreen({
 }: TabScreenProps<'Bookings'>): ReactElement {
   const {t} = useTranslation();
   const isFocused = useIsFocused();
-  const [scope, setScope] = useScope();
+  const [scope, setScope] = useBookingScope();
   const [repeatedBooking, setRepeatedBooking] = useState<Booking | null>(null);
   const query = useBookings(scope, {
     refetchInterval: ({state: {data}}) =>

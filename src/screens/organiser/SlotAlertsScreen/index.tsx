@@ -24,7 +24,7 @@ export function SlotAlertsScreen({
   const {t} = useTranslation();
   const isOnline = useIsOnline();
   const query = useSlotAlerts();
-  const deletion = useDeleteSlotAlert();
+  const deleteMutation = useDeleteSlotAlert();
   const alerts = query.data ?? [];
 
   function renderCard({item}: {item: SlotAlert}): ReactElement {
@@ -32,10 +32,11 @@ export function SlotAlertsScreen({
       <SlotAlertCard
         alert={item}
         isDeleteDisabled={
-          !isOnline || (deletion.isPending && deletion.variables === item.id)
+          !isOnline ||
+          (deleteMutation.isPending && deleteMutation.variables === item.id)
         }
         onDelete={() =>
-          deletion.mutate(item.id, {
+          deleteMutation.mutate(item.id, {
             onSuccess: () =>
               showToast('success', t('organiser.alerts.deleted')),
             onError: showErrorToast,

@@ -28,13 +28,13 @@ interface SplitPageProps {
 function SplitPage({booking, details}: SplitPageProps): ReactElement {
   const {t} = useTranslation();
   const canSplit = useCanSplit(booking);
-  const saving = useSaveSplit(booking.id);
+  const saveMutation = useSaveSplit(booking.id);
   const [isEditing, setIsEditing] = useState(false);
   const [message, setMessage] = useState<string | null>(null);
   const {split} = details;
 
   function saveSplit({playerCount, names, upiId}: SplitFormValues): void {
-    saving.mutate(
+    saveMutation.mutate(
       {players: names.slice(0, playerCount), upiId},
       {
         onSuccess: savedSplit =>
@@ -46,7 +46,7 @@ function SplitPage({booking, details}: SplitPageProps): ReactElement {
   }
 
   function cancelEdit(): void {
-    saving.reset();
+    saveMutation.reset();
     setIsEditing(false);
   }
 
@@ -55,8 +55,8 @@ function SplitPage({booking, details}: SplitPageProps): ReactElement {
       <SplitForm
         booking={booking}
         details={details}
-        isSaving={saving.isPending}
-        error={saving.error}
+        isSaving={saveMutation.isPending}
+        error={saveMutation.error}
         onSave={saveSplit}
         onCancel={cancelEdit}
       />

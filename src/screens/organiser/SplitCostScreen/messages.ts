@@ -39,7 +39,7 @@ export function buildInvitation(booking: Booking, split: Split): string {
 }
 
 export function buildReminder(booking: Booking, split: Split): string {
-  const debts = listUnpaidShares(split.shares).map(share =>
+  const balanceLines = listUnpaidShares(split.shares).map(share =>
     t('organiser.split.messages.debt', {
       name: share.name,
       amount: formatRupees(getShareBalance(share)),
@@ -47,7 +47,7 @@ export function buildReminder(booking: Booking, split: Split): string {
   );
   return t('organiser.split.messages.reminder', {
     ...describeGame(booking, split),
-    debts: debts.join('\n'),
+    debts: balanceLines.join('\n'),
   });
 }
 

@@ -36,7 +36,7 @@ export function RepeatTimes({
   const isOnline = useIsOnline();
   const {turfId, sport, pitchId} = booking;
   const {preferredStart, ownHold, query} = useRepeatTimes(booking);
-  const hold = useCreateHold(turfId);
+  const holdMutation = useCreateHold(turfId);
 
   function openCheckout({id}: Booking): void {
     onNavigate?.();
@@ -44,7 +44,7 @@ export function RepeatTimes({
   }
 
   function holdTime(freeTime: FreeTime): void {
-    hold.mutate(
+    holdMutation.mutate(
       {...parseInterval(freeTime), sport, pitchId},
       {onSuccess: openCheckout},
     );
@@ -80,14 +80,14 @@ export function RepeatTimes({
         </AppText>
         {offeredTimes.map(freeTime => {
           const isHolding =
-            hold.isPending &&
-            hold.variables.start === Date.parse(freeTime.start);
+            holdMutation.isPending &&
+            holdMutation.variables.start === Date.parse(freeTime.start);
           return (
             <RepeatTimeRow
               key={freeTime.start}
               freeTime={freeTime}
               isLoading={isHolding}
-              isDisabled={hold.isPending && !isHolding}
+              isDisabled={holdMutation.isPending && !isHolding}
               onBook={() => holdTime(freeTime)}
             />
           );
@@ -118,7 +118,7 @@ export function RepeatTimes({
       ) : (
         <ErrorNotice error={query.error} onRetry={query.refetch} />
       )}
-      <ErrorNotice error={hold.error} />
+      <ErrorNotice error={holdMutation.error} />
       <Button
         isCompact
         variant="text"

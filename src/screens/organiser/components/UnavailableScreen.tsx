@@ -14,7 +14,7 @@ interface UnavailableScreenProps {
   message: string;
 }
 
-/** Replaces a screen that was opened by a link although the booking's status rules it out. */
+/** Replaces a screen that was opened by a link although the booking's status does not allow it. */
 export function UnavailableScreen({
   bookingId,
   screenTitle,

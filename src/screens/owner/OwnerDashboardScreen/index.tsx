@@ -17,16 +17,16 @@ import {
 } from '../../../utils/helpers/blocks';
 import {formatRelativeDate} from '../../../utils/helpers/dateLabels';
 import {useUnreadCount} from '../../../utils/hooks/Notification/useNotifications';
-import {useOfflineCalendars} from '../../../utils/hooks/Owner/useCalendar';
 import {useDashboard} from '../../../utils/hooks/Owner/useDashboard';
+import {useOfflineCalendars} from '../../../utils/hooks/Owner/useOfflineCalendars';
 import {useToday} from '../../../utils/hooks/Time/useToday';
-import {BookingCodeSearch} from '../BookingCodeSearch';
+import {BookingCodeSearch} from '../components/BookingCodeSearch';
 import {CounterBookingSheet} from '../CounterBookingSheet';
 import {OccupancyCard} from './components/OccupancyCard';
 import {TakingsCard} from './components/TakingsCard';
 import {TotalsCard} from './components/TotalsCard';
 import {TurfDayCard} from './components/TurfDayCard';
-import {Welcome} from './components/Welcome';
+import {OwnerOnboarding} from './components/OwnerOnboarding';
 
 function findCounterBooking(
   {turfs, toCollect}: Dashboard,
@@ -41,7 +41,7 @@ function findCounterBooking(
 }
 
 /** False for an owner who has only unused drafts, whose totals and charts would all be empty. */
-function hasTradingActivity({
+function hasBookingActivity({
   turfs,
   upcoming,
   toCollect,
@@ -68,7 +68,7 @@ export function OwnerDashboardScreen({
   );
   const unreadCount = useUnreadCount();
   const [openBlockId, setOpenBlockId] = useState<string | null>(null);
-  const hasActivity = !!query.data && hasTradingActivity(query.data);
+  const hasActivity = !!query.data && hasBookingActivity(query.data);
   const addTurf = (): void => navigation.navigate('TurfEditor');
   return (
     <Screen
@@ -83,7 +83,7 @@ export function OwnerDashboardScreen({
       <QueryView query={query}>
         {dashboard =>
           dashboard.turfs.length === 0 ? (
-            <Welcome onAddTurf={addTurf} />
+            <OwnerOnboarding onAddTurf={addTurf} />
           ) : (
             <>
               <LastUpdateHint updatedAt={query.dataUpdatedAt} />

@@ -9,11 +9,9 @@ import {Screen} from '../../../components/Screen/Screen';
 import {EmptyState} from '../../../components/State/EmptyState';
 import {SectionTitle} from '../../../components/Text/SectionTitle';
 import type {TabScreenProps} from '../../../models/navigation';
-import {
-  useExportPayouts,
-  usePayouts,
-} from '../../../utils/hooks/Owner/usePayouts';
-import {PayoutAccount} from '../PayoutAccount';
+import {useExportPayouts} from '../../../utils/hooks/Owner/useExportPayouts';
+import {usePayouts} from '../../../utils/hooks/Owner/usePayouts';
+import {PayoutAccount} from '../components/PayoutAccount';
 import {CounterTotalsCard} from './components/CounterTotalsCard';
 import {OnlineTotalsCard} from './components/OnlineTotalsCard';
 import {PayoutLineCard} from './components/PayoutLineCard';

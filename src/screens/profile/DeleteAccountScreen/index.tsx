@@ -5,11 +5,9 @@ import {Screen} from '../../../components/Screen/Screen';
 import {QueryView} from '../../../components/State/QueryView';
 import {AppText} from '../../../components/Text/AppText';
 import {useMe} from '../../../utils/hooks/Account/useMe';
-import {
-  RequestDeletionButton,
-  WithdrawDeletionButton,
-} from './components/DeletionButtons';
+import {RequestDeletionButton} from './components/RequestDeletionButton';
 import {DeletionEffectsCard} from './components/DeletionEffectsCard';
+import {WithdrawDeletionButton} from './components/WithdrawDeletionButton';
 import {useDeletionStage} from './hooks/useDeletionStage';
 
 const FOOTERS = {

@@ -17,17 +17,17 @@ export function useNameForm(
   currentName: string,
   onSaved?: () => void,
 ): NameForm {
-  const update = useUpdateMe();
+  const updateMutation = useUpdateMe();
   const {control, handleSubmit} = useForm({
     resolver: zodResolver(nameFormSchema),
     values: {name: currentName},
   });
   return {
     control,
-    isSaving: update.isPending,
-    saveError: update.error,
+    isSaving: updateMutation.isPending,
+    saveError: updateMutation.error,
     saveName: handleSubmit(changes =>
-      update.mutate(changes, {onSuccess: onSaved}),
+      updateMutation.mutate(changes, {onSuccess: onSaved}),
     ),
   };
 }

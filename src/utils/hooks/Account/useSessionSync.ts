@@ -2,7 +2,7 @@ import {useEffect} from 'react';
 import {syncSession} from '../../../services/session/sessionLifecycle';
 import {useMe} from './useMe';
 
-/** Keeps the session's status and role in step with the account. */
+/** Synchronises the session's `status` and `role` with the account. */
 export function useSessionSync(): void {
   const {data: user, isStale} = useMe();
   useEffect(() => {

@@ -6,7 +6,7 @@ import {
 } from '../../../services/session/pendingSignOuts';
 import {endSession} from '../../../services/session/sessionLifecycle';
 
-/** The device is cleared before the server is told, so sign-out also works offline. */
+/** The device is cleared before the request is sent, so sign-out also works offline. */
 async function signOut(): Promise<void> {
   const credentials = await readStoredCredentials();
   if (credentials) {

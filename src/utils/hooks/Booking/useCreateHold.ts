@@ -17,20 +17,20 @@ import {storeBooking} from './bookingCache';
 export function useCreateHold(
   turfId: string,
 ): UseMutationResult<Booking, Error, RunRequest> {
-  const unansweredRequest = useRef<{key: string; id: string}>(null);
+  const pendingRequestRef = useRef<{key: string; id: string}>(null);
 
   async function sendHold(request: RunRequest): Promise<Booking> {
     const {sport, start, end, pitchId} = request;
     // The key omits `pitchId`: a lost hold takes its pitch, and the grid then offers another.
     const key = hashKey([sport, start, end]);
-    if (unansweredRequest.current?.key !== key) {
-      unansweredRequest.current = {key, id: createUuid()};
+    if (pendingRequestRef.current?.key !== key) {
+      pendingRequestRef.current = {key, id: createUuid()};
     }
-    const {id} = unansweredRequest.current;
+    const {id} = pendingRequestRef.current;
     const booking = await bookingService.createHold({
       body: {id, turfId, sport, pitchId, ...toIsoRange(request)},
     });
-    unansweredRequest.current = null;
+    pendingRequestRef.current = null;
     // A reused id returns the earlier hold even if that has ended since.
     const hasEnded =
       booking.status === 'expired' || booking.status === 'cancelled';

@@ -16,13 +16,13 @@ import {useSessionStore} from '../../../store/sessionStore';
 import {getNotificationPath} from '../../helpers/notificationPath';
 import {showToast} from '../../helpers/toast';
 import {useAdapters} from '../useAdapters';
-import {inboxQuery} from './useNotifications';
+import {inboxQueryOptions} from './useNotifications';
 import {useOpenNotificationPath} from './useOpenNotificationPath';
 
-/** After days away, the older ones stay in the inbox only. */
+/** The most notifications shown from one batch. Older ones appear only in the inbox. */
 const MAX_SHOWN_COUNT = 3;
 
-/** A cancellation, and a slot alert that the user asked for, are shown whatever the toggles say. */
+/** A cancellation, and a slot alert that the user asked for, are shown regardless of `notifyPrefs`. */
 function shouldAlert({read, type, slot}: Notification): boolean {
   const notifyPrefs = queryClient.getQueryData<User>(queryKeys.me)?.notifyPrefs;
   const isMuted =
@@ -62,7 +62,7 @@ export function useNotificationDelivery(): void {
   const navigation = useContext(NavigationContainerRefContext);
   const openPath = useOpenNotificationPath();
   const {data: latestNotifications} = useInfiniteQuery({
-    ...inboxQuery,
+    ...inboxQueryOptions,
     select: data => data.pages[0]?.items,
   });
 

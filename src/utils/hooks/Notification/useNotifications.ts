@@ -9,7 +9,7 @@ import {queryKeys} from '../../../services/cache/queryKeys';
 import {notificationService} from '../../../services/notificationService';
 import {cursorPaging, flattenPages} from '../../helpers/paging';
 
-export const inboxQuery = infiniteQueryOptions({
+export const inboxQueryOptions = infiniteQueryOptions({
   queryKey: queryKeys.notifications,
   queryFn: ({pageParam}) =>
     notificationService.listNotifications({query: {cursor: pageParam}}),
@@ -19,12 +19,12 @@ export const inboxQuery = infiniteQueryOptions({
 });
 
 export function useNotifications(): UseInfiniteQueryResult<Notification[]> {
-  return useInfiniteQuery({...inboxQuery, select: flattenPages});
+  return useInfiniteQuery({...inboxQueryOptions, select: flattenPages});
 }
 
 export function useUnreadCount(): number {
   const {data: unreadCount} = useInfiniteQuery({
-    ...inboxQuery,
+    ...inboxQueryOptions,
     select: data => data.pages[0]?.unreadCount,
   });
   return unreadCount ?? 0;

@@ -16,12 +16,12 @@ async function registerPushToken(pushChannel: PushChannel): Promise<void> {
 export function usePushRegistration(): void {
   const {pushChannel} = useAdapters();
   const isOnline = useIsOnline();
-  const {mutate: register, isSuccess} = useMutation({
+  const {mutate: sendPushToken, isSuccess} = useMutation({
     mutationFn: registerPushToken,
   });
   useEffect(() => {
     if (pushChannel && isOnline && !isSuccess) {
-      register(pushChannel);
+      sendPushToken(pushChannel);
     }
-  }, [isOnline, isSuccess, pushChannel, register]);
+  }, [isOnline, isSuccess, pushChannel, sendPushToken]);
 }

@@ -49,7 +49,7 @@ export function useReminderSchedule(): void {
     const reminders = areRemindersOn
       ? bookings.flatMap(booking => createReminder(booking) ?? [])
       : [];
-    // The prompt appears once there is a game to be reminded of, when its purpose is clear.
+    // Permission is requested only when there is a reminder to schedule.
     const permissionRequest =
       reminders.length > 0
         ? requestNotificationPermission(notifier)

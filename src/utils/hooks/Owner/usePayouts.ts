@@ -1,10 +1,8 @@
 import {useIsFocused} from '@react-navigation/native';
 import {
   useInfiniteQuery,
-  useMutation,
   type InfiniteData,
   type UseInfiniteQueryResult,
-  type UseMutationResult,
 } from '@tanstack/react-query';
 import type {
   ownerReportRoutes,
@@ -13,12 +11,7 @@ import type {
 import type {RouteResponse} from '../../../../domain/api/route';
 import {queryKeys} from '../../../services/cache/queryKeys';
 import {ownerReportService} from '../../../services/ownerReportService';
-import {showErrorToast} from '../../helpers/errors';
 import {cursorPaging, flattenPages} from '../../helpers/paging';
-import {useAdapters} from '../useAdapters';
-
-/** A spreadsheet needs it to read the file as UTF-8. Decoding a response can remove it. */
-const BYTE_ORDER_MARK = '\ufeff';
 
 type PayoutPage = RouteResponse<typeof ownerReportRoutes.listPayouts>;
 export type PayoutTotals = Omit<PayoutPage, 'items' | 'nextCursor'>;
@@ -59,23 +52,4 @@ export function usePayouts(range: DateRange | null): Payouts {
     linesQuery: useInfiniteQuery({...options, select: selectLines}),
     totals: useInfiniteQuery({...options, select: selectTotals}).data,
   };
-}
-
-export function useExportPayouts(): UseMutationResult<
-  void,
-  Error,
-  DateRange | null
-> {
-  const {sharer} = useAdapters();
-  return useMutation({
-    async mutationFn(range) {
-      const csv = await ownerReportService.exportPayouts({query: {...range}});
-      await sharer.shareFile({
-        name: `pitchlight-payouts${range ? `-${range.from}-to-${range.to}` : ''}.csv`,
-        mimeType: 'text/csv',
-        text: csv.startsWith(BYTE_ORDER_MARK) ? csv : BYTE_ORDER_MARK + csv,
-      });
-    },
-    onError: error => showErrorToast(error),
-  });
 }

@@ -1,7 +1,7 @@
 import type {Payment} from '../../../../domain/api/payments';
 import {usePaymentStore} from '../../../store/paymentStore';
 
-/** `checking`: an order exists, so the player may have paid. Only the webhook can tell. */
+/** `checking`: an order exists, so the player may have paid. Only the webhook reports the result. */
 export type OrderPhase = 'unpaid' | 'checking' | 'failed';
 
 /** A failure counts only if it followed the last opening of the order. */

@@ -3,7 +3,10 @@ import type {CheckoutOrder, Payment} from '../../../../domain/api/payments';
 import {invalidateQueries} from '../../../services/cache/invalidateQueries';
 import {queryKeys} from '../../../services/cache/queryKeys';
 import {paymentService} from '../../../services/paymentService';
-import {beginGatewayVisit, endGatewayVisit} from '../../../store/paymentStore';
+import {
+  beginGatewaySession,
+  endGatewaySession,
+} from '../../../store/paymentStore';
 import {useOrderPhase, type OrderPhase} from './useOrderPhase';
 
 export type PaymentPhase = OrderPhase | 'opening';
@@ -26,24 +29,27 @@ export function usePaymentFlow(
   const orderPhase = useOrderPhase(payment);
   const refetchBooking = (): void =>
     invalidateQueries(queryKeys.booking(bookingId));
-  const opening = useMutation({
+  const orderMutation = useMutation({
     mutationFn: async (failedAttemptCount: number) => {
       const order = await paymentService.payBooking({params: {id: bookingId}});
       // Stored before the gateway opens, because the app can be unloaded from then on.
-      await beginGatewayVisit(order, failedAttemptCount);
+      await beginGatewaySession(order, failedAttemptCount);
       return order;
     },
     onSettled: refetchBooking,
   });
 
   return {
-    phase: opening.isPending || opening.isSuccess ? 'opening' : orderPhase,
-    order: opening.data,
-    error: opening.error,
-    openGateway: () => opening.mutate(payment?.failedAttemptCount ?? 0),
+    phase:
+      orderMutation.isPending || orderMutation.isSuccess
+        ? 'opening'
+        : orderPhase,
+    order: orderMutation.data,
+    error: orderMutation.error,
+    openGateway: () => orderMutation.mutate(payment?.failedAttemptCount ?? 0),
     closeGateway: () => {
-      opening.reset();
-      endGatewayVisit();
+      orderMutation.reset();
+      endGatewaySession();
       refetchBooking();
     },
   };

@@ -17,7 +17,7 @@ export function usePolledBooking(
         ? HOLD_POLL_MS
         : IDLE_POLL_MS,
   });
-  // The copy from a stored list can predate the order, and would invite a second payment.
+  // The copy from a stored list can predate the order, and would show Pay for an order that may be paid.
   const isFromList = dataUpdatedAt === 0;
   return {data: isFromList ? undefined : data, error, refetch};
 }

@@ -7,7 +7,7 @@ import {queryKeys} from '../../../services/cache/queryKeys';
 import {usePlaceStore} from '../../../store/placeStore';
 import {useAdapters} from '../useAdapters';
 
-/** About 100 m: the server learns no exact position, and GPS drift starts no new search. */
+/** About 100 m: the server receives no exact position, and GPS drift starts no new search. */
 const COORDINATE_DECIMALS = 3;
 
 class LocationError extends Error {
@@ -35,12 +35,12 @@ async function fetchPosition(locator: Locator): Promise<Coordinates> {
 export function usePosition(): UseQueryResult<Coordinates, LocationError> {
   const {locator} = useAdapters();
   const isFocused = useIsFocused();
-  const hasChosenPlace = usePlaceStore(state => state.chosenPlace !== null);
+  const hasSelectedPlace = usePlaceStore(state => state.selectedPlace !== null);
   return useQuery<Coordinates, LocationError>({
     queryKey: queryKeys.position,
     queryFn: () => fetchPosition(locator),
     // After a failure, only `refetch` asks again, so the permission prompt does not repeat.
-    enabled: query => isFocused && !hasChosenPlace && !query.state.error,
+    enabled: query => isFocused && !hasSelectedPlace && !query.state.error,
     retry: false,
     staleTime: 5 * MINUTE_MS,
   });

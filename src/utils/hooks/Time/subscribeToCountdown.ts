@@ -1,5 +1,5 @@
 import {getServerNow} from '../../../store/serverClock';
-import {subscribeToClockJumps} from './subscribeToClockJumps';
+import {subscribeToClockChanges} from './subscribeToClockChanges';
 
 /** Calls `listener` whenever the time left until `instant` reaches a multiple of `stepMs`. */
 export function subscribeToCountdown(
@@ -17,7 +17,7 @@ export function subscribeToCountdown(
     listener();
   }
   scheduleStep();
-  const unsubscribe = subscribeToClockJumps(scheduleStep);
+  const unsubscribe = subscribeToClockChanges(scheduleStep);
   return () => {
     clearTimeout(timer);
     unsubscribe();

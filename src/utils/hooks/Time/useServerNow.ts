@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
 import {getServerNow} from '../../../store/serverClock';
-import {subscribeToClockJumps} from './subscribeToClockJumps';
+import {subscribeToClockChanges} from './subscribeToClockChanges';
 
 /** The server's time in epoch milliseconds, updated every `intervalMs`. */
 export function useServerNow(intervalMs: number): number {
@@ -8,7 +8,7 @@ export function useServerNow(intervalMs: number): number {
   useEffect(() => {
     const updateNow = (): void => setNow(getServerNow());
     const timer = setInterval(updateNow, intervalMs);
-    const unsubscribe = subscribeToClockJumps(updateNow);
+    const unsubscribe = subscribeToClockChanges(updateNow);
     return () => {
       clearInterval(timer);
       unsubscribe();

@@ -7,7 +7,7 @@ import type {Turf} from '../../../../domain/api/turfs';
 import {queryKeys} from '../../../services/cache/queryKeys';
 import {turfService} from '../../../services/turfService';
 
-export function createTurfQuery(turfId: string): UseQueryOptions<Turf> {
+export function buildTurfQueryOptions(turfId: string): UseQueryOptions<Turf> {
   return {
     queryKey: queryKeys.turf(turfId),
     queryFn: () => turfService.getTurf({params: {id: turfId}}),
@@ -15,5 +15,5 @@ export function createTurfQuery(turfId: string): UseQueryOptions<Turf> {
 }
 
 export function useTurf(turfId: string): UseQueryResult<Turf> {
-  return useQuery(createTurfQuery(turfId));
+  return useQuery(buildTurfQueryOptions(turfId));
 }

@@ -1,7 +1,7 @@
 import {useQueries} from '@tanstack/react-query';
 import type {Turf} from '../../../../domain/api/turfs';
 import {hasErrorCode} from '../../../models/ApiError';
-import {createTurfQuery} from './useTurf';
+import {buildTurfQueryOptions} from './useTurf';
 
 interface TurfsResult {
   data: Turf[] | undefined;
@@ -11,7 +11,9 @@ interface TurfsResult {
 
 /** Loads several turfs as one result, leaving out any that is not listed. */
 export function useTurfs(turfIds: string[]): TurfsResult {
-  const results = useQueries({queries: turfIds.map(createTurfQuery)}).filter(
+  const results = useQueries({
+    queries: turfIds.map(buildTurfQueryOptions),
+  }).filter(
     result => !hasErrorCode(result.error, 'not_found', 'invalid_request'),
   );
   const turfs = results.flatMap(result => result.data ?? []);

@@ -31,19 +31,21 @@ export function CodeStep({
 }: CodeStepProps): ReactElement {
   const {t} = useTranslation();
   const [code, setCode] = useState('');
-  const [unansweredCode, setUnansweredCode] = useState('');
-  const verification = useVerifyCode();
+  const [unacknowledgedCode, setUnacknowledgedCode] = useState('');
+  const verifyMutation = useVerifyCode();
   const codeRequest = useRequestCode();
-  const errorMessage = useAttemptError(verification.error ?? codeRequest.error);
+  const errorMessage = useAttemptError(
+    verifyMutation.error ?? codeRequest.error,
+  );
   // A code works once, even if the response to its first use was lost.
-  const mayBeUsedUp =
-    hasErrorCode(verification.error, 'invalid_code') &&
-    verification.variables?.code === unansweredCode;
+  const mayBeConsumed =
+    hasErrorCode(verifyMutation.error, 'invalid_code') &&
+    verifyMutation.variables?.code === unacknowledgedCode;
   const resendSeconds = useSecondsUntil(resendAt);
   useAndroidBack(onChangePhone);
 
   function verifyCode(fullCode: string): void {
-    verification.mutate(
+    verifyMutation.mutate(
       {phone, code: fullCode},
       {
         onError: error => {
@@ -51,7 +53,7 @@ export function CodeStep({
           if (hasErrorCode(error, 'invalid_code', 'rate_limited')) {
             setCode('');
           } else {
-            setUnansweredCode(fullCode);
+            setUnacknowledgedCode(fullCode);
           }
         },
       },
@@ -59,11 +61,11 @@ export function CodeStep({
   }
 
   function changeCode(nextCode: string): void {
-    if (verification.isPending || nextCode === code) {
+    if (verifyMutation.isPending || nextCode === code) {
       return;
     }
     setCode(nextCode);
-    verification.reset();
+    verifyMutation.reset();
     if (nextCode.length === LIMITS.otpLength) {
       verifyCode(nextCode);
     }
@@ -71,7 +73,7 @@ export function CodeStep({
 
   function resendCode(): void {
     setCode('');
-    verification.reset();
+    verifyMutation.reset();
     codeRequest.mutate(phone, {
       onSuccess: newCode => {
         onCodeSent(newCode);
@@ -88,7 +90,7 @@ export function CodeStep({
         <Button
           label={t('account.signIn.code.submit')}
           isDisabled={code.length < LIMITS.otpLength}
-          isLoading={verification.isPending}
+          isLoading={verifyMutation.isPending}
           onPress={() => verifyCode(code)}
         />
       }>
@@ -99,7 +101,7 @@ export function CodeStep({
         })}
         length={LIMITS.otpLength}
         value={code}
-        error={mayBeUsedUp ? t('account.signIn.code.usedUp') : errorMessage}
+        error={mayBeConsumed ? t('account.signIn.code.usedUp') : errorMessage}
         onChange={changeCode}
       />
       <View className="-mx-4 -my-2 flex-row flex-wrap justify-between">

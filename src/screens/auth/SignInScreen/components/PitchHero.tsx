@@ -102,7 +102,7 @@ function PitchDrawing(): ReactElement {
 
 /** A floodlit pitch that fills the height which the form leaves free. */
 export function PitchHero(): ReactElement {
-  const [hasRoom, setHasRoom] = useState(false);
+  const [isTallEnough, setHasRoom] = useState(false);
   return (
     <View
       aria-hidden
@@ -111,7 +111,7 @@ export function PitchHero(): ReactElement {
         setHasRoom(event.nativeEvent.layout.height >= MIN_HEIGHT)
       }>
       <View className="absolute inset-0 pb-4">
-        {hasRoom && <PitchDrawing />}
+        {isTallEnough && <PitchDrawing />}
       </View>
     </View>
   );

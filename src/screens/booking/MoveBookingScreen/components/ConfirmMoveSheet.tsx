@@ -34,20 +34,21 @@ export function ConfirmMoveSheet({
   onPaymentDue,
 }: ConfirmMoveSheetProps): ReactElement {
   const {t} = useTranslation();
-  const move = useMoveBooking(booking);
+  const moveMutation = useMoveBooking(booking);
   const difference = target ? target.amount - booking.amount : 0;
   const amount = formatRupees(Math.abs(difference));
 
   // The refetch after a failure reveals a move whose response was lost.
   const wasMovedDespiteError =
-    move.isError && isSamePitchRun(move.variables, parsePitchRun(booking));
+    moveMutation.isError &&
+    isSamePitchRun(moveMutation.variables, parsePitchRun(booking));
   useEffect(() => {
     if (wasMovedDespiteError) {
       onMoved();
     }
   }, [wasMovedDespiteError, onMoved]);
 
-  const handleAcceptance = ({pendingMove}: Booking): void =>
+  const handleMoveResponse = ({pendingMove}: Booking): void =>
     pendingMove ? onPaymentDue() : onMoved();
 
   return (
@@ -55,13 +56,13 @@ export function ConfirmMoveSheet({
       isOpen={target !== null}
       onClose={() => {
         // A reset would drop the callback of a request in flight.
-        if (!move.isPending) {
-          move.reset();
+        if (!moveMutation.isPending) {
+          moveMutation.reset();
           onClose();
         }
       }}
       onConfirm={() =>
-        target && move.mutate(target, {onSuccess: handleAcceptance})
+        target && moveMutation.mutate(target, {onSuccess: handleMoveResponse})
       }
       title={t('booking.move.confirmTitle')}
       message={t(`booking.move.price.${getPriceChange(difference)}`, {amount})}
@@ -70,8 +71,8 @@ export function ConfirmMoveSheet({
           ? t('booking.move.payAndMove', {amount})
           : t('booking.move.confirm')
       }
-      isLoading={move.isPending}
-      error={move.error}>
+      isLoading={moveMutation.isPending}
+      error={moveMutation.error}>
       {target && <MoveSummary booking={booking} target={target} />}
     </ConfirmSheet>
   );

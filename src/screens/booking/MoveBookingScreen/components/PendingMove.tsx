@@ -25,7 +25,7 @@ export function PendingMove({
   flow,
 }: PendingMoveProps): ReactElement {
   const {t} = useTranslation();
-  const discard = useDiscardMove(booking.id);
+  const discardMutation = useDiscardMove(booking.id);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const extraAmount = move.amount - booking.amount;
   return (
@@ -48,15 +48,15 @@ export function PendingMove({
       <ConfirmSheet
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
-        onConfirm={discard.mutate}
+        onConfirm={discardMutation.mutate}
         title={t('booking.move.discard.title')}
         message={t('booking.move.discard.message', {
           amount: formatRupees(extraAmount),
         })}
         confirmLabel={t('booking.move.discard.action')}
         isDestructive
-        isLoading={discard.isPending}
-        error={discard.error}
+        isLoading={discardMutation.isPending}
+        error={discardMutation.error}
       />
     </Screen>
   );

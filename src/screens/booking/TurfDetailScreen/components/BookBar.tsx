@@ -32,23 +32,23 @@ export function BookBar({
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const {data: user} = useMe();
-  const hold = useCreateHold(turfId);
+  const holdMutation = useCreateHold(turfId);
   const {run, sport, turf} = picker;
 
   function openCheckout(booking: Booking): void {
     picker.clearRun();
-    hold.reset();
+    holdMutation.reset();
     navigation.navigate('Checkout', {bookingId: booking.id});
   }
 
   function holdRun(request: RunRequest): void {
-    hold.mutate(request, {
+    holdMutation.mutate(request, {
       onSuccess: openCheckout,
       onError: error => {
         if (hasErrorCode(error, 'slot_taken')) {
           showErrorToast(error);
           picker.clearRun();
-          hold.reset();
+          holdMutation.reset();
         }
       },
     });
@@ -63,24 +63,26 @@ export function BookBar({
 
   function renderNotice(): ReactNode {
     // The live event of the player's own hold can arrive before its response.
-    if (hold.isPending) {
+    if (holdMutation.isPending) {
       return null;
     }
     if (
-      hold.isError &&
-      hold.variables.start === run?.start &&
-      hold.variables.end === run.end
+      holdMutation.isError &&
+      holdMutation.variables.start === run?.start &&
+      holdMutation.variables.end === run.end
     ) {
       const isRetryable = hasErrorCode(
-        hold.error,
+        holdMutation.error,
         'timeout',
         'offline',
         'internal_error',
       );
       return (
         <ErrorNotice
-          error={hold.error}
-          onRetry={isRetryable ? () => holdRun(hold.variables) : undefined}
+          error={holdMutation.error}
+          onRetry={
+            isRetryable ? () => holdRun(holdMutation.variables) : undefined
+          }
         />
       );
     }
@@ -99,7 +101,7 @@ export function BookBar({
         disabledReason={getDisabledReason()}
         action={{
           label: t('booking.turf.book'),
-          isLoading: hold.isPending,
+          isLoading: holdMutation.isPending,
           onPress: quotedRun => holdRun({...quotedRun, sport}),
         }}
       />

@@ -49,19 +49,19 @@ export const SlotAlertSheet = memo(function SlotAlertSheetContent({
 }: SlotAlertSheetProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const creation = useCreateSlotAlert();
-  const [chosenMinutes, setChosenMinutes] = useState(DEFAULT_MINUTES);
+  const createMutation = useCreateSlotAlert();
+  const [selectedMinutes, setSelectedMinutes] = useState(DEFAULT_MINUTES);
   const options = start === null ? [] : listOptions(turf, start);
   const selected =
-    options.find(({minutes}) => minutes === chosenMinutes) ?? options[0];
+    options.find(({minutes}) => minutes === selectedMinutes) ?? options[0];
 
   function closeSheet(): void {
-    creation.reset();
+    createMutation.reset();
     onClose();
   }
 
   function createAlert(run: Interval): void {
-    creation.mutate(
+    createMutation.mutate(
       {turfId: turf.id, sport, ...toIsoRange(run)},
       {
         onSuccess: () => {
@@ -90,7 +90,7 @@ export const SlotAlertSheet = memo(function SlotAlertSheetContent({
         <>
           <Button
             label={t('booking.alert.create')}
-            isLoading={creation.isPending}
+            isLoading={createMutation.isPending}
             onPress={() => selected && createAlert(selected.run)}
           />
           <Button
@@ -114,12 +114,12 @@ export const SlotAlertSheet = memo(function SlotAlertSheetContent({
             key={minutes}
             label={formatDuration(minutes)}
             isSelected={minutes === selected?.minutes}
-            onPress={() => setChosenMinutes(minutes)}
+            onPress={() => setSelectedMinutes(minutes)}
             className="min-w-[26%] grow"
           />
         ))}
       </View>
-      <ErrorNotice error={creation.error} />
+      <ErrorNotice error={createMutation.error} />
     </Sheet>
   );
 });

@@ -17,7 +17,7 @@ import {FavouriteToggle} from './FavouriteToggle';
 import {LatestReviews} from './LatestReviews';
 import {SlotAlertSheet} from './SlotAlertSheet';
 import {SportChips} from './SportChips';
-import {TurfFacts} from './TurfFacts';
+import {TurfAttributes} from './TurfAttributes';
 import {TurfOverview} from './TurfOverview';
 
 interface TurfPageProps {
@@ -108,7 +108,7 @@ export function TurfPage({
       </View>
       {turf && (
         <>
-          <TurfFacts turf={turf} />
+          <TurfAttributes turf={turf} />
           <LatestReviews turfId={turf.id} onBook={scroll.scrollToSection} />
           <SlotAlertSheet
             turf={turf}

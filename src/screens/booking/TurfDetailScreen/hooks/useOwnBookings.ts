@@ -10,14 +10,14 @@ function getReleaseTime(booking: Booking): number {
   );
 }
 
-/** The player's live holds and upcoming bookings at the turf. */
+/** The player's active holds and upcoming bookings at the turf. */
 export function useOwnBookings(turfId: string): Booking[] {
   const {data: bookings} = useBookings('upcoming');
   const now = getServerNow();
   const nextReleaseTime = Math.min(
     ...(bookings ?? []).map(getReleaseTime).filter(time => time > now),
   );
-  // Re-renders when a hold lapses, which advances `nextReleaseTime`.
+  // Re-renders when a hold expires, which advances `nextReleaseTime`.
   useHasPassed(nextReleaseTime);
   return useMemo(
     () =>

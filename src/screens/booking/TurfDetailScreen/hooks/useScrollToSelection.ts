@@ -24,21 +24,21 @@ export function useScrollToSelection(isReady: boolean): SelectionScroll {
   const scrollRef = useRef<ScrollView>(null);
   const sectionRef = useRef<View>(null);
   const selectionRef = useRef<View>(null);
-  const sectionTop = useRef(0);
-  const hasScrolled = useRef(false);
+  const sectionTopRef = useRef(0);
+  const hasScrolledRef = useRef(false);
 
   const scrollToSection = useCallback(
     (offset = 0) =>
-      scrollRef.current?.scrollTo({y: sectionTop.current + offset}),
+      scrollRef.current?.scrollTo({y: sectionTopRef.current + offset}),
     [],
   );
 
   function handleSectionLayout(event: LayoutChangeEvent): void {
-    sectionTop.current = event.nativeEvent.layout.y;
-    if (!isReady || hasScrolled.current) {
+    sectionTopRef.current = event.nativeEvent.layout.y;
+    if (!isReady || hasScrolledRef.current) {
       return;
     }
-    hasScrolled.current = true;
+    hasScrolledRef.current = true;
     if (selectionRef.current && sectionRef.current) {
       selectionRef.current.measureLayout(sectionRef.current, (_x, y) =>
         scrollToSection(Math.max(0, y - visibleHeight)),

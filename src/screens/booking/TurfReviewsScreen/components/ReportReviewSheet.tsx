@@ -19,19 +19,19 @@ export function ReportReviewSheet({
   onClose,
 }: ReportReviewSheetProps): ReactElement {
   const {t} = useTranslation();
-  const report = useReportReview();
+  const reportMutation = useReportReview();
   const [reason, setReason] = useState<string | null>(null);
   const options = REASON_KEYS.map(key => t(`booking.report.reasons.${key}`));
 
   function closeSheet(): void {
-    report.reset();
+    reportMutation.reset();
     setReason(null);
     onClose();
   }
 
   function sendReport(): void {
     if (reviewId && reason) {
-      report.mutate(
+      reportMutation.mutate(
         {reviewId, reason},
         {
           onSuccess: () => {
@@ -52,8 +52,8 @@ export function ReportReviewSheet({
       message={t('booking.report.question')}
       confirmLabel={t('booking.report.send')}
       isConfirmDisabled={reason === null}
-      isLoading={report.isPending}
-      error={report.error}>
+      isLoading={reportMutation.isPending}
+      error={reportMutation.error}>
       <View
         role="radiogroup"
         aria-label={t('booking.report.question')}

@@ -5,7 +5,7 @@ import type {Turf} from '../../../../../domain/api/turfs';
 import {Card} from '../../../../components/Card/Card';
 import {Divider} from '../../../../components/List/Divider';
 import {Photo} from '../../../../components/Photo/Photo';
-import {useBottomClearance} from '../../../../components/Screen/useBottomClearance';
+import {useBottomPadding} from '../../../../components/Screen/useBottomPadding';
 import {AppText, COMPACT_FONT_SCALE} from '../../../../components/Text/AppText';
 import {useSearchStore} from '../../../../store/searchStore';
 import {useOpenTurf} from '../../../../utils/hooks/Turf/useOpenTurf';
@@ -31,7 +31,7 @@ export function ComparisonTable({turfs}: {turfs: Turf[]}): ReactElement {
   );
   const attributes = useComparisonAttributes(sport);
   const openTurf = useOpenTurf(sport);
-  const paddingBottom = useBottomClearance();
+  const paddingBottom = useBottomPadding();
   return (
     <>
       <View className="flex-row gap-1 px-gutter pb-2">

@@ -12,7 +12,7 @@ import {NotificationsButton} from '../../../../components/Button/NotificationsBu
 import {Icon} from '../../../../components/Icon/Icon';
 import {AppText} from '../../../../components/Text/AppText';
 import {useUnreadCount} from '../../../../utils/hooks/Notification/useNotifications';
-import {useOriginLabel} from '../../../../utils/hooks/Place/useOrigin';
+import {useOriginLabel} from '../../../../utils/hooks/Place/useOriginLabel';
 
 const BEAM_HEIGHT = 140;
 

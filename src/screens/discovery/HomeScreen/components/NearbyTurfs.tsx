@@ -3,10 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {useIsShortWindow} from '../../../../components/Screen/useIsShortWindow';
 import {QueryView} from '../../../../components/State/QueryView';
-import {
-  TurfCard,
-  TurfCardSkeletons,
-} from '../../../../components/Turf/TurfCard';
+import {TurfCard} from '../../../../components/Turf/TurfCard';
+import {TurfCardSkeletons} from '../../../../components/Turf/TurfCardSkeletons';
 import {LAYOUT} from '../../../../constants/theme';
 import {useFavouriteToggle} from '../../../../utils/hooks/Favourite/useFavouriteToggle';
 import {useOpenTurf} from '../../../../utils/hooks/Turf/useOpenTurf';

@@ -6,7 +6,7 @@ import type {Coordinates} from '../../../../../domain/rules/geo';
 import {Chip} from '../../../../components/Chip/Chip';
 import {EmptyState} from '../../../../components/State/EmptyState';
 import {QueryView} from '../../../../components/State/QueryView';
-import {TurfCardSkeletons} from '../../../../components/Turf/TurfCard';
+import {TurfCardSkeletons} from '../../../../components/Turf/TurfCardSkeletons';
 import {updateFilters, type SearchFilters} from '../../../../store/searchStore';
 import {
   formatClock,
@@ -18,7 +18,8 @@ import {
 } from '../../../../utils/helpers/searchQuery';
 import {useAlternativeTimes} from '../../../../utils/hooks/Search/useAlternativeTimes';
 import {useToday} from '../../../../utils/hooks/Time/useToday';
-import {NoTurfsNearby, WidenRadiusButton} from '../../components/NoTurfsNearby';
+import {NoTurfsNearby} from '../../components/NoTurfsNearby';
+import {WidenRadiusButton} from '../../components/WidenRadiusButton';
 
 interface NoResultsProps {
   origin: Coordinates;

@@ -13,7 +13,7 @@ import {QueryView} from '../../../../components/State/QueryView';
 import {Skeleton} from '../../../../components/State/Skeleton';
 import {AppText} from '../../../../components/Text/AppText';
 import {FreeTimeChips} from '../../../../components/Turf/FreeTimeChips';
-import {TurfCardSkeletons} from '../../../../components/Turf/TurfCard';
+import {TurfCardSkeletons} from '../../../../components/Turf/TurfCardSkeletons';
 import {TurfPrice} from '../../../../components/Turf/TurfPrice';
 import type {SearchFilters} from '../../../../store/searchStore';
 import {formatTurfLocation} from '../../../../utils/helpers/turfLabels';

@@ -14,7 +14,7 @@ import {OfflineHint} from '../../../../components/Notice/OfflineHint';
 import {Screen} from '../../../../components/Screen/Screen';
 import {SectionTitle} from '../../../../components/Text/SectionTitle';
 import {ContactButtons} from '../../../../components/Turf/ContactButtons';
-import {useSetReminder} from '../../../../utils/hooks/Booking/useSetReminder';
+import {useReminderSetting} from '../../../../utils/hooks/Booking/useReminderSetting';
 import {useHasPassed} from '../../../../utils/hooks/Time/useHasPassed';
 import {useIsOnline} from '../../../../utils/hooks/useIsOnline';
 import {useRefreshActiveQueries} from '../../../../utils/hooks/useRefreshActiveQueries';
@@ -24,7 +24,7 @@ import {ResumeHoldButton} from '../../components/ResumeHoldButton';
 import {useBookingState} from '../../hooks/useBookingState';
 import {ChangeOptions} from './ChangeOptions';
 import {OwnReview} from './OwnReview';
-import {PaymentCard} from './PaymentCard';
+import {PaymentHistoryCard} from './PaymentHistoryCard';
 import {SplitCard} from './SplitCard';
 import {StatusNotice} from './StatusNotice';
 
@@ -34,7 +34,7 @@ export function BookingPage({booking}: {booking: Booking}): ReactElement {
   const isOnline = useIsOnline();
   const refreshQueries = useRefreshActiveQueries();
   const state = useBookingState(booking);
-  const reminderSetting = useSetReminder(booking);
+  const reminderSetting = useReminderSetting(booking);
   const hasStarted = useHasPassed(Date.parse(booking.start));
   const isHold = isHoldState(state);
   const isRefundFirst = !isBooked(booking.status);
@@ -86,7 +86,7 @@ export function BookingPage({booking}: {booking: Booking}): ReactElement {
           ...STATE_APPEARANCES[state],
         }}
       />
-      {isRefundFirst && <PaymentCard booking={booking} />}
+      {isRefundFirst && <PaymentHistoryCard booking={booking} />}
       {booking.review && <OwnReview review={booking.review} />}
       {booking.confirmedAt !== null && <SplitCard booking={booking} />}
       <ChangeOptions booking={booking} state={state} />
@@ -99,7 +99,7 @@ export function BookingPage({booking}: {booking: Booking}): ReactElement {
           <RepeatTimes booking={booking} />
         </Card>
       )}
-      {!isRefundFirst && <PaymentCard booking={booking} />}
+      {!isRefundFirst && <PaymentHistoryCard booking={booking} />}
       {(state === 'completed' || state === 'cancelled') && (
         <ContactButtons turf={booking.turf} />
       )}

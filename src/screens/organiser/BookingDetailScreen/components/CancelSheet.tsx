@@ -22,11 +22,11 @@ export function CancelSheet({
   onClose,
 }: CancelSheetProps): ReactElement {
   const {t} = useTranslation();
-  const cancellation = useCancelBooking();
+  const cancelMutation = useCancelBooking();
   const amount = formatRupees(booking.amount);
 
   function closeSheet(): void {
-    cancellation.reset();
+    cancelMutation.reset();
     onClose();
   }
 
@@ -35,13 +35,13 @@ export function CancelSheet({
       isDestructive
       isOpen={isOpen}
       onClose={closeSheet}
-      onConfirm={() => cancellation.mutate({bookingId: booking.id})}
+      onConfirm={() => cancelMutation.mutate({bookingId: booking.id})}
       title={t('organiser.cancel.title')}
       message={t('organiser.cancel.message', {amount})}
       confirmLabel={t('organiser.cancel.confirm')}
       cancelLabel={t('organiser.cancel.keep')}
-      isLoading={cancellation.isPending}
-      error={cancellation.error}>
+      isLoading={cancelMutation.isPending}
+      error={cancelMutation.error}>
       <View className="gap-3 rounded-2xl bg-ground p-3">
         <GameSummary booking={booking} />
         <Divider />

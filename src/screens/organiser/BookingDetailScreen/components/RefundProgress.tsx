@@ -16,19 +16,19 @@ const STEP_APPEARANCES: Record<Refund['status'], {icon: Glyph; tone: Tint}> = {
   failed: {icon: Danger, tone: 'warning'},
 };
 
-interface StepProps {
+interface RefundStepProps {
   status: Refund['status'];
   title: string;
   caption: string;
   isLast?: boolean;
 }
 
-function Step({
+function RefundStep({
   status,
   title,
   caption,
   isLast = false,
-}: StepProps): ReactElement {
+}: RefundStepProps): ReactElement {
   const {icon, tone} = STEP_APPEARANCES[status];
   const {background, textTone} = TINTS[tone];
   return (
@@ -64,12 +64,12 @@ export function RefundProgress({refund}: {refund: Refund}): ReactElement {
         </AppText>
       </View>
       <View aria-live="polite">
-        <Step
+        <RefundStep
           status="processed"
           title={t('organiser.money.requested')}
           caption={formatDayTime(Date.parse(refund.createdAt))}
         />
-        <Step
+        <RefundStep
           isLast
           status={status}
           title={t(`organiser.money.steps.${status}`)}

@@ -39,12 +39,12 @@ function PendingMoveNotice({booking}: {booking: Booking}): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {pendingMove} = booking;
-  const hasLapsed = useHasPassed(
+  const hasExpired = useHasPassed(
     pendingMove ? Date.parse(pendingMove.holdExpiresAt) : 0,
   );
   return (
     pendingMove &&
-    !hasLapsed && (
+    !hasExpired && (
       <Notice
         tone="warning"
         icon={Timer1}

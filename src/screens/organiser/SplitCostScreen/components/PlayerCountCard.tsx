@@ -24,7 +24,7 @@ export function PlayerCountCard({
   const {field} = useController({control, name: 'playerCount'});
   const playerCount = field.value;
   const lowestShare = getShareAmount(total, playerCount, playerCount - 1);
-  const oddRupeeCount = (total - lowestShare * playerCount) / PAISE_PER_RUPEE;
+  const remainderRupees = (total - lowestShare * playerCount) / PAISE_PER_RUPEE;
   return (
     <Card className="gap-3">
       <View
@@ -51,9 +51,9 @@ export function PlayerCountCard({
         max={LIMITS.maxSplitPlayers}
         onChange={field.onChange}
       />
-      {oddRupeeCount > 0 && (
+      {remainderRupees > 0 && (
         <AppText variant="small" tone="soft">
-          {t('organiser.split.form.oddRupees', {count: oddRupeeCount})}
+          {t('organiser.split.form.oddRupees', {count: remainderRupees})}
         </AppText>
       )}
     </Card>

@@ -28,7 +28,7 @@ export function ShareSheet({
   const {t} = useTranslation();
   const {sharer} = useAdapters();
   const [hasBrowser, setHasBrowser] = useState(true);
-  const sharing = useMutation({
+  const shareMutation = useMutation({
     mutationFn: (text: string) => sharer.shareText(text),
     onSuccess: result => {
       if (result === 'copied') {
@@ -43,7 +43,7 @@ export function ShareSheet({
   return (
     <Sheet
       // On iOS, an open sheet would cover the system's share sheet.
-      isOpen={message !== null && !sharing.isPending}
+      isOpen={message !== null && !shareMutation.isPending}
       onClose={onClose}
       title={t('organiser.split.preview.title')}
       footer={
@@ -58,7 +58,7 @@ export function ShareSheet({
           />
           <Button
             label={t('organiser.split.preview.send')}
-            onPress={() => message && sharing.mutate(message)}
+            onPress={() => message && shareMutation.mutate(message)}
             className="shrink grow"
           />
         </View>
@@ -66,7 +66,7 @@ export function ShareSheet({
       {!hasBrowser && (
         <Notice tone="danger" message={t('account.legal.noBrowser')} />
       )}
-      {sharing.isError && (
+      {shareMutation.isError && (
         <Notice tone="danger" message={t('organiser.split.preview.failed')} />
       )}
       <View accessible className="gap-1 rounded-2xl bg-lime-tint p-4">

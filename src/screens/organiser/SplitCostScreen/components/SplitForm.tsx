@@ -9,7 +9,7 @@ import {FormTextField} from '../../../../components/Input/FormTextField';
 import {ErrorNotice} from '../../../../components/Notice/ErrorNotice';
 import {OfflineHint} from '../../../../components/Notice/OfflineHint';
 import {Screen} from '../../../../components/Screen/Screen';
-import {DiscardChangesSheet} from '../../../../components/Sheet/DiscardChangesSheet';
+import {UnsavedChangesGuard} from '../../../../components/Sheet/UnsavedChangesGuard';
 import type {SplitDetails} from '../../../../utils/hooks/Split/useSplit';
 import {useIsOnline} from '../../../../utils/hooks/useIsOnline';
 import {
@@ -93,7 +93,7 @@ export function SplitForm({
         autoCorrect={false}
       />
       <NameFields form={form} savedShares={split?.shares ?? []} />
-      <DiscardChangesSheet isDirty={form.formState.isDirty} />
+      <UnsavedChangesGuard isDirty={form.formState.isDirty} />
     </Screen>
   );
 }

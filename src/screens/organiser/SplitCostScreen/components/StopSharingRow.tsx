@@ -12,7 +12,7 @@ export function StopSharingRow({bookingId}: {bookingId: string}): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const deletion = useDeleteSplit(bookingId);
+  const deleteMutation = useDeleteSplit(bookingId);
   const [isRequested, setIsRequested] = useState(false);
 
   function leaveScreen(): void {
@@ -33,12 +33,14 @@ export function StopSharingRow({bookingId}: {bookingId: string}): ReactElement {
         isDestructive
         isOpen={isRequested}
         onClose={() => setIsRequested(false)}
-        onConfirm={() => deletion.mutate(undefined, {onSuccess: leaveScreen})}
+        onConfirm={() =>
+          deleteMutation.mutate(undefined, {onSuccess: leaveScreen})
+        }
         title={t('organiser.split.stop.title')}
         message={t('organiser.split.stop.message')}
         confirmLabel={t('organiser.split.stop.action')}
-        isLoading={deletion.isPending}
-        error={deletion.error}
+        isLoading={deleteMutation.isPending}
+        error={deleteMutation.error}
       />
     </>
   );

@@ -20,13 +20,13 @@ export function ReviewFields({
   const text = useWatch({control, name: 'text'}) ?? '';
   // The limit counts code points, as the server does.
   const length = [...text.trim()].length;
-  const verdicts = t('organiser.review.verdicts', {returnObjects: true});
+  const ratingLabels = t('organiser.review.verdicts', {returnObjects: true});
 
   return (
     <>
       <Card className="items-center gap-2">
         <AppText variant="heading" aria-live="polite">
-          {verdicts[stars.value - 1] ?? t('organiser.review.prompt')}
+          {ratingLabels[stars.value - 1] ?? t('organiser.review.prompt')}
         </AppText>
         <StarsInput value={stars.value} onChange={stars.onChange} />
         <FieldError message={fieldState.error?.message} />

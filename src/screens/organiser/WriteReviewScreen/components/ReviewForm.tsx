@@ -16,7 +16,7 @@ import {ErrorNotice} from '../../../../components/Notice/ErrorNotice';
 import {OfflineHint} from '../../../../components/Notice/OfflineHint';
 import {Screen} from '../../../../components/Screen/Screen';
 import {ConfirmSheet} from '../../../../components/Sheet/ConfirmSheet';
-import {DiscardChangesSheet} from '../../../../components/Sheet/DiscardChangesSheet';
+import {UnsavedChangesGuard} from '../../../../components/Sheet/UnsavedChangesGuard';
 import {showToast} from '../../../../utils/helpers/toast';
 import {
   useDeleteReview,
@@ -31,8 +31,8 @@ export function ReviewForm({booking}: {booking: Booking}): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const saving = useSaveReview(booking);
-  const deletion = useDeleteReview(booking);
+  const saveMutation = useSaveReview(booking);
+  const deleteMutation = useDeleteReview(booking);
   const [isDeleteRequested, setIsDeleteRequested] = useState(false);
   const scrollRef = useRef<ScrollView>(null);
   const {review} = booking;
@@ -43,7 +43,7 @@ export function ReviewForm({booking}: {booking: Booking}): ReactElement {
     resetOptions: {keepDirtyValues: true},
   });
   const hasEdits = Object.keys(formState.dirtyFields).length > 0;
-  const isFinished = saving.isSuccess || deletion.isSuccess;
+  const isFinished = saveMutation.isSuccess || deleteMutation.isSuccess;
 
   // Leaves after the render that turns the discard guard off.
   useEffect(() => {
@@ -54,7 +54,7 @@ export function ReviewForm({booking}: {booking: Booking}): ReactElement {
 
   const saveReview = handleSubmit(
     content =>
-      saving.mutate(content, {
+      saveMutation.mutate(content, {
         onSuccess: () => showToast('success', t('organiser.review.saved')),
       }),
     // With the keyboard open, the stars and their error can be out of view.
@@ -63,7 +63,7 @@ export function ReviewForm({booking}: {booking: Booking}): ReactElement {
 
   function deleteReview(): void {
     if (review) {
-      deletion.mutate(review.id, {
+      deleteMutation.mutate(review.id, {
         onSuccess: () =>
           showToast('success', t('organiser.review.delete.done')),
       });
@@ -89,12 +89,12 @@ export function ReviewForm({booking}: {booking: Booking}): ReactElement {
       }
       footer={
         <>
-          <ErrorNotice error={saving.error} />
+          <ErrorNotice error={saveMutation.error} />
           <Button
             label={t(
               review ? 'organiser.review.save' : 'organiser.review.post',
             )}
-            isLoading={saving.isPending}
+            isLoading={saveMutation.isPending}
             isDisabled={!isOnline}
             onPress={saveReview}
           />
@@ -104,7 +104,7 @@ export function ReviewForm({booking}: {booking: Booking}): ReactElement {
       <GameSummary booking={booking} />
       <ReviewFields control={control} />
       <TermsLine />
-      <DiscardChangesSheet isDirty={hasEdits && !isFinished} />
+      <UnsavedChangesGuard isDirty={hasEdits && !isFinished} />
       <ConfirmSheet
         isDestructive
         isOpen={isDeleteRequested && review !== null}
@@ -113,8 +113,8 @@ export function ReviewForm({booking}: {booking: Booking}): ReactElement {
         title={t('organiser.review.delete.title')}
         message={t('organiser.review.delete.message')}
         confirmLabel={t('organiser.review.delete.action')}
-        isLoading={deletion.isPending}
-        error={deletion.error}
+        isLoading={deleteMutation.isPending}
+        error={deleteMutation.error}
       />
     </Screen>
   );

@@ -30,7 +30,7 @@ export function ClosureConfirmSheet({
 }: ClosureConfirmSheetProps): ReactElement {
   const {t} = useTranslation();
   const form = useReasonForm(t('calendar.reason.quick.rain'));
-  const creation = useCreateClosure(turfId);
+  const createMutation = useCreateClosure(turfId);
   const {start, end, pitchId} = closure.target;
   // One id per target, so that a retry after a lost response lists the same bookings.
   const target = useMemo(
@@ -39,7 +39,7 @@ export function ClosureConfirmSheet({
   );
   // The live preview empties as soon as the closure is stored, before its response arrives.
   const [submittedImpact, setSubmittedImpact] = useState(closure.impact);
-  const impact = isOutcomeUnknown(creation, target.id)
+  const impact = isOutcomeUnknown(createMutation, target.id)
     ? submittedImpact
     : closure.impact;
   const {bookings, refundAmount, counterBookings} = impact;
@@ -54,7 +54,7 @@ export function ClosureConfirmSheet({
 
   const createClosure = form.handleSubmit(({reason}) => {
     setSubmittedImpact(impact);
-    creation.mutate(
+    createMutation.mutate(
       {params: {id: turfId}, body: {...target, reason}},
       {onSuccess: result => onCreated({...closure, impact: result})},
     );
@@ -74,8 +74,8 @@ export function ClosureConfirmSheet({
           : t('calendar.closure.confirm.close')
       }
       cancelLabel={t('calendar.closure.confirm.cancel')}
-      isLoading={creation.isPending}
-      error={creation.error}
+      isLoading={createMutation.isPending}
+      error={createMutation.error}
       onConfirm={createClosure}
       onClose={onClose}>
       <ListRow

@@ -43,8 +43,8 @@ export function ClosureForm({
   const [pitch, setPitch] = useState(allPitches);
   const [isConfirming, setIsConfirming] = useState(false);
   const target = toBlockTarget({...period, pitchId: pitch.id});
-  const preview = useClosurePreview(turf.id, target);
-  const impact = preview.data;
+  const previewQuery = useClosurePreview(turf.id, target);
+  const impact = previewQuery.data;
 
   const footer = (
     <>
@@ -83,7 +83,7 @@ export function ClosureForm({
           </ChipRow>
         </Field>
       )}
-      {preview.isEnabled && <ImpactPreview preview={preview} />}
+      {previewQuery.isEnabled && <ImpactPreview preview={previewQuery} />}
       {impact && (
         <ClosureConfirmSheet
           isOpen={isConfirming}

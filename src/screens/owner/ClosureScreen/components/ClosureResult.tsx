@@ -12,7 +12,7 @@ import {EmptyState} from '../../../../components/State/EmptyState';
 import {AppText} from '../../../../components/Text/AppText';
 import {SectionTitle} from '../../../../components/Text/SectionTitle';
 import {formatPeriod} from '../../../../utils/helpers/ownerLabels';
-import {CancelledBookingList} from '../../CancelledBookingList';
+import {CancelledBookingList} from '../../components/CancelledBookingList';
 import type {Closure} from '../types';
 
 interface ClosureResultProps {

@@ -7,7 +7,7 @@ import {parseInterval} from '../../../../../domain/rules/time';
 import {Divider} from '../../../../components/List/Divider';
 import {ListRow} from '../../../../components/List/ListRow';
 import {ContactRow} from '../../../../components/Owner/ContactRow';
-import {FigureRow} from '../../../../components/Owner/FigureRow';
+import {MetricRow} from '../../../../components/Owner/MetricRow';
 import {
   getAmountDue,
   type CounterBooking,
@@ -41,8 +41,8 @@ export function CounterBookingDetails({
           description={details.filter(Boolean).join(' · ')}
         />
       </View>
-      <FigureRow
-        figures={[
+      <MetricRow
+        metrics={[
           {
             label: t('calendar.counter.price'),
             value: formatRupees(amount),

@@ -3,10 +3,8 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../../components/Button/Button';
 import {ErrorNotice} from '../../../../components/Notice/ErrorNotice';
-import {
-  CustomerFields,
-  PaymentFields,
-} from '../../../../components/Owner/CounterFields';
+import {CustomerFields} from '../../../../components/Owner/CustomerFields';
+import {PaymentFields} from '../../../../components/Owner/PaymentFields';
 import {formatPhone} from '../../../../utils/helpers/formatPhone';
 import {showToast} from '../../../../utils/helpers/toast';
 import {useUpdateCounterBooking} from '../../../../utils/hooks/Owner/useCounterBookings';
@@ -31,12 +29,12 @@ export function EditStep({
       paidMethod,
     },
   });
-  const update = useUpdateCounterBooking(booking.turfId);
+  const updateMutation = useUpdateCounterBooking(booking.turfId);
   const {isDirty} = form.formState;
   useEffect(() => onDirtyChange?.(isDirty), [isDirty, onDirtyChange]);
 
   const saveChanges = form.handleSubmit(body =>
-    update.mutate(
+    updateMutation.mutate(
       {params: {id: booking.id}, body},
       {
         onSuccess: () => {
@@ -51,10 +49,10 @@ export function EditStep({
     <>
       <CustomerFields form={form} />
       <PaymentFields form={form} />
-      <ErrorNotice error={update.error} />
+      <ErrorNotice error={updateMutation.error} />
       <Button
         label={t('calendar.edit.save')}
-        isLoading={update.isPending}
+        isLoading={updateMutation.isPending}
         onPress={saveChanges}
       />
     </>

@@ -31,7 +31,7 @@ function MoveForm({
   const draft = useMoveDraft(turf, booking);
   const {run, sport, amount, listedPrice} = draft;
   const availability = usePitchAvailability(booking, draft.date, run);
-  const update = useUpdateCounterBooking(turf.id);
+  const updateMutation = useUpdateCounterBooking(turf.id);
 
   const getAmountError = (): string | undefined => {
     if (amount === null || Number.isNaN(amount)) {
@@ -42,7 +42,7 @@ function MoveForm({
       : undefined;
   };
   const saveMove = (): void =>
-    update.mutate(
+    updateMutation.mutate(
       {
         params: {id: booking.id},
         body: {...toBlockTarget(run), sport, amount: amount ?? undefined},
@@ -83,10 +83,10 @@ function MoveForm({
         error={getAmountError()}
       />
       <AvailabilityNotice run={run} availability={availability} />
-      <ErrorNotice error={update.error} />
+      <ErrorNotice error={updateMutation.error} />
       <Button
         label={t('calendar.move.save')}
-        isLoading={update.isPending}
+        isLoading={updateMutation.isPending}
         isDisabled={availability?.isTaken || !!getAmountError()}
         onPress={saveMove}
       />

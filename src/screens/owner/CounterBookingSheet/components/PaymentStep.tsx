@@ -24,14 +24,14 @@ export function PaymentStep({
   const [amount, setAmount] = useState<number | null>(amountDue);
   const [paidMethod, setPaidMethod] =
     useState<(typeof METHODS)[number]>('cash');
-  const update = useUpdateCounterBooking(booking.turfId);
+  const updateMutation = useUpdateCounterBooking(booking.turfId);
   const isValid = amount !== null && amount > 0 && amount <= amountDue;
 
   const savePayment = (): void => {
     if (!isValid) {
       return;
     }
-    update.mutate(
+    updateMutation.mutate(
       {
         params: {id: booking.id},
         body: {paidAmount: booking.counter.paidAmount + amount, paidMethod},
@@ -75,10 +75,10 @@ export function PaymentStep({
         value={paidMethod}
         onChange={setPaidMethod}
       />
-      <ErrorNotice error={update.error} />
+      <ErrorNotice error={updateMutation.error} />
       <Button
         label={t('calendar.payment.save')}
-        isLoading={update.isPending}
+        isLoading={updateMutation.isPending}
         isDisabled={!isValid}
         onPress={savePayment}
       />

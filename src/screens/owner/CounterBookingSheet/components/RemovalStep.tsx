@@ -21,10 +21,10 @@ const SERIES_OPTIONS = [
 export function RemovalStep({booking, onDone}: StepProps): ReactElement {
   const {t} = useTranslation();
   const {customerName, paidAmount, seriesId} = booking.counter;
-  const removal = useDeleteBlock(booking.turfId);
+  const deleteMutation = useDeleteBlock(booking.turfId);
 
   const removeBooking = (scope: 'single' | 'following'): void =>
-    removal.mutate(
+    deleteMutation.mutate(
       {params: {id: booking.id}, query: {scope}},
       {
         onSuccess: () => {
@@ -52,7 +52,7 @@ export function RemovalStep({booking, onDone}: StepProps): ReactElement {
       ) : (
         <Notice message={t('calendar.removal.unpaid')} />
       )}
-      <ErrorNotice error={removal.error} />
+      <ErrorNotice error={deleteMutation.error} />
       <View className="gap-2">
         {(seriesId ? SERIES_OPTIONS : SINGLE_OPTIONS).map(
           ({scope, labelKey}) => (
@@ -61,9 +61,10 @@ export function RemovalStep({booking, onDone}: StepProps): ReactElement {
               label={t(`calendar.removal.${labelKey}`)}
               variant="danger"
               isLoading={
-                removal.isPending && removal.variables.query.scope === scope
+                deleteMutation.isPending &&
+                deleteMutation.variables.query.scope === scope
               }
-              isDisabled={removal.isPending}
+              isDisabled={deleteMutation.isPending}
               onPress={() => removeBooking(scope)}
             />
           ),
@@ -71,7 +72,7 @@ export function RemovalStep({booking, onDone}: StepProps): ReactElement {
         <Button
           label={t('calendar.refund.keep')}
           variant="tonal"
-          isDisabled={removal.isPending}
+          isDisabled={deleteMutation.isPending}
           onPress={onDone}
         />
       </View>

@@ -17,7 +17,7 @@ import {
 } from '../../../../../domain/rules/time';
 import type {CounterBooking} from '../../../../utils/helpers/blocks';
 
-interface MoveFields {
+interface MoveValues {
   /** The grid day. */
   date: string;
   clock: string;
@@ -26,13 +26,13 @@ interface MoveFields {
   sport: string | undefined;
 }
 
-export interface MoveDraft extends MoveFields {
+export interface MoveDraft extends MoveValues {
   run: PitchRun;
   /** The sports of the chosen pitch. */
   sports: string[];
   listedPrice: number;
   amount: number | null;
-  changeFields(changes: Partial<MoveFields>): void;
+  changeFields(changes: Partial<MoveValues>): void;
   setAmount(amount: number | null): void;
 }
 
@@ -52,7 +52,7 @@ export function useMoveDraft(
   const {counter} = booking;
   const currentRun = parsePitchRun(booking);
   const currentSport = counter.sport ?? undefined;
-  const [fields, setFields] = useState<MoveFields>({
+  const [fields, setFields] = useState<MoveValues>({
     date: toIstDate(getGridDayStart(turf, currentRun.start)),
     clock: toIstClock(currentRun.start),
     durationMinutes: (currentRun.end - currentRun.start) / MINUTE_MS,

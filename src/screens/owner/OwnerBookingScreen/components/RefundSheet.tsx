@@ -22,11 +22,11 @@ export function RefundSheet({
 }: RefundSheetProps): ReactElement {
   const {t} = useTranslation();
   const form = useReasonForm();
-  const cancellation = useCancelBooking();
+  const cancelMutation = useCancelBooking();
   const amount = formatRupees(booking.amount);
 
   const cancelBooking = form.handleSubmit(({reason}) =>
-    cancellation.mutate(
+    cancelMutation.mutate(
       {bookingId: booking.id, reason},
       {
         onSuccess: () => {
@@ -48,8 +48,8 @@ export function RefundSheet({
       })}
       confirmLabel={t('calendar.refund.confirm', {amount})}
       cancelLabel={t('calendar.refund.keep')}
-      isLoading={cancellation.isPending}
-      error={cancellation.error}
+      isLoading={cancelMutation.isPending}
+      error={cancelMutation.error}
       onConfirm={cancelBooking}
       onClose={onClose}>
       <ReasonField

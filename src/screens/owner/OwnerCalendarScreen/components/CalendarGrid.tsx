@@ -7,7 +7,7 @@ import Animated, {
 import type {OwnerCalendar} from '../../../../../domain/api/ownerCalendar';
 import type {PitchRun} from '../../../../../domain/rules/selection';
 import {parseDayStart, parseInterval} from '../../../../../domain/rules/time';
-import {useBottomClearance} from '../../../../components/Screen/useBottomClearance';
+import {useBottomPadding} from '../../../../components/Screen/useBottomPadding';
 import {useRefreshControl} from '../../../../components/Screen/useRefreshControl';
 import {LAYOUT} from '../../../../constants/theme';
 import {useGridScroll} from '../hooks/useGridScroll';
@@ -30,7 +30,7 @@ interface CalendarGridProps {
   entries: CalendarEntry[];
   now: number;
   selection: PitchRun | null;
-  /** The time at the top edge, in milliseconds after the day's start. It outlives a change of date. */
+  /** The time at the top edge, in milliseconds after the day's start. It persists across a change of date. */
   scrollTimeRef: RefObject<number>;
   onSlotPress(slot: PitchRun): void;
   onEntryPress(entry: CalendarEntry): void;
@@ -55,7 +55,7 @@ export function CalendarGrid({
     screenWidth - TIME_AXIS_WIDTH - END_PADDING,
     calendar.pitches.length,
   );
-  const paddingBottom = useBottomClearance();
+  const paddingBottom = useBottomPadding();
   const refreshControl = useRefreshControl(onRefresh);
   const scrollProps = useGridScroll(
     rows,

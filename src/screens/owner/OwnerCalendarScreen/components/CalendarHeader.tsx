@@ -17,7 +17,7 @@ import {ListRow} from '../../../../components/List/ListRow';
 import {Sheet} from '../../../../components/Sheet/Sheet';
 import {AppText} from '../../../../components/Text/AppText';
 import {formatDayTotals} from '../../../../utils/helpers/ownerLabels';
-import {BookingCodeSearch} from '../../BookingCodeSearch';
+import {BookingCodeSearch} from '../../components/BookingCodeSearch';
 
 interface CalendarHeaderProps {
   turf: OwnerTurf;

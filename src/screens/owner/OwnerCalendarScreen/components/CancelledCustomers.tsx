@@ -5,7 +5,7 @@ import {View} from 'react-native';
 import type {Block} from '../../../../../domain/api/ownerCalendar';
 import {Notice} from '../../../../components/Notice/Notice';
 import {Sheet} from '../../../../components/Sheet/Sheet';
-import {CancelledBookingList} from '../../CancelledBookingList';
+import {CancelledBookingList} from '../../components/CancelledBookingList';
 
 /** The counter customers whose bookings a closure cancelled. */
 export function CancelledCustomers({blocks}: {blocks: Block[]}): ReactElement {

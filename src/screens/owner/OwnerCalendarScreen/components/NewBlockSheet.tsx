@@ -32,7 +32,7 @@ export function NewBlockSheet({
   const navigation = useNavigation();
   const [isAllPitches, setIsAllPitches] = useState(false);
   const form = useReasonForm();
-  const creation = useCreateBlock(turf.id);
+  const createMutation = useCreateBlock(turf.id);
   // One id per target, so that a retry after a lost response returns the same block.
   const target = useMemo(
     () => ({
@@ -45,11 +45,11 @@ export function NewBlockSheet({
   // While the outcome is unknown, `entries` may already include this block.
   const needsClosure =
     isAllPitches &&
-    !isOutcomeUnknown(creation, target.id) &&
+    !isOutcomeUnknown(createMutation, target.id) &&
     entries.some(entry => isOverlapping(entry, selection));
 
   const saveBlock = form.handleSubmit(({reason}) =>
-    creation.mutate(
+    createMutation.mutate(
       {
         params: {id: turf.id},
         body: {...target, reason},
@@ -90,10 +90,10 @@ export function NewBlockSheet({
           </>
         ) : (
           <>
-            <ErrorNotice error={creation.error} />
+            <ErrorNotice error={createMutation.error} />
             <Button
               label={t('calendar.block.save')}
-              isLoading={creation.isPending}
+              isLoading={createMutation.isPending}
               onPress={saveBlock}
             />
           </>

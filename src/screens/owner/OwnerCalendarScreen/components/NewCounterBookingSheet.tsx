@@ -4,10 +4,8 @@ import {v4 as createUuid} from 'uuid';
 import {formatDayTimeRange} from '../../../../../domain/rules/format';
 import {Button} from '../../../../components/Button/Button';
 import {ErrorNotice} from '../../../../components/Notice/ErrorNotice';
-import {
-  CustomerFields,
-  PaymentFields,
-} from '../../../../components/Owner/CounterFields';
+import {CustomerFields} from '../../../../components/Owner/CustomerFields';
+import {PaymentFields} from '../../../../components/Owner/PaymentFields';
 import {Sheet} from '../../../../components/Sheet/Sheet';
 import {AppText} from '../../../../components/Text/AppText';
 import {toBlockTarget} from '../../../../utils/helpers/blocks';
@@ -34,7 +32,7 @@ export function NewCounterBookingSheet({
   const {t} = useTranslation();
   const [weekCount, setWeekCount] = useState(1);
   const isWeekly = weekCount > 1;
-  const creation = useCreateCounterBooking(turf.id);
+  const createMutation = useCreateCounterBooking(turf.id);
   // One id per selection, so that a retry after a lost response returns the same booking.
   const target = useMemo(
     () => ({id: createUuid(), ...toBlockTarget(selection)}),
@@ -48,7 +46,7 @@ export function NewCounterBookingSheet({
   const clashCount = isWeekly ? (clashes.data?.length ?? 0) : 0;
 
   const saveBooking = form.handleSubmit(fields =>
-    creation.mutate(
+    createMutation.mutate(
       {
         params: {id: turf.id},
         body: {
@@ -82,14 +80,14 @@ export function NewCounterBookingSheet({
       footer={
         <>
           {isWeekly && <ClashNotice clashes={clashes} />}
-          <ErrorNotice error={creation.error} />
+          <ErrorNotice error={createMutation.error} />
           <Button
             label={
               isWeekly
                 ? t('calendar.repeat.save', {count: weekCount - clashCount})
                 : t('calendar.counter.save')
             }
-            isLoading={creation.isPending}
+            isLoading={createMutation.isPending}
             isDisabled={isWeekly && (!clashes.data || clashCount === weekCount)}
             onPress={saveBooking}
           />

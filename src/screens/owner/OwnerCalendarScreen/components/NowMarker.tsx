@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import {formatIst, formatTime} from '../../../../../domain/rules/format';
 import type {Interval} from '../../../../../domain/rules/time';
 import {AppText} from '../../../../components/Text/AppText';
-import {getOffset} from '../utils/gridLayout';
+import {getGridOffset} from '../utils/gridLayout';
 
 interface NowMarkerProps {
   rows: Interval[];
@@ -22,7 +22,7 @@ export function NowMarker({rows, now}: NowMarkerProps): ReactNode {
         role="img"
         aria-label={t('calendar.grid.now', {time: formatTime(now)})}
         className="pointer-events-none absolute left-2 right-0 -mt-2.5 h-5 flex-row items-center"
-        style={{top: getOffset(rows, currentRow.start)}}>
+        style={{top: getGridOffset(rows, currentRow.start)}}>
         <View className="h-5 w-12 items-center justify-center rounded-full bg-danger">
           <AppText variant="small" tone="onInk" allowFontScaling={false}>
             {formatIst(now, 'h:mm')}

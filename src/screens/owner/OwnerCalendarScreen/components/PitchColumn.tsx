@@ -4,10 +4,10 @@ import type {OwnerCalendar} from '../../../../../domain/api/ownerCalendar';
 import type {CalendarRow} from '../../../../../domain/rules/calendar';
 import type {PitchRun} from '../../../../../domain/rules/selection';
 import {isOverlapping} from '../../../../../domain/rules/time';
-import {isTaken, type CalendarEntry} from '../utils/entries';
+import {isRunOccupied, type CalendarEntry} from '../utils/entries';
 import {getCellFrame, ROW_HEIGHT} from '../utils/gridLayout';
 import {EntryCell} from './EntryCell';
-import {SlotCell} from './SlotCell';
+import {FreeSlotCell} from './FreeSlotCell';
 
 interface PitchColumnProps {
   pitch: OwnerCalendar['pitches'][number];
@@ -36,7 +36,9 @@ export const PitchColumn = memo(function PitchColumnContent({
   );
   const freeRows = pitch.isRemoved
     ? []
-    : rows.filter(row => !isTaken({...row, pitchId: pitch.id}, pitchEntries));
+    : rows.filter(
+        row => !isRunOccupied({...row, pitchId: pitch.id}, pitchEntries),
+      );
   // Time order is the focus order for keyboards and screen readers.
   const cells = [...pitchEntries, ...freeRows].sort(
     (first, second) => first.start - second.start,
@@ -54,7 +56,7 @@ export const PitchColumn = memo(function PitchColumnContent({
             onPress={onEntryPress}
           />
         ) : (
-          <SlotCell
+          <FreeSlotCell
             key={cell.start}
             {...getCellFrame(rows, cell)}
             row={cell}

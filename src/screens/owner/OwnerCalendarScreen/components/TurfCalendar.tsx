@@ -12,14 +12,14 @@ import {isCounterBooking} from '../../../../utils/helpers/blocks';
 import {useCalendar} from '../../../../utils/hooks/Owner/useCalendar';
 import {useServerNow} from '../../../../utils/hooks/Time/useServerNow';
 import {CounterBookingSheet} from '../../CounterBookingSheet';
-import {useSelection} from '../hooks/useSelection';
+import {useCalendarSelection} from '../hooks/useCalendarSelection';
 import {listEntries, type CalendarEntry} from '../utils/entries';
 import {CalendarGrid} from './CalendarGrid';
 import {CalendarHeader} from './CalendarHeader';
 import {CancelledCustomers} from './CancelledCustomers';
 import {ClosedDayNotice} from './ClosedDayNotice';
 import {DateBar} from './DateBar';
-import {SelectionBar} from './SelectionBar';
+import {CalendarSelectionBar} from './CalendarSelectionBar';
 import {UnblockSheet} from './UnblockSheet';
 
 interface TurfCalendarProps {
@@ -52,7 +52,10 @@ export function TurfCalendar({
     () => (calendar ? listEntries(calendar) : []),
     [calendar],
   );
-  const {selection, pressSlot, clearSelection} = useSelection(date, entries);
+  const {selection, pressSlot, clearSelection} = useCalendarSelection(
+    date,
+    entries,
+  );
   const [openBlockId, setOpenBlockId] = useState<string | null>(null);
   const openBlock = calendar?.blocks.find(({id}) => id === openBlockId);
 
@@ -97,7 +100,7 @@ export function TurfCalendar({
       }
       footer={
         selection && (
-          <SelectionBar
+          <CalendarSelectionBar
             turf={turf}
             selection={selection}
             entries={entries}

@@ -23,17 +23,17 @@ export function UnblockSheet({
   onClose,
 }: UnblockSheetProps): ReactElement {
   const {t} = useTranslation();
-  const removal = useDeleteBlock(turfId);
+  const deleteMutation = useDeleteBlock(turfId);
   const [isOnlyPart, setIsOnlyPart] = useState(false);
   const wholeClosure = isOnlyPart ? null : block?.closure;
 
   const closeSheet = (): void => {
-    removal.reset();
+    deleteMutation.reset();
     setIsOnlyPart(false);
     onClose();
   };
   const removeBlock = (id: string): void =>
-    removal.mutate(
+    deleteMutation.mutate(
       {params: {id}, query: {scope: wholeClosure ? 'closure' : 'single'}},
       {
         onSuccess: () => {
@@ -52,8 +52,12 @@ export function UnblockSheet({
       )}
       confirmLabel={t('calendar.unblock.confirm')}
       cancelLabel={t('calendar.unblock.cancel')}
-      isLoading={removal.isPending}
-      error={removal.variables?.params.id === block?.id ? removal.error : null}
+      isLoading={deleteMutation.isPending}
+      error={
+        deleteMutation.variables?.params.id === block?.id
+          ? deleteMutation.error
+          : null
+      }
       onConfirm={() => block && removeBlock(block.id)}
       onClose={closeSheet}>
       {block && (

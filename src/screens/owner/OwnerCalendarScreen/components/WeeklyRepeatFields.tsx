@@ -10,7 +10,7 @@ import {SwitchRow} from '../../../../components/Control/SwitchRow';
 import {Chip} from '../../../../components/Chip/Chip';
 
 const DEFAULT_WEEK_COUNT = 4;
-const QUICK_WEEK_COUNTS = [DEFAULT_WEEK_COUNT, 8, 12, LIMITS.maxRepeatWeeks];
+const PRESET_WEEK_COUNTS = [DEFAULT_WEEK_COUNT, 8, 12, LIMITS.maxRepeatWeeks];
 
 interface WeeklyRepeatFieldsProps {
   firstWeek: Interval;
@@ -48,7 +48,7 @@ export function WeeklyRepeatFields({
             onChange={onChange}
           />
           <View className="flex-row gap-2">
-            {QUICK_WEEK_COUNTS.map(count => (
+            {PRESET_WEEK_COUNTS.map(count => (
               <Chip
                 key={count}
                 label={String(count)}

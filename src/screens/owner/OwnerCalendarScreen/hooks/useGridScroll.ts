@@ -1,7 +1,11 @@
 import {useRef, type RefObject} from 'react';
 import type {ScrollView, ScrollViewProps} from 'react-native';
 import type {Interval} from '../../../../../domain/rules/time';
-import {getInstant, getOffset, ROW_HEIGHT} from '../utils/gridLayout';
+import {
+  getInstantAtOffset,
+  getGridOffset,
+  ROW_HEIGHT,
+} from '../utils/gridLayout';
 
 const SCROLL_THROTTLE_MS = 50;
 
@@ -18,18 +22,19 @@ export function useGridScroll(
 ): GridScrollProps {
   const ref = useRef<ScrollView>(null);
   const getScrollY = (): number =>
-    getOffset(rows, dayStart + scrollTimeRef.current);
+    getGridOffset(rows, dayStart + scrollTimeRef.current);
   return {
     ref,
     scrollEventThrottle: SCROLL_THROTTLE_MS,
     onScroll: ({nativeEvent: {contentOffset}}) => {
-      scrollTimeRef.current = getInstant(rows, contentOffset.y) - dayStart;
+      scrollTimeRef.current =
+        getInstantAtOffset(rows, contentOffset.y) - dayStart;
     },
     onContentSizeChange: () =>
       ref.current?.scrollTo({y: getScrollY(), animated: false}),
     onLayout: ({nativeEvent: {layout}}) => {
       const minScrollY = selection
-        ? getOffset(rows, selection.end) + ROW_HEIGHT - layout.height
+        ? getGridOffset(rows, selection.end) + ROW_HEIGHT - layout.height
         : 0;
       // A screen that another one covers has no height.
       if (layout.height > 0 && minScrollY > getScrollY()) {

@@ -13,7 +13,7 @@ import {
   type CounterBooking,
 } from '../../../../utils/helpers/blocks';
 
-/** Whatever takes time on one pitch. A block of every pitch has one entry per pitch. */
+/** A booking, hold or block on one pitch. A block of every pitch has one entry per pitch. */
 export type CalendarEntry = PitchRun &
   (
     | {kind: 'online'; booking: OwnerBooking}
@@ -60,7 +60,7 @@ export function listEntries({
   ];
 }
 
-export function isTaken(target: PitchRun, entries: PitchRun[]): boolean {
+export function isRunOccupied(target: PitchRun, entries: PitchRun[]): boolean {
   return entries.some(
     entry => entry.pitchId === target.pitchId && isOverlapping(entry, target),
   );

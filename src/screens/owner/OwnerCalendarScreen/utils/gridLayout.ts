@@ -7,7 +7,7 @@ export const CELL_MARGIN = 2;
 
 const MIN_COLUMN_WIDTH = 100;
 /** The visible part of the first column that does not fit, which shows that the grid scrolls. */
-const PEEK_FRACTION = 0.3;
+const PARTIAL_COLUMN_FRACTION = 0.3;
 
 export function getColumnWidth(
   availableWidth: number,
@@ -16,12 +16,14 @@ export function getColumnWidth(
   const fittingCount = Math.floor(availableWidth / MIN_COLUMN_WIDTH);
   return (
     availableWidth /
-    (pitchCount <= fittingCount ? pitchCount : fittingCount + PEEK_FRACTION)
+    (pitchCount <= fittingCount
+      ? pitchCount
+      : fittingCount + PARTIAL_COLUMN_FRACTION)
   );
 }
 
 /** The distance of `instant` from the top of the grid, clamped to the grid. */
-export function getOffset(rows: Interval[], instant: number): number {
+export function getGridOffset(rows: Interval[], instant: number): number {
   const elapsedRowCount = rows.reduce(
     (total, {start, end}) =>
       total + Math.min(1, Math.max(0, (instant - start) / (end - start))),
@@ -30,8 +32,11 @@ export function getOffset(rows: Interval[], instant: number): number {
   return elapsedRowCount * ROW_HEIGHT;
 }
 
-/** The inverse of `getOffset`. Rows are contiguous and of equal length. */
-export function getInstant([firstRow]: Interval[], offset: number): number {
+/** The inverse of `getGridOffset`. Rows are contiguous and of equal length. */
+export function getInstantAtOffset(
+  [firstRow]: Interval[],
+  offset: number,
+): number {
   return firstRow
     ? firstRow.start + (offset / ROW_HEIGHT) * (firstRow.end - firstRow.start)
     : 0;
@@ -41,6 +46,6 @@ export function getCellFrame(
   rows: Interval[],
   {start, end}: Interval,
 ): {top: number; height: number} {
-  const top = getOffset(rows, start) + CELL_MARGIN;
-  return {top, height: getOffset(rows, end) - CELL_MARGIN - top};
+  const top = getGridOffset(rows, start) + CELL_MARGIN;
+  return {top, height: getGridOffset(rows, end) - CELL_MARGIN - top};
 }

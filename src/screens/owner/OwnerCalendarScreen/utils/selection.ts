@@ -1,6 +1,6 @@
 import {shortenRun, type PitchRun} from '../../../../../domain/rules/selection';
 import {isOverlapping} from '../../../../../domain/rules/time';
-import {isTaken} from './entries';
+import {isRunOccupied} from './entries';
 
 /**
  * The selection after a press on `slot`. A selected slot shortens it, an adjacent slot extends it,
@@ -28,7 +28,7 @@ export function toggleSlot(
     slot.start === selection.end || slot.end === selection.start;
   const isSecondSlot =
     selection.end - selection.start === slot.end - slot.start;
-  return (isAdjacent || isSecondSlot) && !isTaken(extended, entries)
+  return (isAdjacent || isSecondSlot) && !isRunOccupied(extended, entries)
     ? extended
     : slot;
 }

@@ -8,7 +8,7 @@ import {Card} from '../../../../components/Card/Card';
 import {Icon} from '../../../../components/Icon/Icon';
 import {AppText} from '../../../../components/Text/AppText';
 import {SourceBar, SourceLegend} from './SourceLegend';
-import {NothingUnpaid, UnpaidSheet} from './UnpaidSheet';
+import {AllPaidNotice, UnpaidSheet} from './UnpaidSheet';
 
 interface TotalsCardProps extends Pick<Dashboard, 'upcoming' | 'toCollect'> {
   onCounterBookingPress(blockId: string): void;
@@ -53,7 +53,7 @@ export function TotalsCard({
           <Icon glyph={ArrowRight2} size={18} color="onLime" />
         </Pressable>
       ) : (
-        <NothingUnpaid />
+        <AllPaidNotice />
       )}
       <UnpaidSheet
         isOpen={isSheetOpen}

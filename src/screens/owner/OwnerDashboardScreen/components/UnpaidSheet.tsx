@@ -12,7 +12,7 @@ import {Sheet} from '../../../../components/Sheet/Sheet';
 import {AppText} from '../../../../components/Text/AppText';
 import {getAmountDue, isCounterBooking} from '../../../../utils/helpers/blocks';
 
-export function NothingUnpaid(): ReactElement {
+export function AllPaidNotice(): ReactElement {
   const {t} = useTranslation();
   return <Notice icon={TickCircle} message={t('calendar.unpaid.none')} />;
 }
@@ -37,7 +37,7 @@ export function UnpaidSheet({
       title={t('calendar.unpaid.total', {amount: formatRupees(amount)})}
       onClose={onClose}>
       {count === 0 ? (
-        <NothingUnpaid />
+        <AllPaidNotice />
       ) : (
         <View>
           <AppText tone="soft" className="pb-2">

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {formatRupees} from '../../../../../domain/rules/format';
 import {Card} from '../../../../components/Card/Card';
-import {FigureRow} from '../../../../components/Owner/FigureRow';
+import {MetricRow} from '../../../../components/Owner/MetricRow';
 import {AppText} from '../../../../components/Text/AppText';
 import type {PayoutTotals} from '../../../../utils/hooks/Owner/usePayouts';
 
@@ -22,8 +22,8 @@ export function CounterTotalsCard({
             {t('payouts.counter.hint')}
           </AppText>
         </View>
-        <FigureRow
-          figures={[
+        <MetricRow
+          metrics={[
             {
               label: t('calendar.counter.methods.cash'),
               value: formatRupees(cash),

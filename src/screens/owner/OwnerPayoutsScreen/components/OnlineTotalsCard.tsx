@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {formatRupees} from '../../../../../domain/rules/format';
-import {FigureRow} from '../../../../components/Owner/FigureRow';
+import {MetricRow} from '../../../../components/Owner/MetricRow';
 import {AppText} from '../../../../components/Text/AppText';
 import type {
   DateRange,
@@ -44,8 +44,8 @@ export function OnlineTotalsCard({
           </AppText>
         )}
       </View>
-      <FigureRow
-        figures={[
+      <MetricRow
+        metrics={[
           {
             label: t('payouts.statuses.upcoming'),
             value: formatRupees(totals.upcoming),

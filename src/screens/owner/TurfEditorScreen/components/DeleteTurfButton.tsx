@@ -14,10 +14,10 @@ export function DeleteTurfButton({turf}: {turf: OwnerTurf}): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation<StackNavigation>();
   const [isConfirming, setIsConfirming] = useState(false);
-  const deletion = useDeleteTurf(turf.id);
+  const deleteMutation = useDeleteTurf(turf.id);
 
   function deleteTurf(): void {
-    deletion.mutate(undefined, {
+    deleteMutation.mutate(undefined, {
       onSuccess: () => {
         navigation.popTo('Tabs');
         showToast('success', t('editor.delete.done', {name: turf.name}));
@@ -39,9 +39,12 @@ export function DeleteTurfButton({turf}: {turf: OwnerTurf}): ReactElement {
         title={t('editor.delete.title')}
         message={t('editor.delete.message', {name: turf.name})}
         confirmLabel={t('editor.delete.action')}
-        isLoading={deletion.isPending}
-        isConfirmDisabled={hasErrorCode(deletion.error, 'turf_has_bookings')}
-        error={deletion.error}
+        isLoading={deleteMutation.isPending}
+        isConfirmDisabled={hasErrorCode(
+          deleteMutation.error,
+          'turf_has_bookings',
+        )}
+        error={deleteMutation.error}
         onConfirm={deleteTurf}
         onClose={() => setIsConfirming(false)}
       />

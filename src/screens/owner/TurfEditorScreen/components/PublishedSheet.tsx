@@ -5,10 +5,10 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../../../components/Button/Button';
 import {Sheet} from '../../../../components/Sheet/Sheet';
-import {Drawing} from '../../../../components/State/Drawing';
+import {PitchIllustration} from '../../../../components/State/PitchIllustration';
 import {AppText} from '../../../../components/Text/AppText';
 import type {StackNavigation} from '../../../../models/navigation';
-import {PayoutAccount} from '../../PayoutAccount';
+import {PayoutAccount} from '../../components/PayoutAccount';
 import type {TurfEditor} from '../hooks/useTurfEditor';
 
 export function PublishedSheet({
@@ -35,7 +35,7 @@ export function PublishedSheet({
         />
       }>
       <View className="items-center">
-        <Drawing subject={Flag} isLit scale={0.8} />
+        <PitchIllustration subject={Flag} isLit scale={0.8} />
       </View>
       <AppText tone="soft">
         {t('editor.published.message', {name: form.values.name})}

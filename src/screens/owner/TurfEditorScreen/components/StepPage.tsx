@@ -10,7 +10,7 @@ import {useAndroidBack} from '../../../../utils/hooks/useAndroidBack';
 import type {TurfEditor} from '../hooks/useTurfEditor';
 import {HoursStep} from '../steps/HoursStep';
 import {LocationStep} from '../steps/LocationStep';
-import {NameStep} from '../steps/NameStep';
+import {TurfNameStep} from '../steps/TurfNameStep';
 import {PhotosStep} from '../steps/PhotosStep';
 import {PitchesStep} from '../steps/PitchesStep';
 import {PricesStep} from '../steps/PricesStep';
@@ -20,7 +20,7 @@ import {StepHeader} from './StepHeader';
 import {UnsavedNotice} from './UnsavedNotice';
 
 const STEP_COMPONENTS: Record<EditorStep, ComponentType<TurfEditor>> = {
-  name: NameStep,
+  name: TurfNameStep,
   location: LocationStep,
   sports: SportsStep,
   pitches: PitchesStep,

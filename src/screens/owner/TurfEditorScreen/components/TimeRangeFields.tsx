@@ -13,7 +13,7 @@ interface TimeRangeFieldsProps {
   onChange(from: string, to: string): void;
 }
 
-/** Two clock times. A `to` at or before `from` is on the next day, and says so. */
+/** Two clock times. A `to` at or before `from` is on the next day, which its hint states. */
 export function TimeRangeFields({
   from,
   to,

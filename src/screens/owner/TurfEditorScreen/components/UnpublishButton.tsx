@@ -14,10 +14,10 @@ export function UnpublishButton({
 }): ReactElement {
   const {t} = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
-  const update = useUpdateTurf(turfId);
+  const updateMutation = useUpdateTurf(turfId);
 
   function unpublishTurf(): void {
-    update.mutate(() => ({status: 'draft'}), {
+    updateMutation.mutate(() => ({status: 'draft'}), {
       onSuccess: updatedTurf => {
         setIsConfirming(false);
         saver.reportUpdate(updatedTurf, t('editor.unpublish.done'));
@@ -40,8 +40,8 @@ export function UnpublishButton({
         title={t('editor.unpublish.title')}
         message={t('editor.unpublish.message')}
         confirmLabel={t('editor.unpublish.action')}
-        isLoading={update.isPending}
-        error={update.error}
+        isLoading={updateMutation.isPending}
+        error={updateMutation.error}
         onConfirm={unpublishTurf}
         onClose={() => setIsConfirming(false)}
       />

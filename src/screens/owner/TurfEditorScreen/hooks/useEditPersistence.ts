@@ -6,7 +6,7 @@ import {deleteTurfEdit, writeTurfEdit} from '../../../../store/turfEdits';
 import {showToast} from '../../../../utils/helpers/toast';
 import type {TurfForm} from './useTurfForm';
 
-/** Stores unsaved changes on the device as they are made, and says so when the owner leaves. */
+/** Stores unsaved changes on the device as they are made, and shows a toast when the owner leaves. */
 export function useEditPersistence(
   turfId: string,
   {baseValues, values, unsavedFields}: TurfForm,

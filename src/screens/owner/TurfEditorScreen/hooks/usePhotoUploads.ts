@@ -52,7 +52,7 @@ export function usePhotoUploads(
   const {photoPicker} = useAdapters();
   const {mutateAsync: uploadPhoto} = useUploadPhoto(turfId);
   const [unconfirmedUploads, setUploads] = useState<PhotoUpload[]>([]);
-  // A refetch of the turf reveals an upload whose response was lost.
+  // A refetch of the turf returns an upload whose response was lost.
   const uploads = unconfirmedUploads.filter(
     ({id}) => !turf?.photoUrls.some(url => url.includes(id)),
   );

@@ -28,7 +28,7 @@ export interface TurfSaver {
     status: TurfStatus,
     options?: {overwritesConflicts: boolean},
   ): Promise<'saved' | 'invalid' | 'failed'>;
-  /** Tells the owner about `updatedTurf`: its stranded bookings, or else `message`. */
+  /** Reports `updatedTurf`: its stranded bookings, or else `message`. */
   reportUpdate(updatedTurf: UpdatedTurf, message: string): void;
   dismissReport(): void;
 }

@@ -27,9 +27,9 @@ function PreferenceSwitch({
   isOn,
 }: PreferenceSwitchProps): ReactElement {
   const {t} = useTranslation();
-  const update = useUpdateMe();
-  const pendingValue = update.isPending
-    ? update.variables.notifyPrefs?.[name]
+  const updateMutation = useUpdateMe();
+  const pendingValue = updateMutation.isPending
+    ? updateMutation.variables.notifyPrefs?.[name]
     : undefined;
   return (
     <SwitchRow
@@ -38,7 +38,10 @@ function PreferenceSwitch({
       description={t(`account.profile.notifications.${name}Description`)}
       isOn={pendingValue ?? isOn}
       onChange={value =>
-        update.mutate({notifyPrefs: {[name]: value}}, {onError: showErrorToast})
+        updateMutation.mutate(
+          {notifyPrefs: {[name]: value}},
+          {onError: showErrorToast},
+        )
       }
     />
   );

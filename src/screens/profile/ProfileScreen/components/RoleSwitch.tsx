@@ -17,9 +17,9 @@ export function RoleSwitch({
 }): ReactElement {
   const {t} = useTranslation();
   const currentRole = useSessionStore(state => state.role);
-  const update = useUpdateMe();
-  const pendingRole = update.isPending
-    ? update.variables.roles?.at(-1)
+  const updateMutation = useUpdateMe();
+  const pendingRole = updateMutation.isPending
+    ? updateMutation.variables.roles?.at(-1)
     : undefined;
 
   function switchRole(role: Role): void {
@@ -27,7 +27,7 @@ export function RoleSwitch({
       void selectRole(role);
       return;
     }
-    update.mutate(
+    updateMutation.mutate(
       {roles: [...accountRoles, role]},
       {onSuccess: () => selectRole(role), onError: showErrorToast},
     );

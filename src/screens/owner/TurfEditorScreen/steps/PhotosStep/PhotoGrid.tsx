@@ -18,18 +18,18 @@ function sortUrls(urls: string[], orderedUrls: string[]): string[] {
 /** The stored photos. A new order or a removal is saved at once. */
 export function PhotoGrid({turf}: {turf: OwnerTurf}): ReactElement {
   const {t} = useTranslation();
-  const reorder = useUpdateTurf(turf.id);
-  const removal = useUpdateTurf(turf.id);
+  const reorderMutation = useUpdateTurf(turf.id);
+  const removeMutation = useUpdateTurf(turf.id);
   const [urlToRemove, setUrlToRemove] = useState<string | null>(null);
-  const pendingUrls = reorder.isPending
-    ? reorder.variables(turf).photoUrls
+  const pendingUrls = reorderMutation.isPending
+    ? reorderMutation.variables(turf).photoUrls
     : undefined;
   const urls = pendingUrls ?? turf.photoUrls;
 
   function movePhoto(url: string, targetIndex: number): void {
     const orderedUrls = urls.filter(other => other !== url);
     orderedUrls.splice(targetIndex, 0, url);
-    reorder.mutate(
+    reorderMutation.mutate(
       ({photoUrls}) => ({photoUrls: sortUrls(photoUrls, orderedUrls)}),
       {onError: showErrorToast},
     );
@@ -37,11 +37,11 @@ export function PhotoGrid({turf}: {turf: OwnerTurf}): ReactElement {
 
   function closeRemoval(): void {
     setUrlToRemove(null);
-    removal.reset();
+    removeMutation.reset();
   }
 
   function removePhoto(): void {
-    removal.mutate(
+    removeMutation.mutate(
       ({photoUrls}) => ({
         photoUrls: photoUrls.filter(url => url !== urlToRemove),
       }),
@@ -67,8 +67,8 @@ export function PhotoGrid({turf}: {turf: OwnerTurf}): ReactElement {
         title={t('editor.photos.removeTitle')}
         message={t('editor.photos.removeMessage')}
         confirmLabel={t('editor.remove')}
-        isLoading={removal.isPending}
-        error={removal.error}
+        isLoading={removeMutation.isPending}
+        error={removeMutation.error}
         onConfirm={removePhoto}
         onClose={closeRemoval}>
         <Photo uri={urlToRemove} className="h-40 rounded-2xl" />

@@ -46,7 +46,7 @@ function toPercent(minutes: number, axis: Interval): number {
   return (100 * minutes) / (axis.end - axis.start);
 }
 
-function hasRoomForLabel({start, end}: Interval, axis: Interval): boolean {
+function canFitLabel({start, end}: Interval, axis: Interval): boolean {
   return toPercent(end - start, axis) >= MIN_LABELLED_PERCENT;
 }
 
@@ -86,7 +86,7 @@ function PeriodBar({
       }}>
       <View
         className={`flex-1 items-center justify-center rounded-lg ${fill.background}`}>
-        {hasRoomForLabel(period, axis) && (
+        {canFitLabel(period, axis) && (
           <ChartLabel
             text={formatRupees(period.pricePerHour)}
             tone={fill.tone}
@@ -166,7 +166,7 @@ export function WeekChart({days, basePrice}: WeekChartProps): ReactElement {
           ))}
         </View>
       )}
-      {allPeriods.some(period => !hasRoomForLabel(period, axis)) && (
+      {allPeriods.some(period => !canFitLabel(period, axis)) && (
         <PriceLegend fillByPrice={fillByPrice} />
       )}
     </View>

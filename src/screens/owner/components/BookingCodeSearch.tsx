@@ -16,7 +16,7 @@ export function BookingCodeSearch(): ReactElement {
   const navigation = useNavigation();
   const [isOpen, setIsOpen] = useState(false);
   const [text, setText] = useState('');
-  const search = useBookingCodeSearch(text);
+  const searchQuery = useBookingCodeSearch(text);
 
   const closeSheet = (): void => {
     setIsOpen(false);
@@ -42,7 +42,7 @@ export function BookingCodeSearch(): ReactElement {
           label={t('calendar.search.code')}
           hint={t('calendar.search.hint')}
           error={
-            search.data?.length === 0
+            searchQuery.data?.length === 0
               ? t('calendar.search.notFound')
               : undefined
           }
@@ -53,11 +53,11 @@ export function BookingCodeSearch(): ReactElement {
           autoComplete="off"
           autoCorrect={false}
         />
-        {search.isLoading && (
+        {searchQuery.isLoading && (
           <SkeletonList count={1} itemClassName="h-[72px] rounded-2xl" />
         )}
-        <ErrorNotice error={search.error} onRetry={search.refetch} />
-        {search.data?.map(booking => (
+        <ErrorNotice error={searchQuery.error} onRetry={searchQuery.refetch} />
+        {searchQuery.data?.map(booking => (
           <OwnerBookingRow
             key={booking.id}
             booking={booking}

@@ -14,7 +14,7 @@ import {AppText} from '../../../../components/Text/AppText';
 import {useCancelBooking} from '../../../../utils/hooks/Booking/useCancelBooking';
 
 /** Releases the hold when the player leaves. Asks first if an order exists, which may be paid. */
-export function LeaveGuard({booking}: {booking: Booking}): ReactElement {
+export function HoldReleaseGuard({booking}: {booking: Booking}): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {mutate: cancelBooking, isPending, error} = useCancelBooking();

@@ -22,7 +22,7 @@ const upiFormSchema = z.object({payoutUpiId: upiIdSchema});
 export function PayoutAccount(): ReactNode {
   const {t} = useTranslation();
   const {data: user} = useMe();
-  const update = useUpdateMe();
+  const updateMutation = useUpdateMe();
   const [isEditing, setIsEditing] = useState(false);
   const {control, handleSubmit} = useForm({
     resolver: zodResolver(upiFormSchema),
@@ -31,7 +31,7 @@ export function PayoutAccount(): ReactNode {
   const openSheet = (): void => setIsEditing(true);
   const closeSheet = (): void => setIsEditing(false);
   const saveUpiId = handleSubmit(changes =>
-    update.mutate(changes, {onSuccess: closeSheet}),
+    updateMutation.mutate(changes, {onSuccess: closeSheet}),
   );
 
   return (
@@ -60,7 +60,7 @@ export function PayoutAccount(): ReactNode {
           footer={
             <Button
               label={t('payouts.upi.save')}
-              isLoading={update.isPending}
+              isLoading={updateMutation.isPending}
               onPress={saveUpiId}
             />
           }>
@@ -77,7 +77,7 @@ export function PayoutAccount(): ReactNode {
             enterKeyHint="done"
             onSubmitEditing={() => saveUpiId()}
           />
-          <ErrorNotice error={update.error} />
+          <ErrorNotice error={updateMutation.error} />
         </Sheet>
       </>
     )

@@ -4,46 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {CounterForm} from '../../utils/validation/counterForm';
 import {SegmentedControl} from '../Control/SegmentedControl';
-import {FormTextField} from '../Input/FormTextField';
 import {RupeeField} from '../Input/RupeeField';
 
 const PAYMENT_OPTIONS = ['unpaid', 'cash', 'upi'] as const;
-
-interface CustomerFieldsProps {
-  form: CounterForm;
-  autoFocus?: boolean;
-}
-
-export function CustomerFields({
-  form,
-  autoFocus,
-}: CustomerFieldsProps): ReactElement {
-  const {t} = useTranslation();
-  return (
-    <>
-      <FormTextField
-        control={form.control}
-        name="customerName"
-        label={t('calendar.counter.name')}
-        autoFocus={autoFocus}
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('customerPhone')}
-      />
-      <FormTextField
-        control={form.control}
-        name="customerPhone"
-        label={t('calendar.counter.phone')}
-        placeholder={t('calendar.counter.optional')}
-        autoComplete="off"
-        inputMode="tel"
-      />
-    </>
-  );
-}
 
 interface AmountFieldProps {
   form: CounterForm;

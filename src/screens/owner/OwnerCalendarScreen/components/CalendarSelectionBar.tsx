@@ -13,30 +13,30 @@ import {CloseGlyph} from '../../../../components/Icon/glyphs';
 import {AppText} from '../../../../components/Text/AppText';
 import {useIsOnline} from '../../../../utils/hooks/useIsOnline';
 import {useCounterDraft} from '../hooks/useCounterDraft';
-import {isTaken, type CalendarEntry} from '../utils/entries';
+import {isRunOccupied, type CalendarEntry} from '../utils/entries';
 import {NewBlockSheet} from './NewBlockSheet';
 import {NewCounterBookingSheet} from './NewCounterBookingSheet';
 
-interface SelectionBarProps {
+interface CalendarSelectionBarProps {
   turf: OwnerTurf;
   selection: PitchRun;
   entries: CalendarEntry[];
   onClear(): void;
 }
 
-export function SelectionBar({
+export function CalendarSelectionBar({
   turf,
   selection,
   entries,
   onClear,
-}: SelectionBarProps): ReactElement {
+}: CalendarSelectionBarProps): ReactElement {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
   const [openSheet, setOpenSheet] = useState<'booking' | 'block' | null>(null);
   const draft = useCounterDraft(turf, selection);
   const pitchName =
     turf.pitches.find(({id}) => id === selection.pitchId)?.name ?? '';
-  const isSelectionTaken = isTaken(selection, entries);
+  const isSelectionTaken = isRunOccupied(selection, entries);
   const isDisabled = isSelectionTaken || !isOnline;
   const sheetProps = {
     turf,

@@ -7,7 +7,7 @@ import {formatPhone} from '../../../../utils/helpers/formatPhone';
 import {useMe} from '../../../../utils/hooks/Account/useMe';
 import type {TurfEditor} from '../hooks/useTurfEditor';
 
-export function NameStep({form}: TurfEditor): ReactElement {
+export function TurfNameStep({form}: TurfEditor): ReactElement {
   const {t} = useTranslation();
   const accountPhone = useMe().data?.phone;
   return (

@@ -8,7 +8,7 @@ import {CheckGlyph} from '../../../../components/Icon/glyphs';
 import {Icon} from '../../../../components/Icon/Icon';
 import {AppText, COMPACT_FONT_SCALE} from '../../../../components/Text/AppText';
 
-interface SlotCellProps {
+interface FreeSlotCellProps {
   row: CalendarRow;
   pitch: {id: string; name: string};
   top: number;
@@ -19,7 +19,7 @@ interface SlotCellProps {
 }
 
 /** A free slot. Past and closed slots stay selectable, so that a walk-in can be recorded afterwards. */
-export const SlotCell = memo(function SlotCellContent({
+export const FreeSlotCell = memo(function FreeSlotCellContent({
   row,
   pitch,
   top,
@@ -27,7 +27,7 @@ export const SlotCell = memo(function SlotCellContent({
   isPast,
   isSelected,
   onPress,
-}: SlotCellProps): ReactElement {
+}: FreeSlotCellProps): ReactElement {
   const {t} = useTranslation();
   const {start, end, isOpen} = row;
   const freeClasses =

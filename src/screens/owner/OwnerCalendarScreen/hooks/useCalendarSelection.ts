@@ -9,7 +9,7 @@ interface SelectionState {
 }
 
 /** The selected slots. A change of `date` clears them. */
-export function useSelection(
+export function useCalendarSelection(
   date: string,
   entries: PitchRun[],
 ): SelectionState {

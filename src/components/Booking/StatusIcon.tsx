@@ -5,13 +5,13 @@ import {useTheme} from '../../utils/hooks/Theme/useTheme';
 import {TINTS, type Tint} from '../Badge/tints';
 import {Icon, type Glyph} from '../Icon/Icon';
 
-interface StatusDiscProps {
+interface StatusIconProps {
   icon: Glyph;
   tone: Tint;
 }
 
 /** A 64-point disc at the centre of a 144-point glow. */
-export function StatusDisc({icon, tone}: StatusDiscProps): ReactElement {
+export function StatusIcon({icon, tone}: StatusIconProps): ReactElement {
   const {colors} = useTheme();
   const gradientId = useId();
   const color = colors[TINTS[tone].textTone];

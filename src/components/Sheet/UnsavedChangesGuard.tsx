@@ -8,7 +8,7 @@ import {Keyboard} from 'react-native';
 import {ConfirmDiscardSheet} from './ConfirmDiscardSheet';
 
 /** Asks before the screen is left while `isDirty`. */
-export function DiscardChangesSheet({
+export function UnsavedChangesGuard({
   isDirty,
 }: {
   isDirty: boolean;

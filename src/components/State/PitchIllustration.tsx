@@ -15,7 +15,7 @@ import {Icon, type Glyph} from '../Icon/Icon';
 
 const LAMP_OFFSETS = [-9, 0, 9];
 
-interface DrawingProps {
+interface PitchIllustrationProps {
   subject: Glyph;
   /** The floodlight is off in an error state. */
   isLit: boolean;
@@ -23,7 +23,11 @@ interface DrawingProps {
 }
 
 /** A floodlit pitch with `subject` above its centre circle. */
-export function Drawing({subject, isLit, scale}: DrawingProps): ReactElement {
+export function PitchIllustration({
+  subject,
+  isLit,
+  scale,
+}: PitchIllustrationProps): ReactElement {
   const {colors} = useTheme();
   const beamId = useId();
   return (

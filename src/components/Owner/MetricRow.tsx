@@ -2,17 +2,17 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {AppText, type TextTone} from '../Text/AppText';
 
-interface Figure {
+interface Metric {
   label: string;
   value: string;
   tone?: TextTone;
 }
 
 /** A few labelled totals side by side, inside a card or a sheet. */
-export function FigureRow({figures}: {figures: Figure[]}): ReactElement {
+export function MetricRow({metrics}: {metrics: Metric[]}): ReactElement {
   return (
     <View className="flex-row flex-wrap gap-3 rounded-2xl bg-ground px-4 py-3">
-      {figures.map(({label, value, tone}) => (
+      {metrics.map(({label, value, tone}) => (
         <View
           key={label}
           accessible

@@ -10,14 +10,14 @@ import {Screen} from '../../../../components/Screen/Screen';
 import {useIsShortWindow} from '../../../../components/Screen/useIsShortWindow';
 import type {PaymentFlow} from '../../../../utils/hooks/Payment/usePaymentFlow';
 import {PaymentBar} from '../../components/PaymentBar';
-import {LeaveGuard} from './LeaveGuard';
+import {HoldReleaseGuard} from './HoldReleaseGuard';
 
-interface LiveHoldProps {
+interface ActiveHoldProps {
   booking: Booking;
   flow: PaymentFlow;
 }
 
-export function LiveHold({booking, flow}: LiveHoldProps): ReactElement {
+export function ActiveHold({booking, flow}: ActiveHoldProps): ReactElement {
   const {t} = useTranslation();
   const isShortWindow = useIsShortWindow();
   return (
@@ -31,7 +31,7 @@ export function LiveHold({booking, flow}: LiveHoldProps): ReactElement {
         <TurfSummary turf={booking.turf} hasLargePhoto={!isShortWindow} />
         <BookingDetails booking={booking} />
       </Card>
-      <LeaveGuard booking={booking} />
+      <HoldReleaseGuard booking={booking} />
     </Screen>
   );
 }

@@ -16,7 +16,7 @@ export interface ReminderSetting {
   enableReminders(): void;
 }
 
-export function useSetReminder(booking: Booking): ReminderSetting {
+export function useReminderSetting(booking: Booking): ReminderSetting {
   const {data: user} = useMe();
   const userUpdate = useUpdateMe();
   const {mutate, isPending, variables} = useMutation({

@@ -2,21 +2,16 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {LIMITS} from '../../../../../domain/rules/limits';
 import {Button} from '../../../../components/Button/Button';
-import {ErrorNotice} from '../../../../components/Notice/ErrorNotice';
 import {ConfirmSheet} from '../../../../components/Sheet/ConfirmSheet';
-import {showToast} from '../../../../utils/helpers/toast';
-import {
-  useRequestDeletion,
-  useWithdrawDeletion,
-} from '../../../../utils/hooks/Account/useDeletionRequest';
+import {useRequestDeletion} from '../../../../utils/hooks/Account/useDeletionRequest';
 
 export function RequestDeletionButton(): ReactElement {
   const {t} = useTranslation();
-  const request = useRequestDeletion();
+  const requestMutation = useRequestDeletion();
   const [isConfirming, setIsConfirming] = useState(false);
 
   function openConfirmation(): void {
-    request.reset();
+    requestMutation.reset();
     setIsConfirming(true);
   }
 
@@ -31,36 +26,13 @@ export function RequestDeletionButton(): ReactElement {
         isDestructive
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
-        onConfirm={request.mutate}
+        onConfirm={requestMutation.mutate}
         title={t('account.deletion.confirm.title')}
         message={t('account.deletion.confirm.message', LIMITS)}
         confirmLabel={t('account.deletion.confirm.action')}
         cancelLabel={t('account.deletion.confirm.cancel')}
-        isLoading={request.isPending}
-        error={request.error}
-      />
-    </>
-  );
-}
-
-export function WithdrawDeletionButton(): ReactElement {
-  const {t} = useTranslation();
-  const withdrawal = useWithdrawDeletion();
-
-  function withdrawRequest(): void {
-    withdrawal.mutate(undefined, {
-      onSuccess: () =>
-        showToast('success', t('account.deletion.pending.withdrawn')),
-    });
-  }
-
-  return (
-    <>
-      <ErrorNotice error={withdrawal.error} />
-      <Button
-        label={t('account.deletion.pending.withdraw')}
-        isLoading={withdrawal.isPending}
-        onPress={withdrawRequest}
+        isLoading={requestMutation.isPending}
+        error={requestMutation.error}
       />
     </>
   );

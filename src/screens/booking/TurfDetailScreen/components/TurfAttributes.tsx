@@ -16,7 +16,7 @@ import {
   formatPriceRange,
 } from '../../../../utils/helpers/scheduleLabels';
 
-export const TurfFacts = memo(function TurfFactsContent({
+export const TurfAttributes = memo(function TurfAttributesContent({
   turf,
 }: {
   turf: Turf;

@@ -10,7 +10,7 @@ import {SectionTitle} from '../../../../components/Text/SectionTitle';
 import {RefundProgress} from './RefundProgress';
 
 /** Renders nothing for a booking that never took money. */
-export function PaymentCard({booking}: {booking: Booking}): ReactNode {
+export function PaymentHistoryCard({booking}: {booking: Booking}): ReactNode {
   const {t} = useTranslation();
   const {paid, net} = summarisePayments(booking);
   return (

@@ -14,7 +14,11 @@ const BENEFITS = [
   {key: 'money', icon: Wallet3},
 ] as const;
 
-export function Welcome({onAddTurf}: {onAddTurf(): void}): ReactElement {
+export function OwnerOnboarding({
+  onAddTurf,
+}: {
+  onAddTurf(): void;
+}): ReactElement {
   const {t} = useTranslation();
   return (
     <>

@@ -6,7 +6,7 @@ import {updateFilters, useSearchStore} from '../../../store/searchStore';
 import {useSports} from '../../../utils/hooks/Turf/useSports';
 
 /** The chips of the sport filter. The parent lays them out. */
-export function SportChips(): ReactElement {
+export function SportFilterChips(): ReactElement {
   const {t} = useTranslation();
   const {data: sports = []} = useSports();
   const selectedSport = useSearchStore(filters => filters.sport);

@@ -23,6 +23,10 @@ export interface Interval {
   end: number;
 }
 
+export function getDurationMinutes({start, end}: Interval): number {
+  return (end - start) / MINUTE_MS;
+}
+
 export function isSameInterval(first: Interval, second: Interval): boolean {
   return first.start === second.start && first.end === second.end;
 }

@@ -1,7 +1,7 @@
 import type {ErrorCode, FieldErrors} from '../../domain/api/errors';
 
 /** `offline` and `timeout` mean that no response arrived. */
-export type ApiErrorCode = ErrorCode | 'offline' | 'timeout';
+type ApiErrorCode = ErrorCode | 'offline' | 'timeout';
 
 /** The one error with which an API call rejects. */
 export class ApiError extends Error {
@@ -28,4 +28,9 @@ export function hasErrorCode(
   ...codes: ApiErrorCode[]
 ): boolean {
   return error instanceof ApiError && codes.includes(error.code);
+}
+
+/** A retry can succeed, and the server may have applied the failed request. */
+export function isTransientError(error: unknown): boolean {
+  return hasErrorCode(error, 'offline', 'timeout', 'internal_error');
 }

@@ -1,7 +1,5 @@
 import type {ComponentType, ReactElement} from 'react';
-import {Screen} from '../components/Screen/Screen';
-import {ErrorState} from '../components/State/ErrorState';
-import {SkeletonList} from '../components/State/Skeleton';
+import {PendingScreen} from '../components/Screen/PendingScreen';
 import {useLazyComponent} from '../utils/hooks/useLazyComponent';
 
 /** A screen that loads its code on demand, with a loading state and an error state. */
@@ -18,14 +16,6 @@ export function createLazyScreen<Props extends object>(
     if (LoadedScreen) {
       return <LoadedScreen {...props} />;
     }
-    return (
-      <Screen title="">
-        {error ? (
-          <ErrorState error={error} onRetry={refetch} />
-        ) : (
-          <SkeletonList />
-        )}
-      </Screen>
-    );
+    return <PendingScreen title="" query={{error, refetch}} />;
   };
 }

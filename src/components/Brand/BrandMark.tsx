@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Image} from 'react-native';
 import markImage from '../../assets/brand/mark.png';
 
-export function BrandMark({size = 64}: {size?: number}): ReactElement {
+export function BrandMark({size}: {size: number}): ReactElement {
   const {t} = useTranslation();
   return (
     <Image

@@ -12,7 +12,7 @@ const BEAMS = [
 ];
 
 /** Two floodlight beams from the top edge of the parent. Render it before the content. */
-export function LightBeams({height = 320}: {height?: number}): ReactElement {
+export function LightBeams({height}: {height: number}): ReactElement {
   const {colors, isDark} = useTheme();
   const gradientId = useId();
   return (

@@ -6,7 +6,6 @@ interface CardProps {
   children: ReactNode;
   /** Makes the whole card a button. It must then contain no other control. */
   onPress?(): void;
-  accessibilityLabel?: string;
   /** Turn it off to set the padding in `className`. */
   isPadded?: boolean;
   /** Layout classes only, such as `gap-3`. */
@@ -16,7 +15,6 @@ interface CardProps {
 export function Card({
   children,
   onPress,
-  accessibilityLabel,
   isPadded = true,
   className = '',
 }: CardProps): ReactElement {
@@ -31,7 +29,6 @@ export function Card({
   return (
     <Pressable
       role="button"
-      aria-label={accessibilityLabel}
       onPress={() => onPress()}
       style={SHADOWS.card}
       className={`active:opacity-80 ${classes}`}>

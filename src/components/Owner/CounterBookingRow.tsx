@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {formatRupees} from '../../../domain/rules/format';
 import {parseInterval} from '../../../domain/rules/time';
 import type {CounterBooking} from '../../utils/helpers/blocks';
+import {joinDetails} from '../../utils/helpers/joinText';
 import {formatPeriod} from '../../utils/helpers/ownerLabels';
 import {Button} from '../Button/Button';
 import {ListRow} from '../List/ListRow';
@@ -30,7 +31,7 @@ export function CounterBookingRow({
   return (
     <ListRow
       title={customerName}
-      description={`${formatPeriod(parseInterval(booking))}\n${details.filter(Boolean).join(' · ')}`}
+      description={`${formatPeriod(parseInterval(booking))}\n${joinDetails(details)}`}
       trailing={
         <View className="flex-row items-center gap-2">
           {onMove && (

@@ -17,7 +17,6 @@ export interface MonthCalendarProps {
   value: string | null;
   onChange(date: string): void;
   minDate?: string;
-  maxDate?: string;
 }
 
 const getMonthStart = (date: string): string => `${date.slice(0, 7)}-01`;
@@ -26,7 +25,6 @@ export function MonthCalendar({
   value,
   onChange,
   minDate = '2000-01-01',
-  maxDate = '2099-12-31',
 }: MonthCalendarProps): ReactElement {
   const {t} = useTranslation();
   const today = useToday();
@@ -54,7 +52,7 @@ export function MonthCalendar({
         <IconButton
           icon={ArrowRight2}
           label={t('common.calendar.nextMonth')}
-          isDisabled={nextMonthStart > maxDate}
+
           onPress={() => setMonthStart(nextMonthStart)}
         />
       </View>
@@ -79,7 +77,7 @@ export function MonthCalendar({
             date={date}
             isToday={date === today}
             isSelected={date === value}
-            isDisabled={date < minDate || date > maxDate}
+            isDisabled={date < minDate}
             onPress={() => onChange(date)}
           />
         ))}

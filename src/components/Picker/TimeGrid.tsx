@@ -12,20 +12,20 @@ import {Chip} from '../Chip/Chip';
 import {SegmentedControl} from '../Control/SegmentedControl';
 
 const HALF_DAYS = ['am', 'pm'] as const;
+const STEP_MINUTES = 30;
 const NOON = '12:00';
 
 export interface TimeGridProps {
   /** `HH:mm` */
   value: string | null;
   onChange(clock: string): void;
-  stepMinutes?: number;
   /** Earlier times are disabled. */
   minClock?: string;
 }
 
-function listClocks(stepMinutes: number): string[] {
-  return Array.from({length: DAY_MINUTES / stepMinutes}, (_, index) =>
-    toIstClock(getDayStart(0) + index * stepMinutes * MINUTE_MS),
+function listClocks(): string[] {
+  return Array.from({length: DAY_MINUTES / STEP_MINUTES}, (_, index) =>
+    toIstClock(getDayStart(0) + index * STEP_MINUTES * MINUTE_MS),
   );
 }
 
@@ -36,14 +36,11 @@ function getHalfDay(clock: string): (typeof HALF_DAYS)[number] {
 export function TimeGrid({
   value,
   onChange,
-  stepMinutes = 30,
   minClock = '00:00',
 }: TimeGridProps): ReactElement {
   const {t} = useTranslation();
   const [halfDay, setHalfDay] = useState(getHalfDay(value ?? NOON));
-  const clocks = listClocks(stepMinutes).filter(
-    clock => getHalfDay(clock) === halfDay,
-  );
+  const clocks = listClocks().filter(clock => getHalfDay(clock) === halfDay);
   return (
     <View className="gap-3">
       <SegmentedControl

@@ -1,11 +1,10 @@
 import type {ReactElement} from 'react';
-import {ErrorState} from '../State/ErrorState';
-import {SkeletonList} from '../State/Skeleton';
+import {QueryFallback, type QueryStatus} from '../State/QueryFallback';
 import {Screen} from './Screen';
 
 interface PendingScreenProps {
   title: string;
-  query?: {error: Error | null; refetch(): unknown};
+  query?: QueryStatus;
 }
 
 /** A skeleton, or the error of `query`, in place of a screen that has nothing to show yet. */
@@ -15,11 +14,7 @@ export function PendingScreen({
 }: PendingScreenProps): ReactElement {
   return (
     <Screen title={title}>
-      {query?.error ? (
-        <ErrorState error={query.error} onRetry={query.refetch} />
-      ) : (
-        <SkeletonList />
-      )}
+      <QueryFallback query={query} />
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import {useState, type ReactElement, type ReactNode} from 'react';
 import {ErrorBoundary, useErrorBoundary} from 'react-error-boundary';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {refreshCachedData} from '../../utils/helpers/refreshCachedData';
+import {refetchAllQueries} from '../../services/cache/refetchQueries';
 import {useAdapters} from '../../utils/hooks/useAdapters';
 import {Screen} from '../Screen/Screen';
 import {EmptyState} from './EmptyState';
@@ -21,7 +21,7 @@ function CrashScreen({hasHeader}: CrashScreenProps): ReactElement {
   // Cached data that caused the error would cause it again.
   async function recoverScreen(): Promise<void> {
     setIsRecovering(true);
-    await refreshCachedData();
+    await refetchAllQueries();
     resetBoundary();
   }
 

@@ -1,9 +1,8 @@
 import type {ReactElement, ReactNode} from 'react';
-import {ErrorState} from './ErrorState';
-import {SkeletonList} from './Skeleton';
+import {QueryFallback, type QueryStatus} from './QueryFallback';
 
 interface QueryViewProps<Data> {
-  query: {data: Data | undefined; error: Error | null; refetch(): unknown};
+  query: QueryStatus & {data: Data | undefined};
   skeleton?: ReactElement;
   children(data: Data): ReactNode;
 }
@@ -11,15 +10,11 @@ interface QueryViewProps<Data> {
 /** Renders a query's data, even if stale; without data, its error or a skeleton. */
 export function QueryView<Data>({
   query,
-  skeleton = <SkeletonList />,
+  skeleton,
   children,
 }: QueryViewProps<Data>): ReactNode {
   if (query.data !== undefined) {
     return children(query.data);
   }
-  return query.error ? (
-    <ErrorState error={query.error} onRetry={query.refetch} />
-  ) : (
-    skeleton
-  );
+  return <QueryFallback query={query} skeleton={skeleton} />;
 }

@@ -8,7 +8,6 @@ const VARIANT_CLASSES = {
   subheading: 'font-bold text-[16px] leading-[24px]',
   cardTitle: 'font-semibold text-[16px] leading-[24px]',
   label: 'font-semibold text-[14px] leading-[20px]',
-  bodyLarge: 'font-regular text-[16px] leading-[24px]',
   body: 'font-regular text-[14px] leading-[22px]',
   small: 'font-medium text-[12px] leading-[18px]',
   /** For a span inside larger text, whose line height it keeps. */

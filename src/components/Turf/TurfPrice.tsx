@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {FreeTime, TurfCard} from '../../../domain/api/turfs';
+import type {TurfCard} from '../../../domain/api/turfs';
 import {formatRupees} from '../../../domain/rules/format';
 import {getBasePrice} from '../../../domain/rules/price';
-import {MINUTE_MS, parseInterval} from '../../../domain/rules/time';
+import {getDurationMinutes, parseInterval} from '../../../domain/rules/time';
 import {AppText} from '../Text/AppText';
 
 interface TurfPriceProps {
@@ -11,17 +11,13 @@ interface TurfPriceProps {
   sport?: string;
 }
 
-function getMinutes(freeTime: FreeTime): number {
-  const {start, end} = parseInterval(freeTime);
-  return (end - start) / MINUTE_MS;
-}
-
 /** The hourly prices that the card leads to: those of its free times, and of each sport unless one is chosen. */
 function listHourlyPrices({turf, sport}: TurfPriceProps): number[] {
   return [
     ...(sport ? [] : turf.sports.map(code => getBasePrice(turf, code))),
     ...(turf.freeTimes ?? []).map(
-      freeTime => (freeTime.amount * 60) / getMinutes(freeTime),
+      freeTime =>
+        (freeTime.amount * 60) / getDurationMinutes(parseInterval(freeTime)),
     ),
   ];
 }
@@ -44,7 +40,9 @@ export function TurfPrice({turf, sport}: TurfPriceProps): ReactElement {
       {formatRupees(amount)}
       <AppText variant="smallInline" tone="soft">
         {match
-          ? t('common.turf.perMinutes', {minutes: getMinutes(match)})
+          ? t('common.turf.perMinutes', {
+              minutes: getDurationMinutes(parseInterval(match)),
+            })
           : t('common.turf.perHour')}
       </AppText>
     </AppText>

@@ -7,3 +7,13 @@ export function invalidateQueries(...keys: QueryKey[]): void {
     void queryClient.invalidateQueries({queryKey});
   }
 }
+
+/**
+ * For `onSettled` of optimistic mutations whose `mutationKey` is `queryKey`. An earlier refetch
+ * would overwrite the changes that are still queued.
+ */
+export function invalidateAfterLastMutation(queryKey: QueryKey): void {
+  if (queryClient.isMutating({mutationKey: queryKey}) === 1) {
+    invalidateQueries(queryKey);
+  }
+}

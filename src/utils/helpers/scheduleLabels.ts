@@ -53,6 +53,9 @@ export function formatPriceRange(
     .filter(band => band.sport === sport)
     .map(band => band.pricePerHour)
     .concat(turf.pricePerHourBySport[sport] ?? []);
-  const bounds = new Set([Math.min(...prices), Math.max(...prices)]);
-  return [...bounds].map(formatRupees).join(' – ');
+  const minPrice = Math.min(...prices);
+  const maxPrice = Math.max(...prices);
+  return minPrice === maxPrice
+    ? formatRupees(minPrice)
+    : `${formatRupees(minPrice)} – ${formatRupees(maxPrice)}`;
 }

@@ -5,12 +5,13 @@ import {
   formatDayTimeRange,
   formatRupees,
 } from '../../../../domain/rules/format';
-import {MINUTE_MS} from '../../../../domain/rules/time';
+import {getDurationMinutes} from '../../../../domain/rules/time';
 import {Button, type ButtonProps} from '../../../components/Button/Button';
 import {Chip} from '../../../components/Chip/Chip';
 import {ChipRow} from '../../../components/Chip/ChipRow';
 import {AppText, COMPACT_FONT_SCALE} from '../../../components/Text/AppText';
 import {formatDuration} from '../../../utils/helpers/formatDuration';
+import {joinDetails} from '../../../utils/helpers/joinText';
 import type {QuotedRun, SlotPickerState} from '../hooks/useSlotPicker';
 
 interface SelectionBarProps {
@@ -41,7 +42,7 @@ function PitchChips({picker}: {picker: SlotPickerState}): ReactElement {
         return (
           <Chip
             key={pitchId}
-            label={labelParts.filter(Boolean).join(' · ')}
+            label={joinDetails(labelParts)}
             isSelected={pitchId === quotedRun?.pitchId}
             onPress={() => picker.selectPitch(pitchId)}
           />
@@ -63,7 +64,7 @@ function RunSummary({run}: {run: QuotedRun}): ReactElement {
           variant="small"
           tone="soft"
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-          {` · ${formatDuration((run.end - run.start) / MINUTE_MS)}`}
+          {` · ${formatDuration(getDurationMinutes(run))}`}
         </AppText>
       </AppText>
       <AppText variant="small" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>

@@ -4,6 +4,7 @@ import {ChipRow} from '../../../components/Chip/ChipRow';
 import {Screen} from '../../../components/Screen/Screen';
 import {useIsShortWindow} from '../../../components/Screen/useIsShortWindow';
 import type {TabScreenProps} from '../../../models/navigation';
+import {refetchActiveQueries} from '../../../services/cache/refetchQueries';
 import {
   clearFilters,
   useSearchStore,
@@ -14,7 +15,6 @@ import {
   FREE_TIMES_PER_CARD,
   useTurfSearch,
 } from '../../../utils/hooks/Search/useTurfSearch';
-import {useRefreshActiveQueries} from '../../../utils/hooks/useRefreshActiveQueries';
 import {NoTurfsNearby} from '../components/NoTurfsNearby';
 import {PlaceRequired} from '../components/PlaceRequired';
 import {PlaceSheet} from '../components/PlaceSheet';
@@ -36,7 +36,6 @@ export function HomeScreen({navigation}: TabScreenProps<'Home'>): ReactElement {
   const sport = useSearchStore(filters => filters.sport);
   const radiusKm = useSearchStore(filters => filters.radiusKm);
   const topRatedRadiusKm = Math.max(radiusKm, MIN_TOP_RATED_RADIUS_KM);
-  const refreshQueries = useRefreshActiveQueries();
   const {data: upcomingBookings = []} = useBookings('upcoming');
   const nearbyQuery = useTurfSearch({
     sport,
@@ -73,7 +72,7 @@ export function HomeScreen({navigation}: TabScreenProps<'Home'>): ReactElement {
 
   return (
     <Screen
-      onRefresh={refreshQueries}
+      onRefresh={refetchActiveQueries}
       header={
         <HomeHeader
           onChangePlace={placePicker.openPicker}

@@ -5,13 +5,13 @@ import type {Booking} from '../../../../domain/api/bookings';
 import {LIMITS} from '../../../../domain/rules/limits';
 import {PendingScreen} from '../../../components/Screen/PendingScreen';
 import type {StackScreenProps} from '../../../models/navigation';
+import {refetchActiveQueries} from '../../../services/cache/refetchQueries';
 import {useBooking} from '../../../utils/hooks/Booking/useBooking';
 import {
   useSaveSplit,
   useSplit,
   type SplitDetails,
 } from '../../../utils/hooks/Split/useSplit';
-import {useRefreshActiveQueries} from '../../../utils/hooks/useRefreshActiveQueries';
 import type {SplitFormValues} from '../../../utils/validation/splitForm';
 import {UnavailableScreen} from '../components/UnavailableScreen';
 import {useCanSplit} from '../hooks/useCanSplit';
@@ -99,7 +99,6 @@ export function SplitCostScreen({
   const {bookingId} = route.params;
   const bookingQuery = useBooking(bookingId);
   const splitQuery = useSplit(bookingId);
-  const refreshQueries = useRefreshActiveQueries();
 
   return bookingQuery.data && splitQuery.data ? (
     <SplitPage
@@ -112,7 +111,7 @@ export function SplitCostScreen({
       title={t('organiser.split.title')}
       query={{
         error: splitQuery.error ?? bookingQuery.error,
-        refetch: refreshQueries,
+        refetch: refetchActiveQueries,
       }}
     />
   );

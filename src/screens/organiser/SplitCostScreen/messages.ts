@@ -26,11 +26,10 @@ function describeGame(
 
 /** States an amount only when it is the same for every friend. */
 export function buildInvitation(booking: Booking, split: Split): string {
-  const [amount, otherAmount] = new Set(
-    listFriendShares(split.shares).map(share => share.amount),
-  );
+  const amounts = listFriendShares(split.shares).map(share => share.amount);
+  const [amount] = amounts;
   const game = describeGame(booking, split);
-  return amount !== undefined && otherAmount === undefined
+  return amount !== undefined && amounts.every(other => other === amount)
     ? t('organiser.split.messages.invitationWithAmount', {
         ...game,
         amount: formatRupees(amount),

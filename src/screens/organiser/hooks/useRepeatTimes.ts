@@ -2,8 +2,13 @@ import type {UseQueryResult} from '@tanstack/react-query';
 import type {Booking} from '../../../../domain/api/bookings';
 import type {FreeTime} from '../../../../domain/api/turfs';
 import {getRepeatStart} from '../../../../domain/rules/booking';
-import {MINUTE_MS, parseInterval, toIso} from '../../../../domain/rules/time';
+import {
+  getDurationMinutes,
+  parseInterval,
+  toIso,
+} from '../../../../domain/rules/time';
 import {getServerNow} from '../../../store/serverClock';
+import {getBookingStatus} from '../../../utils/helpers/getBookingStatus';
 import {useBookings} from '../../../utils/hooks/Booking/useBookings';
 import {useFreeTimes} from '../../../utils/hooks/Turf/useFreeTimes';
 
@@ -19,7 +24,7 @@ interface RepeatOffer {
 export function useRepeatTimes(booking: Booking): RepeatOffer {
   const now = getServerNow();
   const {data: upcomingBookings = []} = useBookings('upcoming');
-  const {start, end} = parseInterval(booking);
+  const run = parseInterval(booking);
   const turfBookings = upcomingBookings.filter(
     ({turfId}) => turfId === booking.turfId,
   );
@@ -27,17 +32,17 @@ export function useRepeatTimes(booking: Booking): RepeatOffer {
   const skippedStarts = [booking, ...turfBookings]
     .filter(({confirmedAt}) => confirmedAt !== null)
     .map(confirmedBooking => Date.parse(confirmedBooking.start));
-  const preferredStart = getRepeatStart(start, skippedStarts, now);
+  const preferredStart = getRepeatStart(run.start, skippedStarts, now);
   const ownHold = turfBookings.find(
     hold =>
       Date.parse(hold.start) === preferredStart &&
-      Date.parse(hold.holdExpiresAt) > now,
+      getBookingStatus(hold, now) === 'held',
   );
 
   const query = useFreeTimes(booking.turfId, {
     sport: booking.sport,
     pitchId: booking.pitchId,
-    duration: (end - start) / MINUTE_MS,
+    duration: getDurationMinutes(run),
     near: toIso(preferredStart),
   });
   return {preferredStart, ownHold, query};

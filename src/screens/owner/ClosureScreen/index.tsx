@@ -1,7 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Screen} from '../../../components/Screen/Screen';
-import {QueryView} from '../../../components/State/QueryView';
+import {PendingScreen} from '../../../components/Screen/PendingScreen';
 import type {StackScreenProps} from '../../../models/navigation';
 import {useOwnerTurf} from '../../../utils/hooks/Owner/useOwnerTurf';
 import {ClosureForm} from './components/ClosureForm';
@@ -28,9 +27,5 @@ export function ClosureScreen({
       />
     );
   }
-  return (
-    <Screen title={t('calendar.closure.title')}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
-  );
+  return <PendingScreen title={t('calendar.closure.title')} query={query} />;
 }

@@ -1,10 +1,9 @@
 import Flag from 'iconsax-react-nativejs/dist/esm/Flag';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {PendingScreen} from '../../../components/Screen/PendingScreen';
 import {Screen} from '../../../components/Screen/Screen';
 import {EmptyState} from '../../../components/State/EmptyState';
-import {ErrorState} from '../../../components/State/ErrorState';
-import {SkeletonList} from '../../../components/State/Skeleton';
 import type {StackScreenProps} from '../../../models/navigation';
 import {EDITOR_STEPS} from '../../../models/turfEditor';
 import {useOwnerTurfs} from '../../../utils/hooks/Owner/useOwnerTurfs';
@@ -39,11 +38,10 @@ export function TurfEditorScreen({
   }
 
   const failedQuery = [turfsQuery, sportsQuery].find(query => query.isError);
-  return (
-    <Screen title={t(requestedId ? 'editor.editTitle' : 'editor.newTitle')}>
-      {failedQuery ? (
-        <ErrorState error={failedQuery.error} onRetry={failedQuery.refetch} />
-      ) : isMissing && !turfsQuery.isFetching ? (
+  const title = t(requestedId ? 'editor.editTitle' : 'editor.newTitle');
+  if (isMissing && !failedQuery && !turfsQuery.isFetching) {
+    return (
+      <Screen title={title}>
         <EmptyState
           icon={Flag}
           title={t('editor.missing.title')}
@@ -53,9 +51,8 @@ export function TurfEditorScreen({
             onPress: () => navigation.popTo('Tabs'),
           }}
         />
-      ) : (
-        <SkeletonList />
-      )}
-    </Screen>
-  );
+      </Screen>
+    );
+  }
+  return <PendingScreen title={title} query={failedQuery} />;
 }

@@ -1,7 +1,7 @@
 import {useMutation} from '@tanstack/react-query';
 import {useCallback, useMemo} from 'react';
 import type {TurfCard} from '../../../../domain/api/turfs';
-import {invalidateQueries} from '../../../services/cache/invalidateQueries';
+import {invalidateAfterLastMutation} from '../../../services/cache/invalidateQueries';
 import {queryClient} from '../../../services/cache/queryClient';
 import {queryKeys} from '../../../services/cache/queryKeys';
 import {replaceQueryData} from '../../../services/cache/replaceQueryData';
@@ -65,12 +65,7 @@ export function useFavouriteToggle(): FavouriteToggle {
       cacheChange({...change, isFavourite: !change.isFavourite});
       showErrorToast(error);
     },
-    onSettled: () => {
-      // An earlier refetch would overwrite the changes that are still queued.
-      if (queryClient.isMutating({mutationKey: queryKeys.favourites}) === 1) {
-        invalidateQueries(queryKeys.favourites);
-      }
-    },
+    onSettled: () => invalidateAfterLastMutation(queryKeys.favourites),
   });
 
   const toggleFavourite = useCallback(

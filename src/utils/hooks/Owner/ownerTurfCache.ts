@@ -8,11 +8,13 @@ export function storeOwnerTurf(turf: OwnerTurf): void {
   const turfs = queryClient.getQueryData<OwnerTurf[]>(queryKeys.ownerTurfs);
   // The list is absent when the response arrives after a sign-out.
   if (turfs) {
-    const turfById = new Map(turfs.map(other => [other.id, other])).set(
-      turf.id,
-      turf,
+    const isListed = turfs.some(({id}) => id === turf.id);
+    replaceQueryData(
+      queryKeys.ownerTurfs,
+      isListed
+        ? turfs.map(other => (other.id === turf.id ? turf : other))
+        : [...turfs, turf],
     );
-    replaceQueryData(queryKeys.ownerTurfs, [...turfById.values()]);
   }
 }
 

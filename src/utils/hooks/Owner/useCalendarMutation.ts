@@ -1,7 +1,7 @@
 import {useMutation, type UseMutationResult} from '@tanstack/react-query';
 import type {ownerCalendarRoutes} from '../../../../domain/api/ownerCalendar';
 import type {RouteInput, RouteResponse} from '../../../../domain/api/route';
-import {hasErrorCode} from '../../../models/ApiError';
+import {isTransientError} from '../../../models/ApiError';
 import {invalidateQueries} from '../../../services/cache/invalidateQueries';
 import {queryClient} from '../../../services/cache/queryClient';
 import {queryKeys} from '../../../services/cache/queryKeys';
@@ -24,8 +24,7 @@ export function isOutcomeUnknown(
   requestId: string,
 ): boolean {
   return (
-    variables?.body.id === requestId &&
-    (isPending || hasErrorCode(error, 'offline', 'timeout', 'internal_error'))
+    variables?.body.id === requestId && (isPending || isTransientError(error))
   );
 }
 

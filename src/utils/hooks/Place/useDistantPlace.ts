@@ -3,7 +3,7 @@ import type {Place} from '../../../../domain/api/catalog';
 import {getDistanceKm} from '../../../../domain/rules/geo';
 import {queryKeys} from '../../../services/cache/queryKeys';
 import {catalogService} from '../../../services/catalogService';
-import {RADIUS_OPTIONS_KM} from '../../../store/searchStore';
+import {MAX_RADIUS_KM} from '../../../store/searchStore';
 import {useOrigin} from './useOrigin';
 
 /** The nearest place with turfs, when even the widest radius does not reach it. */
@@ -16,9 +16,7 @@ export function useDistantPlace(): Place | undefined {
       ? () => catalogService.getNearestPlaceWithTurfs({query})
       : skipToken,
   });
-  return origin &&
-    place &&
-    getDistanceKm(origin, place) > Math.max(...RADIUS_OPTIONS_KM)
+  return origin && place && getDistanceKm(origin, place) > MAX_RADIUS_KM
     ? place
     : undefined;
 }

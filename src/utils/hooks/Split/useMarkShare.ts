@@ -1,7 +1,6 @@
 import {useMutation} from '@tanstack/react-query';
 import type {Share} from '../../../../domain/rules/split';
-import {invalidateQueries} from '../../../services/cache/invalidateQueries';
-import {queryClient} from '../../../services/cache/queryClient';
+import {invalidateAfterLastMutation} from '../../../services/cache/invalidateQueries';
 import {queryKeys} from '../../../services/cache/queryKeys';
 import {splitService} from '../../../services/splitService';
 import {showErrorToast} from '../../helpers/errors';
@@ -43,12 +42,7 @@ export function useMarkShare(bookingId: string): (change: ShareChange) => void {
       cacheShare(index, share);
       showErrorToast(error);
     },
-    onSettled: () => {
-      // An earlier refetch would overwrite the changes that are still queued.
-      if (queryClient.isMutating({mutationKey: queryKey}) === 1) {
-        invalidateQueries(queryKey);
-      }
-    },
+    onSettled: () => invalidateAfterLastMutation(queryKey),
   });
   return mutate;
 }

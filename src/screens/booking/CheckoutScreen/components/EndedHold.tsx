@@ -6,13 +6,9 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Booking} from '../../../../../domain/api/bookings';
-import {
-  formatDayTimeRange,
-  formatRupees,
-} from '../../../../../domain/rules/format';
+import {formatRupees} from '../../../../../domain/rules/format';
 import {sumRefunds} from '../../../../../domain/rules/refunds';
-import {parseInterval} from '../../../../../domain/rules/time';
-import {TurfSummary} from '../../../../components/Booking/TurfSummary';
+import {GameSummary} from '../../../../components/Booking/GameSummary';
 import {Button} from '../../../../components/Button/Button';
 import {Card} from '../../../../components/Card/Card';
 import {Screen} from '../../../../components/Screen/Screen';
@@ -77,10 +73,7 @@ export function EndedHold({booking, phase}: EndedHoldProps): ReactElement {
         message={t(`booking.checkout.outcomes.${outcome}.message`)}
       />
       <Card>
-        <TurfSummary
-          turf={booking.turf}
-          caption={formatDayTimeRange(parseInterval(booking))}
-        />
+        <GameSummary booking={booking} />
       </Card>
     </Screen>
   );

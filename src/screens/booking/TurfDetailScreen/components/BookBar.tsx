@@ -6,7 +6,7 @@ import type {RunRequest} from '../../../../../domain/rules/availability';
 import {isOverlapping, parseInterval} from '../../../../../domain/rules/time';
 import {OwnHoldNotice} from '../../../../components/Booking/OwnHoldNotice';
 import {ErrorNotice} from '../../../../components/Notice/ErrorNotice';
-import {hasErrorCode} from '../../../../models/ApiError';
+import {hasErrorCode, isTransientError} from '../../../../models/ApiError';
 import {showErrorToast} from '../../../../utils/helpers/errors';
 import {useMe} from '../../../../utils/hooks/Account/useMe';
 import {useCreateHold} from '../../../../utils/hooks/Booking/useCreateHold';
@@ -71,12 +71,7 @@ export function BookBar({
       holdMutation.variables.start === run?.start &&
       holdMutation.variables.end === run.end
     ) {
-      const isRetryable = hasErrorCode(
-        holdMutation.error,
-        'timeout',
-        'offline',
-        'internal_error',
-      );
+      const isRetryable = isTransientError(holdMutation.error);
       return (
         <ErrorNotice
           error={holdMutation.error}

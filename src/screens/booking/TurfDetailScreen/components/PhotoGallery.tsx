@@ -1,7 +1,8 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, useWindowDimensions, View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {Photo} from '../../../../components/Photo/Photo';
+import {useScreenWidth} from '../../../../components/Screen/useScreenWidth';
 import {LAYOUT} from '../../../../constants/theme';
 
 const ASPECT_RATIO = 16 / 9;
@@ -21,9 +22,7 @@ export function PhotoGallery({
 }: PhotoGalleryProps): ReactElement {
   const {t} = useTranslation();
   const [pageIndex, setPageIndex] = useState(0);
-  const width =
-    Math.min(useWindowDimensions().width, LAYOUT.columnWidth) -
-    2 * LAYOUT.gutter;
+  const width = useScreenWidth() - 2 * LAYOUT.gutter;
   const pageUrls = photoUrls.length > 0 ? photoUrls : [coverPhotoUrl];
   return (
     <View className="overflow-hidden rounded-card">

@@ -10,6 +10,7 @@ import {Card} from '../../../../components/Card/Card';
 import {FacilityLabel} from '../../../../components/Facility/FacilityLabel';
 import {ListRow} from '../../../../components/List/ListRow';
 import {SectionTitle} from '../../../../components/Text/SectionTitle';
+import {joinDetails} from '../../../../utils/helpers/joinText';
 import {useSportLabel} from '../../../../utils/hooks/Turf/useSports';
 import {
   formatOpeningHours,
@@ -27,9 +28,7 @@ export const TurfAttributes = memo(function TurfAttributesContent({
     sport => `${getSportLabel(sport)}: ${formatPriceRange(turf, sport)}`,
   );
   const pitchLines = turf.pitches.map(({name, size, sports}) =>
-    [name, size, sports?.map(getSportLabel).join(', ')]
-      .filter(Boolean)
-      .join(' · '),
+    joinDetails([name, size, sports?.map(getSportLabel).join(', ')]),
   );
   return (
     <View className="gap-3 pt-2">

@@ -16,7 +16,7 @@ import {BookBar} from './BookBar';
 import {FavouriteToggle} from './FavouriteToggle';
 import {LatestReviews} from './LatestReviews';
 import {SlotAlertSheet} from './SlotAlertSheet';
-import {SportChips} from './SportChips';
+import {SportChips} from '../../../components/SportChips';
 import {TurfAttributes} from './TurfAttributes';
 import {TurfOverview} from './TurfOverview';
 

@@ -1,7 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, useWindowDimensions, View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {useIsShortWindow} from '../../../../components/Screen/useIsShortWindow';
+import {useScreenWidth} from '../../../../components/Screen/useScreenWidth';
 import {QueryView} from '../../../../components/State/QueryView';
 import {TurfCard} from '../../../../components/Turf/TurfCard';
 import {TurfCardSkeletons} from '../../../../components/Turf/TurfCardSkeletons';
@@ -23,9 +24,7 @@ export function NearbyTurfs({
   const openTurf = useOpenTurf(sport);
   const {favouriteIds, toggleFavourite} = useFavouriteToggle();
   const isShortWindow = useIsShortWindow();
-  const contentWidth =
-    Math.min(useWindowDimensions().width, LAYOUT.columnWidth) -
-    2 * LAYOUT.gutter;
+  const contentWidth = useScreenWidth() - 2 * LAYOUT.gutter;
   const cardWidth =
     query.data?.length === 1 ? contentWidth : contentWidth - CARD_INSET;
   return (

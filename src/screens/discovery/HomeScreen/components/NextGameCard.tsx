@@ -3,10 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import type {Booking} from '../../../../../domain/api/bookings';
-import {
-  getCurrentStatus,
-  type BookingStatus,
-} from '../../../../../domain/rules/booking';
+import type {BookingStatus} from '../../../../../domain/rules/booking';
 import {formatTime, formatTimeRange} from '../../../../../domain/rules/format';
 import {
   parseInterval,
@@ -18,6 +15,7 @@ import {Icon} from '../../../../components/Icon/Icon';
 import {getSportGlyph} from '../../../../components/Icon/sportGlyphs';
 import {AppText} from '../../../../components/Text/AppText';
 import {formatRelativeDate} from '../../../../utils/helpers/dateLabels';
+import {getBookingStatus} from '../../../../utils/helpers/getBookingStatus';
 import {useOrderPhase} from '../../../../utils/hooks/Payment/useOrderPhase';
 import {useServerNow} from '../../../../utils/hooks/Time/useServerNow';
 
@@ -28,17 +26,7 @@ function findBooking(
   status: BookingStatus,
   now: number,
 ): Booking | undefined {
-  return bookings.find(
-    booking =>
-      getCurrentStatus(
-        {
-          status: booking.status,
-          holdExpiresAt: Date.parse(booking.holdExpiresAt),
-          end: Date.parse(booking.end),
-        },
-        now,
-      ) === status,
-  );
+  return bookings.find(booking => getBookingStatus(booking, now) === status);
 }
 
 /** An unpaid hold, or else the next confirmed game. `bookings` is sorted soonest first. */

@@ -14,10 +14,10 @@ import {OfflineHint} from '../../../../components/Notice/OfflineHint';
 import {Screen} from '../../../../components/Screen/Screen';
 import {SectionTitle} from '../../../../components/Text/SectionTitle';
 import {ContactButtons} from '../../../../components/Turf/ContactButtons';
+import {refetchActiveQueries} from '../../../../services/cache/refetchQueries';
 import {useReminderSetting} from '../../../../utils/hooks/Booking/useReminderSetting';
 import {useHasPassed} from '../../../../utils/hooks/Time/useHasPassed';
 import {useIsOnline} from '../../../../utils/hooks/useIsOnline';
-import {useRefreshActiveQueries} from '../../../../utils/hooks/useRefreshActiveQueries';
 import {isHoldState, STATE_APPEARANCES} from '../../bookingStates';
 import {RepeatTimes} from '../../components/RepeatTimes';
 import {ResumeHoldButton} from '../../components/ResumeHoldButton';
@@ -32,7 +32,6 @@ export function BookingPage({booking}: {booking: Booking}): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const refreshQueries = useRefreshActiveQueries();
   const state = useBookingState(booking);
   const reminderSetting = useReminderSetting(booking);
   const hasStarted = useHasPassed(Date.parse(booking.start));
@@ -75,7 +74,7 @@ export function BookingPage({booking}: {booking: Booking}): ReactElement {
     <Screen
       title={t('organiser.detail.title')}
       scrollRef={scrollRef}
-      onRefresh={refreshQueries}
+      onRefresh={refetchActiveQueries}
       footer={renderMainAction()}>
       {isHold && <HoldCountdown holdExpiresAt={booking.holdExpiresAt} />}
       <StatusNotice booking={booking} state={state} />

@@ -8,7 +8,7 @@ import {Divider} from '../../../../components/List/Divider';
 import {Notice} from '../../../../components/Notice/Notice';
 import {ConfirmSheet} from '../../../../components/Sheet/ConfirmSheet';
 import {useCancelBooking} from '../../../../utils/hooks/Booking/useCancelBooking';
-import {GameSummary} from '../../components/GameSummary';
+import {GameSummary} from '../../../../components/Booking/GameSummary';
 
 interface CancelSheetProps {
   booking: Booking;

@@ -17,7 +17,7 @@ import {
   splitFormSchema,
   type SplitFormValues,
 } from '../../../../utils/validation/splitForm';
-import {GameSummary} from '../../components/GameSummary';
+import {GameSummary} from '../../../../components/Booking/GameSummary';
 import {NameFields} from './NameFields';
 import {PlayerCountCard} from './PlayerCountCard';
 

@@ -17,9 +17,9 @@ import {Notice} from '../../../../components/Notice/Notice';
 import {OfflineHint} from '../../../../components/Notice/OfflineHint';
 import {Screen} from '../../../../components/Screen/Screen';
 import {SectionTitle} from '../../../../components/Text/SectionTitle';
+import {refetchActiveQueries} from '../../../../services/cache/refetchQueries';
 import {useMarkShare} from '../../../../utils/hooks/Split/useMarkShare';
-import {useRefreshActiveQueries} from '../../../../utils/hooks/useRefreshActiveQueries';
-import {GameSummary} from '../../components/GameSummary';
+import {GameSummary} from '../../../../components/Booking/GameSummary';
 import {
   buildCancellationMessage,
   buildInvitation,
@@ -44,7 +44,6 @@ export function SplitTracker({
   onEdit,
 }: SplitTrackerProps): ReactElement {
   const {t} = useTranslation();
-  const refreshQueries = useRefreshActiveQueries();
   const markShare = useMarkShare(booking.id);
   const {shares} = split;
   const isCancelled = booking.status === 'cancelled';
@@ -56,7 +55,7 @@ export function SplitTracker({
   return (
     <Screen
       title={t('organiser.split.title')}
-      onRefresh={refreshQueries}
+      onRefresh={refetchActiveQueries}
       footer={
         isCancelled ? (
           <Button

@@ -23,7 +23,7 @@ import {
   useSaveReview,
 } from '../../../../utils/hooks/Review/useReviewMutations';
 import {useIsOnline} from '../../../../utils/hooks/useIsOnline';
-import {GameSummary} from '../../components/GameSummary';
+import {GameSummary} from '../../../../components/Booking/GameSummary';
 import {ReviewFields} from './ReviewFields';
 import {TermsLine} from './TermsLine';
 

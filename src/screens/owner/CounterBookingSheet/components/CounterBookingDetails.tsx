@@ -12,6 +12,7 @@ import {
   getAmountDue,
   type CounterBooking,
 } from '../../../../utils/helpers/blocks';
+import {joinDetails} from '../../../../utils/helpers/joinText';
 import {formatPeriod} from '../../../../utils/helpers/ownerLabels';
 import {useSportLabel} from '../../../../utils/hooks/Turf/useSports';
 
@@ -38,7 +39,7 @@ export function CounterBookingDetails({
         <ListRow
           icon={Calendar}
           title={formatPeriod(parseInterval(booking))}
-          description={details.filter(Boolean).join(' · ')}
+          description={joinDetails(details)}
         />
       </View>
       <MetricRow

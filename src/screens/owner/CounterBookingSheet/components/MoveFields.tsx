@@ -9,7 +9,7 @@ import {Stepper} from '../../../../components/Control/Stepper';
 import {DateField} from '../../../../components/Picker/DateField';
 import {TimeField} from '../../../../components/Picker/TimeField';
 import {formatDuration} from '../../../../utils/helpers/formatDuration';
-import {CounterSportChips} from '../../CounterSportChips';
+import {SportChips} from '../../../components/SportChips';
 import type {MoveDraft} from '../hooks/useMoveDraft';
 
 interface MoveFieldsProps {
@@ -59,11 +59,13 @@ export function MoveFields({turf, draft}: MoveFieldsProps): ReactElement {
           ))}
         </ChipRow>
       )}
-      <CounterSportChips
-        sports={draft.sports}
-        sport={draft.sport}
-        onChange={sport => changeFields({sport})}
-      />
+      {draft.sports.length > 1 && (
+        <SportChips
+          sports={draft.sports}
+          value={draft.sport}
+          onChange={sport => changeFields({sport})}
+        />
+      )}
     </>
   );
 }

@@ -1,7 +1,6 @@
 import {useState} from 'react';
 import type {OwnerTurf} from '../../../../../domain/api/ownerTurfs';
 import {
-  calculateListedPrice,
   getGridInstant,
   listPitchSports,
 } from '../../../../../domain/rules/counter';
@@ -11,11 +10,13 @@ import {
 } from '../../../../../domain/rules/selection';
 import {getGridDayStart} from '../../../../../domain/rules/slots';
 import {
+  getDurationMinutes,
   MINUTE_MS,
   toIstClock,
   toIstDate,
 } from '../../../../../domain/rules/time';
 import type {CounterBooking} from '../../../../utils/helpers/blocks';
+import {getListedPrice} from '../../getListedPrice';
 
 interface MoveValues {
   /** The grid day. */
@@ -36,14 +37,6 @@ export interface MoveDraft extends MoveValues {
   setAmount(amount: number | null): void;
 }
 
-function getListedPrice(
-  turf: OwnerTurf,
-  sport: string | undefined,
-  run: PitchRun,
-): number {
-  return sport ? calculateListedPrice(turf, sport, run.pitchId, run) : 0;
-}
-
 /** Until the owner types a price, it changes by as much as the listed price, which keeps a discount. */
 export function useMoveDraft(
   turf: OwnerTurf,
@@ -55,7 +48,7 @@ export function useMoveDraft(
   const [fields, setFields] = useState<MoveValues>({
     date: toIstDate(getGridDayStart(turf, currentRun.start)),
     clock: toIstClock(currentRun.start),
-    durationMinutes: (currentRun.end - currentRun.start) / MINUTE_MS,
+    durationMinutes: getDurationMinutes(currentRun),
     pitchId: currentRun.pitchId,
     sport: currentSport,
   });

@@ -1,5 +1,5 @@
 import {useMemo, type ReactElement, type RefObject} from 'react';
-import {ScrollView, useWindowDimensions, View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import Animated, {
   useAnimatedScrollHandler,
   useSharedValue,
@@ -9,6 +9,7 @@ import type {PitchRun} from '../../../../../domain/rules/selection';
 import {parseDayStart, parseInterval} from '../../../../../domain/rules/time';
 import {useBottomPadding} from '../../../../components/Screen/useBottomPadding';
 import {useRefreshControl} from '../../../../components/Screen/useRefreshControl';
+import {useScreenWidth} from '../../../../components/Screen/useScreenWidth';
 import {LAYOUT} from '../../../../constants/theme';
 import {useGridScroll} from '../hooks/useGridScroll';
 import type {CalendarEntry} from '../utils/entries';
@@ -50,7 +51,7 @@ export function CalendarGrid({
     () => calendar.rows.map(row => ({...row, ...parseInterval(row)})),
     [calendar.rows],
   );
-  const screenWidth = Math.min(useWindowDimensions().width, LAYOUT.columnWidth);
+  const screenWidth = useScreenWidth();
   const columnWidth = getColumnWidth(
     screenWidth - TIME_AXIS_WIDTH - END_PADDING,
     calendar.pitches.length,

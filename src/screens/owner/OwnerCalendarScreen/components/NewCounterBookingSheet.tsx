@@ -14,7 +14,7 @@ import {
   useCreateCounterBooking,
   useWeeklyClashes,
 } from '../../../../utils/hooks/Owner/useCounterBookings';
-import {CounterSportChips} from '../../CounterSportChips';
+import {SportChips} from '../../../components/SportChips';
 import type {CounterDraft} from '../hooks/useCounterDraft';
 import type {SelectionSheetProps} from '../types';
 import {ClashNotice} from './ClashNotice';
@@ -97,7 +97,9 @@ export function NewCounterBookingSheet({
         tone="soft"
         className="-mt-2">{`${formatDayTimeRange(selection)} · ${pitchName}`}</AppText>
       <CustomerFields form={form} autoFocus />
-      <CounterSportChips sports={sports} sport={sport} onChange={selectSport} />
+      {sports.length > 1 && (
+        <SportChips sports={sports} value={sport} onChange={selectSport} />
+      )}
       <PaymentFields form={form} />
       <WeeklyRepeatFields
         firstWeek={selection}

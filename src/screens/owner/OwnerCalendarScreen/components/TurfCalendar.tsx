@@ -6,7 +6,7 @@ import {getGridDayStart} from '../../../../../domain/rules/slots';
 import {MINUTE_MS, toIstDate} from '../../../../../domain/rules/time';
 import {LastUpdateHint} from '../../../../components/Owner/LastUpdateHint';
 import {Screen} from '../../../../components/Screen/Screen';
-import {QueryView} from '../../../../components/State/QueryView';
+import {QueryFallback} from '../../../../components/State/QueryFallback';
 import {SkeletonList} from '../../../../components/State/Skeleton';
 import {isCounterBooking} from '../../../../utils/helpers/blocks';
 import {useCalendar} from '../../../../utils/hooks/Owner/useCalendar';
@@ -121,11 +121,10 @@ export function TurfCalendar({
           onRefresh={query.refetch}
         />
       ) : (
-        <QueryView
+        <QueryFallback
           query={query}
-          skeleton={<SkeletonList count={8} itemClassName="h-12 rounded-xl" />}>
-          {() => null}
-        </QueryView>
+          skeleton={<SkeletonList count={8} itemClassName="h-12 rounded-xl" />}
+        />
       )}
       <CounterBookingSheet
         booking={

@@ -1,15 +1,13 @@
 import {useEffect, useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import type {OwnerTurf} from '../../../../../domain/api/ownerTurfs';
-import {
-  calculateListedPrice,
-  listPitchSports,
-} from '../../../../../domain/rules/counter';
+import {listPitchSports} from '../../../../../domain/rules/counter';
 import type {PitchRun} from '../../../../../domain/rules/selection';
 import {
   counterFormResolver,
   type CounterForm,
 } from '../../../../utils/validation/counterForm';
+import {getListedPrice} from '../../getListedPrice';
 
 export interface CounterDraft {
   form: CounterForm;
@@ -28,9 +26,7 @@ export function useCounterDraft(
   const [selectedSport, selectSport] = useState<string>();
   const sports = listPitchSports(turf, selection.pitchId);
   const sport = sports.find(code => code === selectedSport) ?? sports[0];
-  const listedPrice = sport
-    ? calculateListedPrice(turf, sport, selection.pitchId, selection)
-    : 0;
+  const listedPrice = getListedPrice(turf, sport, selection);
   const form = useForm({
     resolver: counterFormResolver,
     defaultValues: {

@@ -2,7 +2,10 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import {formatIst} from '../../../../../domain/rules/format';
-import {MINUTE_MS, type Interval} from '../../../../../domain/rules/time';
+import {
+  getDurationMinutes,
+  type Interval,
+} from '../../../../../domain/rules/time';
 import {TINTS} from '../../../../components/Badge/tints';
 import {AppText, COMPACT_FONT_SCALE} from '../../../../components/Text/AppText';
 import {formatDuration} from '../../../../utils/helpers/formatDuration';
@@ -57,7 +60,7 @@ export function AgendaRow({item, now}: AgendaRowProps): ReactElement {
             tone="soft"
             numberOfLines={1}
             className="flex-1">
-            {`${item.pitchName} · ${formatDuration((item.end - item.start) / MINUTE_MS)}`}
+            {`${item.pitchName} · ${formatDuration(getDurationMinutes(item))}`}
           </AppText>
           <AppText variant="small" tone={item.statusTone}>
             {item.status}

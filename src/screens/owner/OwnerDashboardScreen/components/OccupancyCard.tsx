@@ -32,13 +32,11 @@ const LABEL_PROPS = {
 
 /** A closed hour has no cell and stays blank. */
 function getLevelClass(cell: OccupancyCell | undefined): string {
-  return (
-    (cell &&
-      LEVEL_CLASSES[
-        Math.ceil(Math.min(1, cell.ratio) * (LEVEL_CLASSES.length - 1))
-      ]) ??
-    ''
-  );
+  if (!cell) {
+    return '';
+  }
+  const level = Math.ceil(Math.min(1, cell.ratio) * (LEVEL_CLASSES.length - 1));
+  return LEVEL_CLASSES[level] ?? '';
 }
 
 function HourAxis({hours}: {hours: number[]}): ReactElement {

@@ -13,6 +13,7 @@ import type {Tint} from '../../../../components/Badge/tints';
 import {Card} from '../../../../components/Card/Card';
 import {Divider} from '../../../../components/List/Divider';
 import {AppText} from '../../../../components/Text/AppText';
+import {joinLines} from '../../../../utils/helpers/joinText';
 
 const STATUS_TONES: Record<PayoutLine['status'], Tint> = {
   due: 'lime',
@@ -31,7 +32,7 @@ export function PayoutLineCard({
   onPress,
 }: PayoutLineCardProps): ReactElement {
   const {t} = useTranslation();
-  const notes = [
+  const notes = joinLines([
     line.refundedAmount > 0 &&
       t('payouts.refundNote', {
         paid: formatRupees(line.paidAmount),
@@ -42,7 +43,7 @@ export function PayoutLineCard({
         day: formatDay(Date.parse(line.payout.paidAt)),
         reference: line.payout.reference,
       }),
-  ].filter(Boolean);
+  ]);
   return (
     <Card onPress={onPress} isPadded={false} className="gap-2 px-4 py-3">
       <View>
@@ -71,11 +72,11 @@ export function PayoutLineCard({
           />
         </View>
       </View>
-      {notes.length > 0 && (
+      {notes !== '' && (
         <>
           <Divider />
           <AppText variant="small" tone="soft">
-            {notes.join('\n')}
+            {notes}
           </AppText>
         </>
       )}

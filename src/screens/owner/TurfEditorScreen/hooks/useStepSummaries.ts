@@ -1,15 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import type {EditorStep} from '../../../../models/turfEditor';
+import {joinLines} from '../../../../utils/helpers/joinText';
 import {
   formatOpeningHours,
   formatPriceRange,
 } from '../../../../utils/helpers/scheduleLabels';
 import {useSportLabel} from '../../../../utils/hooks/Turf/useSports';
 import type {TurfEditor} from './useTurfEditor';
-
-function joinLines(lines: (string | false)[]): string {
-  return lines.filter(Boolean).join('\n');
-}
 
 /** What the owner has entered in each step, in a few lines. */
 export function useStepSummaries({

@@ -7,6 +7,7 @@ import {Icon} from '../../../../../components/Icon/Icon';
 import {FieldError} from '../../../../../components/Input/Field';
 import {ListRow} from '../../../../../components/List/ListRow';
 import {AppText} from '../../../../../components/Text/AppText';
+import {joinDetails} from '../../../../../utils/helpers/joinText';
 import {formatBandClocks, formatWeekdays} from './bands';
 
 interface BandRowProps {
@@ -27,9 +28,7 @@ export function BandRow({
       <View className="rounded-2xl bg-ground px-3">
         <ListRow
           title={formatWeekdays(band.weekdays)}
-          description={[formatBandClocks(band), pitchName]
-            .filter(Boolean)
-            .join(' · ')}
+          description={joinDetails([formatBandClocks(band), pitchName])}
           trailing={
             <View className="flex-row items-center gap-1.5">
               <AppText variant="label" tone="violet">

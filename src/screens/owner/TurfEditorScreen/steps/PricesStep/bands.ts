@@ -19,7 +19,7 @@ const WEEKEND_DAYS: Weekday[] = [6, 0];
 const MIN_RANGE_DAY_COUNT = 3;
 
 type ClockRange = Pick<PriceBand, 'from' | 'to'>;
-export type BandTimes = ClockRange & Pick<PriceBand, 'weekdays'>;
+type BandTimes = ClockRange & Pick<PriceBand, 'weekdays'>;
 
 /** Covers a day's whole grid, including the slots after midnight. */
 export const ALL_DAY: ClockRange = {from: MIDNIGHT, to: MIDNIGHT};

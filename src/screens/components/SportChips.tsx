@@ -1,12 +1,12 @@
 import {memo, type ReactElement} from 'react';
-import {Chip} from '../../../../components/Chip/Chip';
-import {ChipRow} from '../../../../components/Chip/ChipRow';
-import {getSportGlyph} from '../../../../components/Icon/sportGlyphs';
-import {useSportLabel} from '../../../../utils/hooks/Turf/useSports';
+import {Chip} from '../../components/Chip/Chip';
+import {ChipRow} from '../../components/Chip/ChipRow';
+import {getSportGlyph} from '../../components/Icon/sportGlyphs';
+import {useSportLabel} from '../../utils/hooks/Turf/useSports';
 
 interface SportChipsProps {
   sports: string[];
-  value: string;
+  value: string | undefined;
   onChange(sport: string): void;
 }
 

@@ -1,3 +1,4 @@
+import {Mutex} from 'async-mutex';
 import type {Notification} from '../../domain/api/notifications';
 import {useSessionStore} from './sessionStore';
 import {userStorage} from './storage';
@@ -13,7 +14,7 @@ interface SeenRecord {
   hasLoadedInbox: boolean;
 }
 
-let lastUpdate: Promise<Notification[]> = Promise.resolve([]);
+const recordMutex = new Mutex();
 
 async function updateRecord(
   userId: string | null,
@@ -47,8 +48,7 @@ export function claimNewNotifications(
   source: NotificationSource,
 ): Promise<Notification[]> {
   const {userId} = useSessionStore.getState();
-  const runUpdate = (): Promise<Notification[]> =>
-    updateRecord(userId, notifications, source);
-  lastUpdate = lastUpdate.then(runUpdate, runUpdate);
-  return lastUpdate;
+  return recordMutex.runExclusive(() =>
+    updateRecord(userId, notifications, source),
+  );
 }

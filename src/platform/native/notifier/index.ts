@@ -6,6 +6,7 @@ import notifee, {
   type Notification,
   TriggerType,
 } from '@notifee/react-native';
+import {Mutex} from 'async-mutex';
 import {t} from 'i18next';
 import {Platform} from 'react-native';
 import type {
@@ -85,15 +86,8 @@ async function replaceTriggers(
 
 /** Call while the entry module loads: Notifee needs its background handler before React mounts. */
 export function createNotifier(): Notifier {
-  let lastOperation: Promise<unknown> = Promise.resolve();
-
-  /** Serializes operations, so that a sign-out also clears a schedule that is still being written. */
-  async function enqueueOperation(
-    operation: () => Promise<unknown>,
-  ): Promise<void> {
-    lastOperation = lastOperation.then(operation, operation);
-    await lastOperation;
-  }
+  // Serializes operations, so that a sign-out also clears a schedule that is still being written.
+  const mutex = new Mutex();
 
   return {
     async requestPermission() {
@@ -101,14 +95,14 @@ export function createNotifier(): Notifier {
       return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
     },
     showNotification: notification =>
-      enqueueOperation(async () => {
+      mutex.runExclusive(async () => {
         await createChannel();
         await notifee.displayNotification(toNotifeeNotification(notification));
       }),
     replaceSchedule: notifications =>
-      enqueueOperation(() => replaceTriggers(notifications)),
+      mutex.runExclusive(() => replaceTriggers(notifications)),
     clearNotifications: () =>
-      enqueueOperation(() => notifee.cancelAllNotifications()),
+      mutex.runExclusive(() => notifee.cancelAllNotifications()),
     onPress: listenForPresses(),
   };
 }

@@ -4,7 +4,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type {OwnerCalendar} from '../../../../domain/api/ownerCalendar';
-import {AVAILABILITY_REFRESH_MS} from '../../../constants/polling';
+import {AVAILABILITY_REFRESH_MS} from '../../../constants/timing';
 import {queryKeys} from '../../../services/cache/queryKeys';
 import {ownerCalendarService} from '../../../services/ownerCalendarService';
 import {useLiveSlots} from '../Live/useLiveSlots';

@@ -1,6 +1,6 @@
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import type {ClosureImpact} from '../../../../domain/api/ownerCalendar';
-import {AVAILABILITY_REFRESH_MS} from '../../../constants/polling';
+import {AVAILABILITY_REFRESH_MS} from '../../../constants/timing';
 import {queryKeys} from '../../../services/cache/queryKeys';
 import {ownerCalendarService} from '../../../services/ownerCalendarService';
 import type {BlockTarget} from '../../helpers/blocks';

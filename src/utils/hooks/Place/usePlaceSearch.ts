@@ -3,14 +3,15 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import {useDebounce} from 'use-debounce';
 import type {Place} from '../../../../domain/api/catalog';
+import {SEARCH_DEBOUNCE_MS} from '../../../constants/timing';
 import {queryKeys} from '../../../services/cache/queryKeys';
 import {catalogService} from '../../../services/catalogService';
-import {useDebouncedValue} from '../useDebouncedValue';
 
 /** Places that match `text` as it is typed. Blank text lists the largest cities. */
 export function usePlaceSearch(text: string): UseQueryResult<Place[]> {
-  const searchText = useDebouncedValue(text.trim());
+  const [searchText] = useDebounce(text.trim(), SEARCH_DEBOUNCE_MS);
   return useQuery({
     queryKey: queryKeys.places(searchText),
     queryFn: async () =>

@@ -8,7 +8,7 @@ import type {RouteInput} from '../../../../domain/api/route';
 import type {searchRoutes} from '../../../../domain/api/search';
 import type {TurfCard} from '../../../../domain/api/turfs';
 import type {Coordinates} from '../../../../domain/rules/geo';
-import {AVAILABILITY_REFRESH_MS} from '../../../constants/polling';
+import {AVAILABILITY_REFRESH_MS} from '../../../constants/timing';
 import {queryKeys} from '../../../services/cache/queryKeys';
 import {searchService} from '../../../services/searchService';
 import {cursorPaging, flattenPages} from '../../helpers/paging';

@@ -14,7 +14,7 @@ import {
   parseDayStart,
   parseInterval,
 } from '../../../../domain/rules/time';
-import {AVAILABILITY_REFRESH_MS} from '../../../constants/polling';
+import {AVAILABILITY_REFRESH_MS} from '../../../constants/timing';
 import {queryKeys} from '../../../services/cache/queryKeys';
 import {turfService} from '../../../services/turfService';
 import {useLiveSlots} from '../Live/useLiveSlots';

@@ -105,8 +105,8 @@ export interface PaymentSheetProps {
     retry: string;
     noUpiApp: string;
   };
-  /** `returned`: the gateway navigated to `returnUrl`. Neither value proves a payment. */
-  onClose(cause: 'returned' | 'dismissed'): void;
+  /** Called when the user closes the page or the gateway navigates to `returnUrl`. Neither proves a payment. */
+  onClose(): void;
 }
 
 export interface MapPin extends Coordinates {

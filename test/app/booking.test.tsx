@@ -35,7 +35,7 @@ const NON_INTERVAL_APIS: FakeableAPI[] = [
 ];
 
 function PaymentSheet({onClose}: PaymentSheetProps) {
-  return <Button title={SHEET_BUTTON} onPress={() => onClose('dismissed')} />;
+  return <Button title={SHEET_BUTTON} onPress={onClose} />;
 }
 
 describe('payment sheet', () => {

@@ -10,7 +10,7 @@ export function PaymentRedirect({
     // The back/forward cache restores the page with this component still mounted.
     function handlePageShow(event: PageTransitionEvent): void {
       if (event.persisted) {
-        onClose('dismissed');
+        onClose();
       }
     }
     window.addEventListener('pageshow', handlePageShow);

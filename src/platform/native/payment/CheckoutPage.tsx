@@ -22,7 +22,7 @@ export function CheckoutPage({
     const isReturn = classifyNavigation(url, order).action === 'return';
     if (isReturn && !hasReturnedRef.current) {
       hasReturnedRef.current = true;
-      onClose('returned');
+      onClose();
     }
   }
 

@@ -14,10 +14,9 @@ import {CheckoutPage} from './CheckoutPage';
 
 export function PaymentSheet(props: PaymentSheetProps): ReactElement {
   const {labels, onClose} = props;
-  const dismissSheet = (): void => onClose('dismissed');
 
   return (
-    <Modal animationType="slide" onRequestClose={dismissSheet}>
+    <Modal animationType="slide" onRequestClose={onClose}>
       {/* A modal is a separate native window with its own insets. */}
       <SafeAreaProvider>
         <View className="flex-1 bg-surface">
@@ -36,7 +35,7 @@ export function PaymentSheet(props: PaymentSheetProps): ReactElement {
                 <Pressable
                   role="button"
                   className="min-h-11 justify-center rounded-full bg-muted px-4 active:opacity-70"
-                  onPress={dismissSheet}>
+                  onPress={onClose}>
                   <Text className="font-semibold text-sm text-ink">
                     {labels.close}
                   </Text>

@@ -1,7 +1,8 @@
 import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persister';
 import {matchQuery, type InfiniteData, type Query} from '@tanstack/react-query';
 import {
-  persistQueryClient,
+  persistQueryClientRestore,
+  persistQueryClientSave,
   type PersistedClient,
   type Persister,
 } from '@tanstack/react-query-persist-client';
@@ -95,7 +96,7 @@ export async function openOfflineCache(userId: string): Promise<void> {
   for (const queryKey of OFFLINE_KEYS) {
     queryClient.setQueryDefaults(queryKey, {gcTime: Infinity});
   }
-  const [unsubscribe, restoration] = persistQueryClient({
+  const options = {
     queryClient,
     persister: createPersister(userId),
     buster: `${CACHE_VERSION}:${userId}`,
@@ -105,9 +106,15 @@ export async function openOfflineCache(userId: string): Promise<void> {
       shouldDehydrateQuery: isNeededOffline,
       serializeData: limitPages,
     },
+  };
+  // `persistQueryClient` would rewrite the entry after a change to any query, such as a search page.
+  const unsubscribe = queryClient.getQueryCache().subscribe(({type, query}) => {
+    if ((type === 'updated' || type === 'removed') && isNeededOffline(query)) {
+      void persistQueryClientSave(options);
+    }
   });
   openCache = {userId, unsubscribe};
-  await restoration;
+  await persistQueryClientRestore(options);
   invalidateQueries(...OFFLINE_KEYS);
 }
 

@@ -1,10 +1,11 @@
 import type {ReactElement} from 'react';
-import {Pressable, View} from 'react-native';
-import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
+import {Animated, Pressable, View} from 'react-native';
+import {HAS_NATIVE_DRIVER} from '../../constants/animation';
+import {useTransitionProgress} from '../../utils/hooks/useTransitionProgress';
 import {RowContent, type RowContentProps} from '../List/RowContent';
 
 const THUMB_OFFSET = 20;
-const ANIMATION_MS = 160;
+const ANIMATION = {duration: 160, useNativeDriver: HAS_NATIVE_DRIVER};
 
 interface SwitchRowProps extends Omit<RowContentProps, 'tone'> {
   isOn: boolean;
@@ -19,15 +20,8 @@ export function SwitchRow({
   isDisabled = false,
   ...content
 }: SwitchRowProps): ReactElement {
-  const thumbStyle = useAnimatedStyle(() => ({
-    transform: [
-      {
-        translateX: withTiming(isOn ? THUMB_OFFSET : 0, {
-          duration: ANIMATION_MS,
-        }),
-      },
-    ],
-  }));
+  const progress = useTransitionProgress(isOn, ANIMATION);
+  const translateX = Animated.multiply(progress, THUMB_OFFSET);
   return (
     <Pressable
       role="switch"
@@ -40,7 +34,7 @@ export function SwitchRow({
       <RowContent {...content} />
       <View
         className={`h-8 w-[52px] items-start rounded-full p-1 ${isOn ? 'bg-lime' : 'bg-outline'}`}>
-        <Animated.View style={thumbStyle}>
+        <Animated.View style={{transform: [{translateX}]}}>
           <View
             className={`h-6 w-6 rounded-full ${isOn ? 'bg-on-lime' : 'bg-white'}`}
           />

@@ -17,7 +17,7 @@ async function importSheetPanel(): Promise<ComponentType<SheetPanelProps>> {
   return (await import('./SheetPanel')).SheetPanel;
 }
 
-/** A bottom sheet. On the web, the sheet and gesture libraries are a separate download. */
+/** A bottom sheet. On the web, the sheet, gesture and Reanimated libraries are a separate download. */
 export function Sheet({
   isLoadDeferred = false,
   ...panelProps

@@ -1,26 +1,29 @@
-import {useEffect, type ReactElement} from 'react';
+import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import {Animated, StyleSheet, View} from 'react-native';
+import {HAS_NATIVE_DRIVER} from '../../constants/animation';
 import {Card} from '../Card/Card';
 
-const PULSE_MS = 800;
+const PULSE = {
+  toValue: 1,
+  duration: 1600,
+  isInteraction: false,
+  useNativeDriver: HAS_NATIVE_DRIVER,
+};
+const OPACITY_RANGE = {inputRange: [0, 0.5, 1], outputRange: [1, 0.45, 1]};
 
 /** A pulsing block. `className` sets its size and radius. */
 export function Skeleton({className}: {className: string}): ReactElement {
-  const opacity = useSharedValue(1);
-  const pulseStyle = useAnimatedStyle(() => ({opacity: opacity.value}));
+  const [phase] = useState(() => new Animated.Value(0));
+  const opacity = phase.interpolate(OPACITY_RANGE);
   useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.45, {duration: PULSE_MS}), -1, true));
-  }, [opacity]);
+    const pulse = Animated.loop(Animated.timing(phase, PULSE));
+    pulse.start();
+    return () => pulse.stop();
+  }, [phase]);
   return (
     <View className={`overflow-hidden ${className}`}>
-      <Animated.View style={[StyleSheet.absoluteFill, pulseStyle]}>
+      <Animated.View style={[StyleSheet.absoluteFill, {opacity}]}>
         <View className="flex-1 bg-line" />
       </Animated.View>
     </View>

@@ -1,15 +1,12 @@
 import type {ReactElement} from 'react';
-import {Pressable, StyleSheet, View} from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useDerivedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import {Animated, Pressable, StyleSheet, View} from 'react-native';
+import {useTransitionProgress} from '../../utils/hooks/useTransitionProgress';
 import {Icon, type Glyph} from '../Icon/Icon';
 import {AppText, COMPACT_FONT_SCALE} from '../Text/AppText';
 
-const ANIMATION_MS = 300;
-const ACTIVE_EXTRA_GROWTH = 1.8;
+// The native driver cannot animate layout.
+const ANIMATION = {duration: 300, useNativeDriver: false};
+const FLEX_GROW_RANGE = {inputRange: [0, 1], outputRange: [1, 2.8]};
 
 interface TabBarItemProps {
   label: string;
@@ -24,16 +21,11 @@ export function TabBarItem({
   isActive,
   onPress,
 }: TabBarItemProps): ReactElement {
-  const progress = useDerivedValue(() =>
-    withTiming(isActive ? 1 : 0, {duration: ANIMATION_MS}),
-  );
-  const widthStyle = useAnimatedStyle(() => ({
-    flexGrow: 1 + progress.value * ACTIVE_EXTRA_GROWTH,
-  }));
-  const pillStyle = useAnimatedStyle(() => ({opacity: progress.value}));
+  const progress = useTransitionProgress(isActive, ANIMATION);
+  const flexGrow = progress.interpolate(FLEX_GROW_RANGE);
   return (
-    <Animated.View style={[styles.item, widthStyle]}>
-      <Animated.View style={[StyleSheet.absoluteFill, pillStyle]}>
+    <Animated.View style={[styles.item, {flexGrow}]}>
+      <Animated.View style={[StyleSheet.absoluteFill, {opacity: progress}]}>
         <View className="flex-1 rounded-full bg-ink" />
       </Animated.View>
       <Pressable

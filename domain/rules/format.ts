@@ -1,10 +1,10 @@
 import moment from 'moment';
 import {PAISE_PER_RUPEE} from './price';
-import {HOUR_MS, IST_OFFSET_MINUTES, type Interval} from './time';
+import {HOUR_MS, IST_OFFSET_MS, type Interval} from './time';
 
-/** Formats `instant` in IST with a moment `pattern`, whatever the device's time zone. */
+/** Formats `instant` in IST whatever the device's time zone. `pattern` is moment's, without zone tokens. */
 export function formatIst(instant: number, pattern: string): string {
-  return moment(instant).utcOffset(IST_OFFSET_MINUTES).format(pattern);
+  return moment.utc(instant + IST_OFFSET_MS).format(pattern);
 }
 
 /** `Fri 15 Jan` */

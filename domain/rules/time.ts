@@ -7,9 +7,7 @@ export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 export const WEEK_MS = 7 * DAY_MS;
 export const DAY_MINUTES = 1440;
-export const IST_OFFSET_MINUTES = 330;
-
-const IST_OFFSET_MS = IST_OFFSET_MINUTES * MINUTE_MS;
+export const IST_OFFSET_MS = 330 * MINUTE_MS;
 const EPOCH_WEEKDAY = 4;
 const ZERO_CHARACTER_CODE = 48;
 

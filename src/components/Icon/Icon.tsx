@@ -1,4 +1,4 @@
-import type {ComponentType, ReactElement} from 'react';
+import {memo, type ComponentType, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import type {SvgProps} from 'react-native-svg';
 import type {ColorName} from '../../constants/theme';
@@ -21,7 +21,7 @@ interface IconProps {
 }
 
 /** A decorative icon. The control around it carries the label. */
-export function Icon({
+export const Icon = memo(function IconContent({
   glyph: GlyphComponent,
   size = 24,
   color = 'ink',
@@ -37,6 +37,6 @@ export function Icon({
       style={styles.icon}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({icon: {flexShrink: 0}});

@@ -1,14 +1,15 @@
 import {memo, useCallback, useEffect, useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable, type ScrollView} from 'react-native';
-import {formatIst} from '../../../domain/rules/format';
+import type {ScrollView} from 'react-native';
 import {addDays, parseDayStart} from '../../../domain/rules/time';
 import {useToday} from '../../utils/hooks/Time/useToday';
 import {ChipRow} from '../Chip/ChipRow';
-import {AppText, COMPACT_FONT_SCALE} from '../Text/AppText';
+import {Deferred} from '../State/Deferred';
+import {DateStripDay} from './DateStripDay';
 
 /** A day's width plus the gap after it. */
 const DAY_STRIDE = 64;
+const VISIBLE_DAY_COUNT = 7;
 
 /** Dates are `YYYY-MM-DD`. */
 interface DateStripProps {
@@ -45,37 +46,19 @@ export const DateStrip = memo(function DateStripContent({
 
   return (
     <ChipRow ref={scrollRef} onContentSizeChange={scrollToSelection}>
-      {dates.map(date => {
-        const dayStart = parseDayStart(date);
-        const isSelected = date === value;
-        const dayName =
-          date === today ? t('common.today') : formatIst(dayStart, 'ddd');
-        const captionProps = {
-          variant: 'small',
-          tone: isSelected ? 'onLime' : 'soft',
-          maxFontSizeMultiplier: COMPACT_FONT_SCALE,
-        } as const;
-        return (
-          <Pressable
-            key={date}
-            role="radio"
-            aria-checked={isSelected}
-            aria-label={`${dayName} ${formatIst(dayStart, 'D MMM')}`}
-            onPress={() => onChange(date)}
-            className={`w-14 items-center rounded-[20px] border py-2 active:opacity-70 ${isSelected ? 'border-lime bg-lime' : 'border-line bg-surface'}`}>
-            <AppText {...captionProps}>{dayName}</AppText>
-            <AppText
-              variant="subheading"
-              tone={isSelected ? 'onLime' : 'ink'}
-              maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-              {formatIst(dayStart, 'D')}
-            </AppText>
-            {!isCompact && (
-              <AppText {...captionProps}>{formatIst(dayStart, 'MMM')}</AppText>
-            )}
-          </Pressable>
-        );
-      })}
+      {dates.map((date, index) => (
+        <Deferred
+          key={date}
+          isImmediate={index <= selectedIndex + VISIBLE_DAY_COUNT}>
+          <DateStripDay
+            date={date}
+            caption={date === today ? t('common.today') : undefined}
+            isSelected={date === value}
+            isCompact={isCompact}
+            onPress={onChange}
+          />
+        </Deferred>
+      ))}
     </ChipRow>
   );
 });

@@ -34,6 +34,7 @@ export function SlotGrid({
   const {width, fontScale} = useWindowDimensions();
   const columnCount = width / fontScale >= FOUR_COLUMN_WIDTH ? 4 : 3;
   const groups = useMemo(() => groupSlots(slots), [slots]);
+  const firstDayStart = groups[0]?.dayStart ?? 0;
 
   function getSlotState(slot: GridSlot): SlotState {
     if (selectedRun && isOverlapping(selectedRun, slot)) {
@@ -42,22 +43,25 @@ export function SlotGrid({
     return isOwnSlot(slot) ? 'own' : slot.status;
   }
 
+  // The keys are relative to the day, so that a change of date reuses the cells.
   return (
     <View className="gap-4">
       <SlotLegend />
       {groups.map(group => (
-        <View key={`${group.dayStart}-${group.period}`} className="gap-1">
+        <View
+          key={`${group.dayStart - firstDayStart}-${group.period}`}
+          className="gap-1">
           <SlotGroupTitle
             group={group}
             isDateShown={
               group.period === 'afterMidnight' ||
-              group.dayStart !== groups[0]?.dayStart
+              group.dayStart !== firstDayStart
             }
           />
           <View className="-mx-1 flex-row flex-wrap">
             {group.slots.map(slot => (
               <SlotCell
-                key={slot.start}
+                key={slot.start - firstDayStart}
                 slot={slot}
                 state={getSlotState(slot)}
                 columnCount={columnCount}

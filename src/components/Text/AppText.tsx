@@ -1,4 +1,4 @@
-import type {ReactElement, ReactNode} from 'react';
+import {memo, type ReactElement, type ReactNode} from 'react';
 import {Text, type TextProps} from 'react-native';
 
 const VARIANT_CLASSES = {
@@ -48,7 +48,7 @@ function preventTimeBreaks(children: ReactNode): ReactNode {
     : children;
 }
 
-export function AppText({
+export const AppText = memo(function AppTextContent({
   variant = 'body',
   tone = 'ink',
   className = '',
@@ -65,4 +65,4 @@ export function AppText({
       {preventTimeBreaks(children)}
     </Text>
   );
-}
+});

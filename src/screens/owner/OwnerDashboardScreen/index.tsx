@@ -7,6 +7,7 @@ import {Button} from '../../../components/Button/Button';
 import {NotificationsButton} from '../../../components/Button/NotificationsButton';
 import {LastUpdateHint} from '../../../components/Owner/LastUpdateHint';
 import {Screen} from '../../../components/Screen/Screen';
+import {Deferred} from '../../../components/State/Deferred';
 import {QueryView} from '../../../components/State/QueryView';
 import {SectionTitle} from '../../../components/Text/SectionTitle';
 import type {TabScreenProps} from '../../../models/navigation';
@@ -27,6 +28,8 @@ import {TakingsCard} from './components/TakingsCard';
 import {TotalsCard} from './components/TotalsCard';
 import {TurfDayCard} from './components/TurfDayCard';
 import {OwnerOnboarding} from './components/OwnerOnboarding';
+
+const VISIBLE_TURF_COUNT = 2;
 
 function findCounterBooking(
   {turfs, toCollect}: Dashboard,
@@ -105,15 +108,22 @@ export function OwnerDashboardScreen({
                   />
                 }
               />
-              {dashboard.turfs.map(turf => (
-                <TurfDayCard
+              {dashboard.turfs.map((turf, index) => (
+                <Deferred
                   key={turf.id}
-                  turf={turf}
-                  onCounterBookingPress={setOpenBlockId}
-                />
+                  isImmediate={index < VISIBLE_TURF_COUNT}>
+                  <TurfDayCard
+                    turf={turf}
+                    onCounterBookingPress={setOpenBlockId}
+                  />
+                </Deferred>
               ))}
-              {hasActivity && <TakingsCard takings={dashboard.takings} />}
-              {hasActivity && <OccupancyCard occupancy={dashboard.occupancy} />}
+              {hasActivity && (
+                <Deferred>
+                  <TakingsCard takings={dashboard.takings} />
+                  <OccupancyCard occupancy={dashboard.occupancy} />
+                </Deferred>
+              )}
               <CounterBookingSheet
                 booking={findCounterBooking(dashboard, openBlockId)}
                 onClose={() => setOpenBlockId(null)}

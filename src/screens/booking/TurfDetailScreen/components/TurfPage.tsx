@@ -7,6 +7,7 @@ import type {TurfCard} from '../../../../../domain/api/turfs';
 import type {GridSlot} from '../../../../../domain/rules/availability';
 import {isOverlapping, parseInterval} from '../../../../../domain/rules/time';
 import {Screen} from '../../../../components/Screen/Screen';
+import {Deferred} from '../../../../components/State/Deferred';
 import {SectionTitle} from '../../../../components/Text/SectionTitle';
 import {SlotPicker} from '../../components/SlotPicker';
 import {useSlotPicker, type SlotChoice} from '../../hooks/useSlotPicker';
@@ -107,7 +108,7 @@ export function TurfPage({
         />
       </View>
       {turf && (
-        <>
+        <Deferred>
           <TurfAttributes turf={turf} />
           <LatestReviews turfId={turf.id} onBook={scroll.scrollToSection} />
           <SlotAlertSheet
@@ -116,7 +117,7 @@ export function TurfPage({
             start={alertStart}
             onClose={closeAlertSheet}
           />
-        </>
+        </Deferred>
       )}
     </Screen>
   );

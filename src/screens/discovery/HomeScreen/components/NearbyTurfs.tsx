@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {useIsShortWindow} from '../../../../components/Screen/useIsShortWindow';
 import {useScreenWidth} from '../../../../components/Screen/useScreenWidth';
+import {Deferred} from '../../../../components/State/Deferred';
 import {QueryView} from '../../../../components/State/QueryView';
 import {TurfCard} from '../../../../components/Turf/TurfCard';
 import {TurfCardSkeletons} from '../../../../components/Turf/TurfCardSkeletons';
@@ -14,6 +15,7 @@ import {TurfSection, type TurfListProps} from './TurfSection';
 const CARD_GAP = 12;
 /** How much narrower than the column a card is, so that the next one shows. */
 const CARD_INSET = 24;
+const VISIBLE_CARD_COUNT = 2;
 
 export function NearbyTurfs({
   query,
@@ -40,16 +42,18 @@ export function NearbyTurfs({
             decelerationRate="fast"
             className="-mx-gutter"
             contentContainerClassName="gap-3 px-gutter">
-            {turfs.map(turf => (
+            {turfs.map((turf, index) => (
               <View key={turf.id} style={{width: cardWidth}}>
-                <TurfCard
-                  turf={turf}
-                  sport={sport}
-                  isCompact={isShortWindow}
-                  isFavourite={favouriteIds.has(turf.id)}
-                  onOpen={openTurf}
-                  onToggleFavourite={toggleFavourite}
-                />
+                <Deferred isImmediate={index < VISIBLE_CARD_COUNT}>
+                  <TurfCard
+                    turf={turf}
+                    sport={sport}
+                    isCompact={isShortWindow}
+                    isFavourite={favouriteIds.has(turf.id)}
+                    onOpen={openTurf}
+                    onToggleFavourite={toggleFavourite}
+                  />
+                </Deferred>
               </View>
             ))}
           </ScrollView>

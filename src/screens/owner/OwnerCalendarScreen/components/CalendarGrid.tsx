@@ -87,6 +87,8 @@ export function CalendarGrid({
             horizontal
             data={calendar.pitches}
             initialNumToRender={INITIAL_COLUMN_COUNT}
+            maxToRenderPerBatch={1}
+            windowSize={3}
             bounces={false}
             showsHorizontalScrollIndicator={false}
             onScroll={handleHorizontalScroll}

@@ -1,7 +1,7 @@
 import Calendar from 'iconsax-react-nativejs/dist/esm/Calendar';
 import Location from 'iconsax-react-nativejs/dist/esm/Location';
 import Setting4 from 'iconsax-react-nativejs/dist/esm/Setting4';
-import {useState, type ReactElement} from 'react';
+import {memo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -28,7 +28,7 @@ interface SearchHeaderProps {
 }
 
 /** The search text and the filters, shared by the list and the map. */
-export function SearchHeader({
+export const SearchHeader = memo(function SearchHeaderContent({
   autoFocus,
   onChangePlace,
 }: SearchHeaderProps): ReactElement {
@@ -92,4 +92,4 @@ export function SearchHeader({
       <FilterSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useCallback, useEffect, useState} from 'react';
 import {useOrigin} from '../../../utils/hooks/Place/useOrigin';
 import {usePosition} from '../../../utils/hooks/Place/usePosition';
 
@@ -31,7 +31,7 @@ export function usePlacePicker(): PlacePicker {
     isOpen,
     isLocating: !origin && !isPlaceRequired,
     isPlaceRequired,
-    openPicker: () => setIsOpen(true),
+    openPicker: useCallback(() => setIsOpen(true), []),
     closePicker: () => setIsOpen(false),
   };
 }

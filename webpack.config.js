@@ -2,6 +2,7 @@ const path = require('path');
 const CompressionPlugin = require('compression-webpack-plugin');
 const HtmlWebpackPlugin = require('html-webpack-plugin');
 const MiniCssExtractPlugin = require('mini-css-extract-plugin');
+const MinimizerPlugin = require('minimizer-webpack-plugin');
 const webpack = require('webpack');
 
 const resolvePath = relativePath => path.resolve(__dirname, relativePath);
@@ -56,6 +57,10 @@ module.exports = (_env, {mode}) => ({
       },
       {test: /\.(png|jpe?g|woff2)$/, type: 'asset/resource'},
     ],
+  },
+  // The built-in minifier of webpack 5.114 can give an inlined variable the name of an import.
+  optimization: {
+    minimizer: [new MinimizerPlugin({minify: MinimizerPlugin.terserMinify})],
   },
   // webpack's own `global` shim calls `new Function`.
   node: {global: false},

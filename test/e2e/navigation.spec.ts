@@ -60,3 +60,21 @@ test('a screen whose code failed to download loads on Retry', async ({
 
   await expect(page.getByRole('button', {name: 'List'})).toBeVisible();
 });
+
+test('a sheet whose code failed to download opens on the next press', async ({
+  openApp,
+  player,
+}) => {
+  const page = await openApp({user: player});
+  const placeButton = page.getByRole('button', {name: /^Playing near/});
+  await page.route('**/assets/*.js', route => route.abort());
+  await placeButton.click();
+  await expect(page.getByRole('alert')).toContainText('No connection');
+  await page.unrouteAll();
+
+  await placeButton.click();
+
+  await expect(
+    page.getByRole('dialog', {name: 'Where do you play?'}),
+  ).toBeVisible();
+});

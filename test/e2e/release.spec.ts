@@ -1,9 +1,8 @@
 /* eslint-env browser */
 import {cpSync} from 'node:fs';
 import path from 'node:path';
-import express from 'express';
 import createWebpackConfig from '../../webpack.config';
-import {listenOnLoopback} from '../standIns/loopback';
+import {findFreeUrl} from '../standIns/loopback';
 import {getBody} from '../support/apiClient';
 import {uploadPhoto} from '../support/photoActions';
 import {deployRelease, type ReleaseServer} from '../support/release';
@@ -14,13 +13,6 @@ import {pressButton} from './support/buttons';
 import {test as base, expect} from './support/fixtures';
 import {runWebpack} from './support/runWebpack';
 import {signUp} from './support/signIn';
-
-/** `PUBLIC_URL` names the port, so the server cannot choose it. */
-async function findFreeUrl() {
-  const {url, close} = await listenOnLoopback(express());
-  await close();
-  return url;
-}
 
 const test = base.extend<{server: ReleaseServer}>({
   server: async ({}, provide) => {

@@ -1,4 +1,4 @@
-import type {Express, RequestHandler} from 'express';
+import express, {type Express, type RequestHandler} from 'express';
 import {once} from 'node:events';
 import {createServer} from 'node:http';
 import type {AddressInfo} from 'node:net';
@@ -26,6 +26,13 @@ export async function listenOnLoopback(
       await once(server, 'close');
     },
   };
+}
+
+/** For a server whose `PUBLIC_URL` must name its port. */
+export async function findFreeUrl(): Promise<string> {
+  const {url, close} = await listenOnLoopback(express());
+  await close();
+  return url;
 }
 
 /** Checks the bearer `key`, then simulates the outage that `getMode` returns. */

@@ -107,6 +107,7 @@ async function writeIosAssets(): Promise<void> {
 
 async function writeSharedAssets(): Promise<void> {
   await copyFile(MARK_PATH, 'public/favicon.svg');
+  await copyFile(MARK_PATH, 'server/pages/assets/mark.svg');
   await writePng(renderMark(FULL_MARK, 3), 'src/assets/brand/mark.png');
 }
 

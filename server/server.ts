@@ -8,7 +8,7 @@ import {createBroadcastJob} from './live/broadcast';
 import {createSocketServer} from './live/socketServer';
 import {loadAvailabilityIndex} from './reservations/availabilityIndex';
 
-export interface PitchlightServer {
+interface PitchlightServer {
   httpServer: http.Server;
   jobRunner: JobRunner;
   /** Finishes the requests and job steps in progress, then closes the database. */

@@ -16,7 +16,7 @@ export interface Route {
   response?: z.ZodType;
   /** Set when the response is text of this media type instead of JSON. */
   responseType?: string;
-  status?: 201 | 202;
+  status?: 201;
 }
 
 export type RouteTable = Record<string, Route>;

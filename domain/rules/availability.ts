@@ -44,6 +44,10 @@ export function getLastBookableDayStart(now: number): number {
   return getDayStart(now) + LIMITS.maxDaysAhead * DAY_MS;
 }
 
+export function isRunTooLong(run: Interval): boolean {
+  return run.end - run.start > LIMITS.maxBookingMinutes * MINUTE_MS;
+}
+
 function filterFreePitchIds(
   pitchIds: string[],
   interval: Interval,
@@ -81,7 +85,7 @@ export function quoteRun(
   if (request.start <= now) {
     return 'slot_started';
   }
-  if (request.end - request.start > LIMITS.maxBookingMinutes * MINUTE_MS) {
+  if (isRunTooLong(request)) {
     return 'too_long';
   }
   const run = findSlotRun(turf, request);

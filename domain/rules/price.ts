@@ -173,3 +173,7 @@ export function listPricePeriods(
   }
   return periods;
 }
+
+export function sumAmounts(items: {amount: number}[]): number {
+  return items.reduce((total, {amount}) => total + amount, 0);
+}

@@ -1,4 +1,5 @@
 import {isBooked, type BookingStatus} from './booking';
+import {sumAmounts} from './price';
 
 type RefundStatus = 'pending' | 'processed' | 'failed';
 
@@ -9,15 +10,11 @@ interface RefundTotal {
 
 const STATUSES_BY_URGENCY: RefundStatus[] = ['failed', 'pending', 'processed'];
 
-export function sumRefunds(refunds: RefundTotal[]): number {
-  return refunds.reduce((sum, {amount}) => sum + amount, 0);
-}
-
 /** The total of the refunds in the most urgent status, or null without refunds. */
 export function summariseRefunds(refunds: RefundTotal[]): RefundTotal | null {
   const totals = STATUSES_BY_URGENCY.map(status => ({
     status,
-    amount: sumRefunds(refunds.filter(refund => refund.status === status)),
+    amount: sumAmounts(refunds.filter(refund => refund.status === status)),
   }));
   return totals.find(({amount}) => amount > 0) ?? null;
 }
@@ -29,5 +26,5 @@ export function summarisePayments(booking: {
   refunds: RefundTotal[];
 }): {paid: number; net: number} {
   const net = isBooked(booking.status) ? booking.amount : 0;
-  return {paid: net + sumRefunds(booking.refunds), net};
+  return {paid: net + sumAmounts(booking.refunds), net};
 }

@@ -1,14 +1,15 @@
 // How a player selects a run on the slot grid, and what the selection costs.
-import type {GridSlot} from './availability';
+import {isRunTooLong, type GridSlot} from './availability';
 import {LIMITS} from './limits';
 import {calculatePrice, type PitchQuote} from './price';
 import type {TurfSchedule} from './schedule';
 import {findSlotRun, getGridInterval} from './slots';
 import {
   DAY_MS,
-  MINUTE_MS,
   getDayStart,
   isOverlapping,
+  isSameInterval,
+  MINUTE_MS,
   parseInterval,
   toIstDate,
   type Interval,
@@ -33,15 +34,7 @@ export function parsePitchRun(run: {
 }
 
 export function isSamePitchRun(first: PitchRun, second: PitchRun): boolean {
-  return (
-    first.start === second.start &&
-    first.end === second.end &&
-    first.pitchId === second.pitchId
-  );
-}
-
-function isTooLong(run: Interval): boolean {
-  return run.end - run.start > LIMITS.maxBookingMinutes * MINUTE_MS;
+  return isSameInterval(first, second) && first.pitchId === second.pitchId;
 }
 
 /** Empty unless `run` consists of whole `slots`, which are contiguous and in order. */
@@ -58,7 +51,7 @@ function listFreePitchIds(slots: GridSlot[], run: Interval): string[] {
 }
 
 function isSelectable(slots: GridSlot[], run: Interval): boolean {
-  return !isTooLong(run) && listFreePitchIds(slots, run).length > 0;
+  return !isRunTooLong(run) && listFreePitchIds(slots, run).length > 0;
 }
 
 /** A slot at either end is removed. A slot in the middle becomes the last one. */
@@ -107,7 +100,7 @@ export function selectSlot(
   if (!isAdjacent) {
     return {run: newRun};
   }
-  return isTooLong(extendedRun)
+  return isRunTooLong(extendedRun)
     ? {run, hint: 'too_long'}
     : {run: newRun, hint: 'no_common_pitch'};
 }
@@ -119,7 +112,7 @@ export function quoteSelection(
   slots: GridSlot[],
   run: Interval,
 ): PitchQuote[] {
-  const slotRun = isTooLong(run) ? null : findSlotRun(turf, run);
+  const slotRun = isRunTooLong(run) ? null : findSlotRun(turf, run);
   if (!slotRun) {
     return [];
   }

@@ -17,7 +17,7 @@ export interface GridSegment extends Interval {
 }
 
 /** Contiguous whole slots. `dayStart` identifies the grid that contains the first slot. */
-export interface SlotRun extends Interval {
+interface SlotRun extends Interval {
   dayStart: number;
   segments: GridSegment[];
 }

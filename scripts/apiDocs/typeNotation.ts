@@ -6,7 +6,7 @@ type JsonSchema = z.core.JSONSchema.JSONSchema;
 type Direction = 'input' | 'output';
 
 /** Schemas that are written as their name. */
-export type NamedTypes = Record<string, JsonSchema>;
+type NamedTypes = Record<string, JsonSchema>;
 
 /** A number in a query string is coerced first, so its range is in the second half of a pipe. */
 function addQueryNumberRange({

@@ -4,7 +4,7 @@ import {toIso, toIsoOrNull} from '../../domain/rules/time';
 import type {Database} from '../db/database';
 import {ApiError} from '../http/apiError';
 
-export interface UserRow {
+interface UserRow {
   id: string;
   phone: string;
   name: string;

@@ -15,7 +15,7 @@ import {createRejectionError} from '../bookings/quote';
 import type {DataContext} from '../context';
 import {
   ApiError,
-  createFieldsError,
+  assertNoFieldErrors,
   createNotFoundError,
 } from '../http/apiError';
 import {getOwnedTurf} from '../turfs/access';
@@ -42,9 +42,7 @@ type SeriesRequest = CounterRequest & {id: string};
 /** Returns `payment`, without a method when nothing is paid, or throws when it is inconsistent. */
 function validatePayment(payment: CounterPayment): CounterPayment {
   const errors = findCounterPaymentErrors(payment);
-  if (Object.keys(errors).length > 0) {
-    throw createFieldsError(errors);
-  }
+  assertNoFieldErrors(errors);
   const {amount, paidAmount, paidMethod} = payment;
   return {amount, paidAmount, paidMethod: paidAmount > 0 ? paidMethod : null};
 }

@@ -6,6 +6,7 @@ import {
 } from '../../domain/rules/availability';
 import {LIMITS} from '../../domain/rules/limits';
 import type {TurfSchedule} from '../../domain/rules/schedule';
+import {isSameInterval} from '../../domain/rules/time';
 import {ApiError} from '../http/apiError';
 import type {BookingSchedule} from './queries';
 
@@ -24,8 +25,10 @@ export function isSameRun(
   first: RunRequest & {turfId: string},
   second: RunRequest & {turfId: string},
 ): boolean {
-  return (['turfId', 'sport', 'start', 'end'] as const).every(
-    field => first[field] === second[field],
+  return (
+    first.turfId === second.turfId &&
+    first.sport === second.sport &&
+    isSameInterval(first, second)
   );
 }
 

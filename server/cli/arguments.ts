@@ -1,5 +1,7 @@
 import {InvalidArgumentError} from 'commander';
 import type * as z from 'zod';
+import {nameSchema} from '../../domain/api/fields';
+import {LIMITS} from '../../domain/rules/limits';
 
 /** A commander argument parser that validates with `schema`. */
 export function createArgumentParser<Value>(
@@ -14,3 +16,8 @@ export function createArgumentParser<Value>(
     return result.data;
   };
 }
+
+export const parseShortText = createArgumentParser(
+  nameSchema,
+  `1 to ${LIMITS.maxNameLength} characters`,
+);

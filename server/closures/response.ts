@@ -1,4 +1,5 @@
 import type {ClosureImpact} from '../../domain/api/ownerCalendar';
+import {sumAmounts} from '../../domain/rules/price';
 import type {BlockRecord} from '../blocks/queries';
 import {toBlockResponse} from '../blocks/response';
 import type {BookingRecord} from '../bookings/queries';
@@ -19,7 +20,7 @@ export function toClosureImpactResponse(
 ): ClosureImpact {
   return {
     bookings: bookings.map(booking => toOwnerBookingResponse(db, booking)),
-    refundAmount: bookings.reduce((total, {amount}) => total + amount, 0),
+    refundAmount: sumAmounts(bookings),
     holdCount,
     counterBookings: counterBookings.map(toBlockResponse),
   };

@@ -33,6 +33,12 @@ export function createFieldsError(fields: FieldErrors): ApiError {
   );
 }
 
+export function assertNoFieldErrors(errors: FieldErrors): void {
+  if (Object.keys(errors).length > 0) {
+    throw createFieldsError(errors);
+  }
+}
+
 export function createRetryLaterError(
   code: ErrorCode,
   message: string,

@@ -26,7 +26,7 @@ const requireOwnerRole: RequestHandler = (_request, response, next) => {
 };
 
 /** Authentication and rate limiting for a route that requires an access token. */
-export function createUserGuards(context: ServerContext): RequestHandler[] {
+function createUserGuards(context: ServerContext): RequestHandler[] {
   return [
     (request, response, next) => {
       const accessToken = request.headers.authorization?.replace(

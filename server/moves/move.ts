@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import type {CheckoutOrder} from '../../domain/api/payments';
 import {quoteRun} from '../../domain/rules/availability';
 import {getHoldExpiry} from '../../domain/rules/booking';
-import type {Interval} from '../../domain/rules/time';
+import {isSameInterval, type Interval} from '../../domain/rules/time';
 import {getPlayerBooking} from '../bookings/access';
 import {assertWithinDeadline} from '../bookings/cancel';
 import {assertWithinHoldLimits} from '../bookings/holdLimits';
@@ -28,8 +28,7 @@ interface MoveTarget extends Interval {
 
 function matchesTarget(run: Required<MoveTarget>, target: MoveTarget): boolean {
   return (
-    run.start === target.start &&
-    run.end === target.end &&
+    isSameInterval(run, target) &&
     run.pitchId === (target.pitchId ?? run.pitchId)
   );
 }

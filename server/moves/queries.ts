@@ -7,7 +7,7 @@ interface Move extends BookingSchedule {
   holdExpiresAt: number;
 }
 
-export type LiveMove = Move & {pitchName: string};
+type LiveMove = Move & {pitchName: string};
 
 export function findLiveMove(
   db: Database,

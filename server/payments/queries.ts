@@ -4,7 +4,7 @@ import type {Database} from '../db/database';
 import {JOB_BATCH_SIZE} from '../jobs/job';
 
 /** What a payment is for: the hold itself when `moveId` is null. */
-export interface PaymentTarget {
+interface PaymentTarget {
   bookingId: string;
   moveId: string | null;
 }
@@ -20,9 +20,9 @@ export interface PaymentRecord extends Charge {
   checkoutUrl: string | null;
 }
 
-export type OrderedPayment = PaymentRecord & {gatewayOrderId: string};
+type OrderedPayment = PaymentRecord & {gatewayOrderId: string};
 
-export type AttemptStatus = 'failed' | 'applied' | 'unapplied';
+type AttemptStatus = 'failed' | 'applied' | 'unapplied';
 
 const SELECT_PAYMENTS = `
   SELECT id, booking_id AS bookingId, move_id AS moveId, amount, hold_expires_at AS holdExpiresAt,

@@ -17,7 +17,7 @@ const MIN_RELATIVE_SCORE = 0.6;
 const MIN_CITY_POPULATION = 50_000;
 const CITY_REGION_KM = 40;
 
-export interface Gazetteer {
+interface Gazetteer {
   /** Returns the places that `query` names, best first. A blank query lists the major cities. */
   searchPlaces(query: string): Place[];
   findNearestPlace(point: Coordinates): Place;

@@ -29,7 +29,7 @@ export interface Match {
 }
 
 /** Returns the best match among `phrases` for each item that has one. */
-export type NameMatcher<Item> = (phrases: Phrase[]) => Map<Item, Match>;
+type NameMatcher<Item> = (phrases: Phrase[]) => Map<Item, Match>;
 
 /** A word inside an address gets fewer edits than a whole query, as most such words name no place. */
 function getMaxEditDistance({key, start, end, isWholeQuery}: Phrase): number {

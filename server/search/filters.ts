@@ -34,7 +34,7 @@ export interface TurfFilter extends Pick<
   start?: number;
 }
 
-export interface Offer {
+interface Offer {
   /** The price of `run`, or the lowest hourly price when no time was requested. */
   amount: number;
   run?: FreeRun;

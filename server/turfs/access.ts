@@ -38,3 +38,11 @@ export function getOwnedTurf(
   }
   return turf;
 }
+
+export function getTurf(db: Database, turfId: string): TurfRecord {
+  const turf = findTurf(db, turfId);
+  if (!turf) {
+    throw createNotFoundError('Turf', turfId);
+  }
+  return turf;
+}

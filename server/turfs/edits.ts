@@ -9,7 +9,11 @@ import {
 import type {DataContext} from '../context';
 import type {Database} from '../db/database';
 import {assertNoDeletionRequest} from '../deletion/access';
-import {ApiError, createFieldsError} from '../http/apiError';
+import {
+  ApiError,
+  assertNoFieldErrors,
+  createFieldsError,
+} from '../http/apiError';
 import {getGazetteer} from '../places/gazetteer';
 import {listAllSports} from '../sports/queries';
 import {assignPitchIds} from './pitches';
@@ -85,9 +89,7 @@ function assertValidTurf(
   ) {
     errors.lat = 'Keep the pin on the map, because this turf has bookings';
   }
-  if (Object.keys(errors).length > 0) {
-    throw createFieldsError(errors);
-  }
+  assertNoFieldErrors(errors);
 }
 
 /** Returns `stored` with `edit` applied, or throws when the result breaks a rule. */

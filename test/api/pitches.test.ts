@@ -1,4 +1,5 @@
 import {getBody, getOutcome} from '../support/apiClient';
+import {bookAtCounter} from '../support/ownerActions';
 import {
   bookSlots,
   buildDailyHours,
@@ -121,12 +122,7 @@ describe('stranded bookings', () => {
 
   test('include counter bookings', async () => {
     const {owner, turf} = await setUpVenue();
-    await getBody(
-      owner.post(`/owner/turfs/${turf.id}/counter-bookings`, {
-        ...LATE_GAME,
-        customerName: 'Ravi',
-      }),
-    );
+    await bookAtCounter(owner, turf, {...LATE_GAME, customerName: 'Ravi'});
     const {strandedCounterBookings} = await getBody(
       editTurf(owner, turf, EARLIER_CLOSING),
     );

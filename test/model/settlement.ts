@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
+import {sumAmounts} from '../../domain/rules/price';
 import {DAY_MS, HOUR_MS} from '../../domain/rules/time';
 import {listDuePayees} from '../../server/payouts/dueQueries';
 import {listFailedRefunds} from '../../server/refunds/queries';
-import {getNetAmount, sumAmounts} from '../standIns/gateway/ledger';
+import {getNetAmount} from '../standIns/gateway/ledger';
 import {getPayouts} from '../support/ownerActions';
 import {sendEvent} from './gatewaySteps';
 import {getVenue, VENUES, type World} from './world';

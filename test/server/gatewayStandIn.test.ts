@@ -1,5 +1,4 @@
-import {mkdtempSync, rmSync} from 'node:fs';
-import {tmpdir} from 'node:os';
+import {rmSync} from 'node:fs';
 import path from 'node:path';
 import express from 'express';
 import {LIMITS} from '../../domain/rules/limits';
@@ -7,6 +6,7 @@ import {MINUTE_MS} from '../../domain/rules/time';
 import {startGateway, type Gateway} from '../standIns/gateway';
 import {loadState} from '../standIns/gateway/state';
 import {listenOnLoopback} from '../standIns/loopback';
+import {createTemporaryDirectory} from '../support/server';
 
 const ORDER = {
   amount: 180_000,
@@ -61,10 +61,7 @@ function requestRefund(amount: number, idempotencyKey: string) {
 }
 
 beforeEach(async () => {
-  stateFile = path.join(
-    mkdtempSync(path.join(tmpdir(), 'pitchlight-gateway-')),
-    'state.json',
-  );
+  stateFile = path.join(createTemporaryDirectory(), 'state.json');
   await openGateway();
   await postJson('/orders', ORDER, 'order');
 });

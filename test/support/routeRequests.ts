@@ -6,7 +6,7 @@ import {uploadPhoto} from './photoActions';
 import {NEW_USER_PHONE, type RouteFixture} from './routeFixture';
 import {buildRange, DEFAULT_TURF} from './serverActions';
 
-export interface RequestParts {
+interface RequestParts {
   params?: Record<string, unknown>;
   query?: Record<string, unknown>;
   body?: unknown;

@@ -1,4 +1,5 @@
 import {getBody, type ApiClient} from './apiClient';
+import {requestBlock} from './ownerActions';
 import type {TestServer} from './server';
 import {DEFAULT_TURF} from './serverActions';
 
@@ -50,12 +51,7 @@ export function blockSlots(
   turf: {id: string},
   fields: {start: string; end: string; pitchId?: string},
 ) {
-  return getBody(
-    owner.post(`/owner/turfs/${turf.id}/blocks`, {
-      reason: 'Maintenance',
-      ...fields,
-    }),
-  );
+  return getBody(requestBlock(owner, turf, fields));
 }
 
 export function retireSport({db}: TestServer, code: string) {

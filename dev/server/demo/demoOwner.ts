@@ -1,4 +1,5 @@
 import type {OwnerTurf} from '../../../domain/api/ownerTurfs';
+import {sumAmounts} from '../../../domain/rules/price';
 import {addDays, DAY_MS, toIstDate} from '../../../domain/rules/time';
 import {listDueBookings} from '../../../server/payouts/dueQueries';
 import {recordPayout} from '../../../server/payouts/record';
@@ -46,7 +47,7 @@ export function planDemoOwnerSteps(
     const bookings = listDueBookings(db, owner.id, clock.now());
     recordPayout(server.context, {
       payeeId: owner.id,
-      amount: bookings.reduce((total, {amount}) => total + amount, 0),
+      amount: sumAmounts(bookings),
       reference: `UTR${toIstDate(clock.now()).replaceAll('-', '')}4417`,
     });
   }

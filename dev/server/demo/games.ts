@@ -1,3 +1,4 @@
+import type {ReviewContent} from '../../../domain/api/reviews';
 import {
   DAY_MS,
   getDayStart,
@@ -9,7 +10,7 @@ import {
 } from '../../../domain/rules/time';
 import {createRandom, type Random} from '../random';
 import {COUNTER_CUSTOMERS, PLAYERS, type Person} from './people';
-import {createReviewGenerator, type ReviewContent} from './reviews';
+import {createReviewGenerator} from './reviews';
 import type {Venue} from './turfFields';
 
 export const HISTORY_DAYS = 28;

@@ -1,9 +1,5 @@
+import type {ReviewContent} from '../../../domain/api/reviews';
 import {getCyclicItem, type Random} from '../random';
-
-export interface ReviewContent {
-  stars: number;
-  text?: string;
-}
 
 const TEXTS_BY_STARS = {
   2: [

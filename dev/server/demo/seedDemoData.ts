@@ -1,7 +1,8 @@
-import {openAsBlob} from 'node:fs';
+import {readFile} from 'node:fs/promises';
 import type {OwnerTurf} from '../../../domain/api/ownerTurfs';
 import {DAY_MS, isOverlapping} from '../../../domain/rules/time';
 import {getBody, type ApiClient} from '../../../test/support/apiClient';
+import {uploadPhoto} from '../../../test/support/photoActions';
 import {
   createTurf,
   signInOwner,
@@ -46,9 +47,7 @@ async function uploadPhotos(
   files: string[],
 ): Promise<OwnerTurf> {
   for (const file of files) {
-    const form = new FormData();
-    form.set('photo', await openAsBlob(file, {type: 'image/jpeg'}), 'turf.jpg');
-    await getBody(owner.post(`/owner/turfs/${turfId}/photos`, form));
+    await getBody(uploadPhoto(owner, {id: turfId}, await readFile(file)));
   }
   return getBody(owner.get(`/owner/turfs/${turfId}`));
 }

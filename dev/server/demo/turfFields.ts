@@ -5,6 +5,7 @@ import {PAISE_PER_RUPEE} from '../../../domain/rules/price';
 import type {PriceBand} from '../../../domain/rules/schedule';
 import {WEEKDAYS} from '../../../domain/rules/time';
 import {listNeighbourhoods} from '../../../server/places/majorCities';
+import {buildDailyHours} from '../../../test/support/serverActions';
 import type {PictureOptions} from '../pictures/drawPicture';
 import {createRandom, getCyclicItem} from '../random';
 import {buildPhone, type Person} from './people';
@@ -101,9 +102,7 @@ function buildVenue(
       priceBands: hasPriceBands
         ? prices.flatMap(price => buildPriceBands(...price))
         : [],
-      openingHours: Object.fromEntries(
-        WEEKDAYS.map(weekday => [weekday, template.hours]),
-      ),
+      openingHours: buildDailyHours(template.hours.open, template.hours.close),
       slotMinutes: template.slotMinutes,
       cancelWindowHours: belongsToDemoOwner
         ? 24

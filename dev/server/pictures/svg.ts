@@ -1,12 +1,12 @@
 export const WIDTH = 1120;
 export const HEIGHT = 700;
 
-export type Attributes = Record<string, string | number>;
+type Attributes = Record<string, string | number>;
 /** SVG text, in lists nested to any depth. */
 export type Markup = string | Markup[];
-export type GradientStop = [offset: number, colour: string, opacity?: number];
+type GradientStop = [offset: number, colour: string, opacity?: number];
 
-export function joinMarkup(markup: Markup): string {
+function joinMarkup(markup: Markup): string {
   return typeof markup === 'string' ? markup : markup.map(joinMarkup).join('');
 }
 

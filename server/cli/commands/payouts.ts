@@ -1,8 +1,6 @@
 import type {Command} from 'commander';
 import * as z from 'zod';
-import {nameSchema} from '../../../domain/api/fields';
 import {formatRupees} from '../../../domain/rules/format';
-import {LIMITS} from '../../../domain/rules/limits';
 import {parseRupees} from '../../../domain/rules/rupees';
 import {toIstDate} from '../../../domain/rules/time';
 import {
@@ -12,16 +10,12 @@ import {
 } from '../../payouts/dueQueries';
 import {recordPayout} from '../../payouts/record';
 import type {ActionRunner, AdminContext} from '../action';
-import {createArgumentParser} from '../arguments';
+import {createArgumentParser, parseShortText} from '../arguments';
 import {formatTable} from '../output';
 
 const parseAmount = createArgumentParser(
   z.string().transform(parseRupees).pipe(z.int().positive()),
   'a positive number of rupees, such as 1,800',
-);
-const parseReference = createArgumentParser(
-  nameSchema,
-  `1 to ${LIMITS.maxNameLength} characters`,
 );
 
 function describeAccount({name, deletionRequestedAt}: DuePayee): string {
@@ -71,7 +65,7 @@ export function addPayoutsCommands(
     .command('record <payee-id>')
     .description('record a transfer that you have made')
     .requiredOption('--amount <rupees>', 'amount sent', parseAmount)
-    .requiredOption('--reference <text>', "bank's reference", parseReference)
+    .requiredOption('--reference <text>', "bank's reference", parseShortText)
     .action((payeeId: string, options: Omit<Payout, 'payeeId'>) =>
       runAction(context => savePayout(context, {payeeId, ...options})),
     );

@@ -1,6 +1,5 @@
 import type {Command} from 'commander';
-import {nameSchema, sportCodeSchema} from '../../../domain/api/fields';
-import {LIMITS} from '../../../domain/rules/limits';
+import {sportCodeSchema} from '../../../domain/api/fields';
 import {createNotFoundError} from '../../http/apiError';
 import {
   listAllSports,
@@ -8,16 +7,12 @@ import {
   upsertActiveSport,
 } from '../../sports/queries';
 import type {ActionRunner, AdminContext} from '../action';
-import {createArgumentParser} from '../arguments';
+import {createArgumentParser, parseShortText} from '../arguments';
 import {formatTable} from '../output';
 
 const parseCode = createArgumentParser(
   sportCodeSchema,
   '2 to 32 lower-case letters, digits or underscores, such as box_cricket',
-);
-const parseLabel = createArgumentParser(
-  nameSchema,
-  `1 to ${LIMITS.maxNameLength} characters`,
 );
 
 function listSports({db}: AdminContext): string[] {
@@ -63,7 +58,7 @@ export function addSportsCommands(
     .command('add')
     .description('add a sport, or relabel and reactivate an existing one')
     .argument('<code>', 'permanent code, such as pickleball', parseCode)
-    .argument('<label>', 'name that users see', parseLabel)
+    .argument('<label>', 'name that users see', parseShortText)
     .action((code: string, label: string) =>
       runAction(context => addSport(context, code, label)),
     );

@@ -1,20 +1,11 @@
 import type {Command} from 'commander';
 import {formatRupees} from '../../../domain/rules/format';
-import type {Database} from '../../db/database';
-import {createNotFoundError} from '../../http/apiError';
+import {sumAmounts} from '../../../domain/rules/price';
 import {listMatchingTurfs} from '../../takedowns/queries';
 import {reinstateTurf, suspendTurf} from '../../takedowns/takedowns';
-import {findTurf, type TurfRecord} from '../../turfs/queries';
+import {getTurf} from '../../turfs/access';
 import type {ActionRunner, AdminContext} from '../action';
 import {formatTable} from '../output';
-
-function getTurf(db: Database, turfId: string): TurfRecord {
-  const turf = findTurf(db, turfId);
-  if (!turf) {
-    throw createNotFoundError('Turf', turfId);
-  }
-  return turf;
-}
 
 function findTurfs({db}: AdminContext, text: string): string[] {
   const rows = listMatchingTurfs(db, text).map(turf => ({
@@ -36,7 +27,7 @@ async function applySuspension(
   const bookings = await db.write(() =>
     suspendTurf(context, getTurf(db, turfId)),
   );
-  const refundAmount = bookings.reduce((total, {amount}) => total + amount, 0);
+  const refundAmount = sumAmounts(bookings);
   return [
     `Turf ${turfId} is suspended.`,
     `Bookings cancelled: ${bookings.length}. Refunds queued: ${formatRupees(refundAmount)}.`,

@@ -1,4 +1,5 @@
 import {randomBytes} from 'node:crypto';
+import {sumAmounts} from '../../../domain/rules/price';
 import type {GatewayEvent, Ledger, Order, Payment, Refund} from './state';
 
 /** A refusal, answered with the HTTP `status`. */
@@ -21,10 +22,6 @@ export interface PaymentOptions {
 
 function createId(prefix: string): string {
   return `${prefix}_${randomBytes(9).toString('hex')}`;
-}
-
-export function sumAmounts(rows: {amount: number}[]): number {
-  return rows.reduce((total, row) => total + row.amount, 0);
 }
 
 export function getById<Row extends {id: string}>(

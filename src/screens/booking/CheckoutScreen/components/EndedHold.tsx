@@ -7,7 +7,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Booking} from '../../../../../domain/api/bookings';
 import {formatRupees} from '../../../../../domain/rules/format';
-import {sumRefunds} from '../../../../../domain/rules/refunds';
+import {sumAmounts} from '../../../../../domain/rules/price';
 import {GameSummary} from '../../../../components/Booking/GameSummary';
 import {Button} from '../../../../components/Button/Button';
 import {Card} from '../../../../components/Card/Card';
@@ -68,7 +68,7 @@ export function EndedHold({booking, phase}: EndedHoldProps): ReactElement {
       <EmptyState
         icon={OUTCOME_GLYPHS[outcome]}
         title={t(`booking.checkout.outcomes.${outcome}.title`, {
-          amount: formatRupees(sumRefunds(booking.refunds)),
+          amount: formatRupees(sumAmounts(booking.refunds)),
         })}
         message={t(`booking.checkout.outcomes.${outcome}.message`)}
       />

@@ -8,6 +8,8 @@ import {createBroadcastJob} from './live/broadcast';
 import {createSocketServer} from './live/socketServer';
 import {loadAvailabilityIndex} from './reservations/availabilityIndex';
 
+const IDLE_CLOSE_INTERVAL_MS = 20;
+
 interface PitchlightServer {
   httpServer: http.Server;
   jobRunner: JobRunner;
@@ -30,7 +32,10 @@ export function createServer(
 
   async function close(): Promise<void> {
     // A keep-alive connection that is busy now would otherwise stay open after its response.
-    const idleTimer = setInterval(() => httpServer.closeIdleConnections(), 20);
+    const idleTimer = setInterval(
+      () => httpServer.closeIdleConnections(),
+      IDLE_CLOSE_INTERVAL_MS,
+    );
     httpServer.prependListener('request', (_request, response) =>
       response.setHeader('Connection', 'close'),
     );

@@ -93,7 +93,7 @@ export const bookingRoutes = {
     path: '/bookings',
     access: 'user',
     summary:
-      '`upcoming` lists live holds and confirmed bookings, soonest first. `past` lists the others that took money, latest first. Without `scope`, lists every booking, latest first.',
+      '`upcoming` lists live holds and confirmed bookings, soonest first. `past` lists the others that have a successful payment, latest first. Without `scope`, lists every booking, latest first.',
     query: pageQuerySchema.extend({
       scope: z.enum(['upcoming', 'past']).optional(),
     }),

@@ -51,6 +51,6 @@ export interface ErrorDetails {
 }
 
 export interface ErrorBody {
-  /** `message` is for developers. The app words an error from its `code`. */
+  /** `message` is for developers. The app selects its own text by `code`. */
   error: {code: ErrorCode; message: string} & ErrorDetails;
 }

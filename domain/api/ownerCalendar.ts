@@ -55,7 +55,7 @@ const timeRangeSchema = z.object({
   end: timestampSchema,
 });
 
-/** The client's id for a request. A retry with the same id stores nothing and gets the same reply. */
+/** The client's id for a request. A retry with the same id stores nothing and gets the same response. */
 const requestIdSchema = z.guid().optional();
 
 export const blockSchema = z.object({

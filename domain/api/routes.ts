@@ -22,7 +22,7 @@ export const routes = {
     method: 'get',
     path: '/health',
     access: 'public',
-    summary: 'Returns 200 when the database answers.',
+    summary: 'Returns 200 when the database can be read.',
     response: z.object({status: z.literal('ok')}),
   },
   ...authRoutes,

@@ -21,13 +21,16 @@ export function getSpan(intervals: Interval[]): Interval | null {
   };
 }
 
-/** The parts of `interval` that none of `taken`, which must be in start order, overlaps. */
-export function listGaps(interval: Interval, taken: Interval[]): Interval[] {
+/** The parts of `interval` that none of `reservedIntervals`, which must be in start order, overlaps. */
+export function listGaps(
+  interval: Interval,
+  reservedIntervals: Interval[],
+): Interval[] {
   const gaps: Interval[] = [];
   let start = interval.start;
-  for (const next of taken) {
-    gaps.push({start, end: Math.min(next.start, interval.end)});
-    start = Math.max(start, next.end);
+  for (const reserved of reservedIntervals) {
+    gaps.push({start, end: Math.min(reserved.start, interval.end)});
+    start = Math.max(start, reserved.end);
   }
   gaps.push({start, end: interval.end});
   return gaps.filter(gap => gap.start < gap.end);

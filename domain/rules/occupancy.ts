@@ -16,18 +16,18 @@ interface HourOccupancy {
   ratio: number;
 }
 
-/** A range of minutes after midnight that occurs `count` times. */
-interface CountedRange extends Interval {
-  count: number;
+/** A range of minutes after midnight that occurs `occurrenceCount` times. */
+interface RepeatedRange extends Interval {
+  occurrenceCount: number;
 }
 
-function sumMinutesByHour(ranges: CountedRange[]): Map<number, number> {
+function sumMinutesByHour(ranges: RepeatedRange[]): Map<number, number> {
   const totals = new Map<number, number>();
-  for (const {start, end, count} of ranges) {
+  for (const {start, end, occurrenceCount} of ranges) {
     for (let hour = Math.floor(start / 60); hour * 60 < end; hour++) {
       const minutes =
         Math.min(end, (hour + 1) * 60) - Math.max(start, hour * 60);
-      totals.set(hour, (totals.get(hour) ?? 0) + minutes * count);
+      totals.set(hour, (totals.get(hour) ?? 0) + minutes * occurrenceCount);
     }
   }
   return totals;
@@ -43,7 +43,9 @@ export function calculateOccupancy(
     const openMinutes = sumMinutesByHour(
       turfs.flatMap(({openingHours, pitches}) => {
         const open = getOpenMinutes(openingHours, weekday);
-        return open ? [{...open, count: pitches.length * weekCount}] : [];
+        return open
+          ? [{...open, occurrenceCount: pitches.length * weekCount}]
+          : [];
       }),
     );
     const bookedMinutes = sumMinutesByHour(
@@ -52,7 +54,7 @@ export function calculateOccupancy(
         .map(({startMinute, endMinute, bookingCount}) => ({
           start: startMinute,
           end: endMinute,
-          count: bookingCount,
+          occurrenceCount: bookingCount,
         })),
     );
     return Array.from(openMinutes, ([hour, capacity]) => ({

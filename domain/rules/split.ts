@@ -19,15 +19,15 @@ export interface Share {
   paidAmount: number;
 }
 
-/** Shares are whole rupees that add up to `total`. The first ones each carry one odd rupee. */
+/** Shares are whole rupees that add up to `total`. The remainder adds one rupee to each of the first shares. */
 export function getShareAmount(
   total: number,
   playerCount: number,
   index: number,
 ): number {
   const rupees = total / PAISE_PER_RUPEE;
-  const oddRupee = index < rupees % playerCount ? 1 : 0;
-  return (Math.floor(rupees / playerCount) + oddRupee) * PAISE_PER_RUPEE;
+  const remainderRupee = index < rupees % playerCount ? 1 : 0;
+  return (Math.floor(rupees / playerCount) + remainderRupee) * PAISE_PER_RUPEE;
 }
 
 /** A cancelled booking is refunded in full, so it leaves nothing to share. */
@@ -90,33 +90,41 @@ export function fillBlankNames(
   );
 }
 
-/** A paid mark follows its name. A new name at the index of a name that has gone counts as a rename. */
-export function carryPaidMarks(
+/** Matches each `paidAmount` by name. A new name at the index of a removed name counts as a rename. */
+export function transferPaidAmounts(
   previousPlayers: SplitPlayer[],
   names: string[],
 ): SplitPlayer[] {
-  const unclaimed = new Set(previousPlayers.slice(ORGANISER_SHARE_INDEX + 1));
-  const claimPlayer = (player?: SplitPlayer): SplitPlayer | undefined =>
-    player && unclaimed.delete(player) ? player : undefined;
-  const findByName = (name: string): SplitPlayer | undefined =>
-    [...unclaimed].find(
+  const unmatchedPlayers = new Set(
+    previousPlayers.slice(ORGANISER_SHARE_INDEX + 1),
+  );
+  const takeUnmatchedPlayer = (
+    player?: SplitPlayer,
+  ): SplitPlayer | undefined =>
+    player && unmatchedPlayers.delete(player) ? player : undefined;
+  const findPlayerByName = (name: string): SplitPlayer | undefined =>
+    [...unmatchedPlayers].find(
       player => player.name.toLowerCase() === name.toLowerCase(),
     );
 
-  const namesakes = names.map((name, index) =>
-    index === ORGANISER_SHARE_INDEX ? undefined : claimPlayer(findByName(name)),
+  const playersMatchedByName = names.map((name, index) =>
+    index === ORGANISER_SHARE_INDEX
+      ? undefined
+      : takeUnmatchedPlayer(findPlayerByName(name)),
   );
   return names.map((name, index) => {
-    const previous = namesakes[index] ?? claimPlayer(previousPlayers[index]);
+    const previous =
+      playersMatchedByName[index] ??
+      takeUnmatchedPlayer(previousPlayers[index]);
     return {name, paidAmount: previous?.paidAmount ?? null};
   });
 }
 
-/** How many paid marks are lost if the players of `shares` are replaced by `names`. */
+/** How many recorded payments are lost if the players of `shares` are replaced by `names`. */
 export function countDroppedPayments(shares: Share[], names: string[]): number {
   const countPayments = (players: SplitPlayer[]): number =>
     players.filter(player => player.paidAmount).length;
-  const keptPlayers = carryPaidMarks(shares, fillBlankNames(names, ''));
+  const keptPlayers = transferPaidAmounts(shares, fillBlankNames(names, ''));
   return countPayments(listFriendShares(shares)) - countPayments(keptPlayers);
 }
 

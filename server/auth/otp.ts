@@ -146,7 +146,7 @@ export function consumeOtp(
   ) {
     saveChallengeFailures(db, {
       phoneHash,
-      count: challenge.failureCount + 1,
+      failureCount: challenge.failureCount + 1,
       expireAt: now + LOCKOUT_MS,
     });
     return false;

@@ -42,10 +42,10 @@ export function saveChallengeCode(
 
 export function saveChallengeFailures(
   db: Database,
-  failures: {phoneHash: string; count: number; expireAt: number},
+  failures: {phoneHash: string; failureCount: number; expireAt: number},
 ): void {
   db.run(
-    'UPDATE otp_challenges SET failure_count = :count, failures_expire_at = :expireAt WHERE phone_hash = :phoneHash',
+    'UPDATE otp_challenges SET failure_count = :failureCount, failures_expire_at = :expireAt WHERE phone_hash = :phoneHash',
     failures,
   );
 }

@@ -71,8 +71,9 @@ export function authenticateCaller(
 ): Caller {
   const now = clock.now();
   const sessionId =
-    typeof accessToken === 'string' &&
-    tokenCodec.verifyAccessToken(accessToken, now);
+    typeof accessToken === 'string'
+      ? tokenCodec.verifyAccessToken(accessToken, now)
+      : null;
   const session = sessionId && findLiveSession(db, sessionId, now);
   if (!sessionId || !session) {
     throw new ApiError(

@@ -32,7 +32,7 @@ export function createTokenCodec(secret: string): TokenCodec {
     cache: VERIFIED_TOKEN_CACHE_SIZE,
   });
 
-  // Deterministic, so that a retry after a lost reply and a second browser tab get the same successor.
+  // Deterministic, so that a retry after a lost response and a second browser tab get the same successor.
   function buildRefreshToken({sessionId, generation}: RefreshClaims): string {
     return `${sessionId}.${generation}.${calculateHmac(secret, `refresh:${sessionId}:${generation}`)}`;
   }

@@ -80,7 +80,8 @@ function insertSeries(
   const freeWeeks = planCounterWeeks(context, turf, request).flatMap(
     ({pitch, ...interval}) => (pitch ? [{pitch, interval}] : []),
   );
-  if (freeWeeks.length < (request.skipClashes ? 1 : request.weekCount)) {
+  const requiredWeekCount = request.skipClashes ? 1 : request.weekCount;
+  if (freeWeeks.length < requiredWeekCount) {
     throw createRejectionError('slot_taken');
   }
   freeWeeks.forEach(({pitch, interval}, index) =>
@@ -137,7 +138,7 @@ export function createCounterBooking(
 }
 
 /** A booking may keep a pitch and sport that the turf no longer offers. */
-function assertOffered(
+function assertPitchAndSportOffered(
   turf: TurfRecord,
   stored: BlockRecord,
   {pitchId, sport}: BlockRecord,
@@ -162,7 +163,7 @@ export function updateCounterBooking(
   }
   const turf = getOwnedTurf(db, ownerId, stored.turfId);
   const edited = {...stored, ...changes};
-  assertOffered(turf, stored, edited);
+  assertPitchAndSportOffered(turf, stored, edited);
   assertValidDuration(edited);
   const payment = validatePayment(edited);
   const otherMethodAmount = calculateOtherMethodAmount(stored, payment);

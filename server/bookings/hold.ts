@@ -29,7 +29,7 @@ function generateBookingCode(db: Database): string {
   return isCodeTaken(db, code) ? generateBookingCode(db) : code;
 }
 
-function assertIsRetry(
+function assertSameHoldRequest(
   booking: BookingRecord,
   playerId: string,
   request: HoldRequest,
@@ -51,7 +51,7 @@ export function createHold(
   const now = clock.now();
   const existingBooking = request.id && findBooking(db, request.id, now);
   if (existingBooking) {
-    assertIsRetry(existingBooking, playerId, request);
+    assertSameHoldRequest(existingBooking, playerId, request);
     return existingBooking.id;
   }
 

@@ -1,9 +1,9 @@
 import type {Booking} from '../../domain/api/bookings';
 import {getCurrentStatus, type BookingStatus} from '../../domain/rules/booking';
-import {DAY_MS, HOUR_MS, type Interval} from '../../domain/rules/time';
+import {DAY_MS, type Interval} from '../../domain/rules/time';
 import type {Database} from '../db/database';
 import {JOB_BATCH_SIZE} from '../jobs/job';
-import {LOOKUP_DELAY_HOURS} from '../payments/lookupSchedule';
+import {SECOND_LOOKUP_DELAY_MS} from '../payments/lookupSchedule';
 
 export interface NewHold extends Interval {
   id: string;
@@ -59,15 +59,15 @@ export const SELECT_BOOKINGS = `
   JOIN pitches ON pitches.turf_id = b.turf_id AND pitches.id = b.pitch_id
   JOIN sports ON sports.code = b.sport`;
 
-/** A lapsed hold whose order the player may have paid, until a webhook or the first order look-up says. */
+/** An expired hold whose order may be paid: no webhook or order look-up has reported its outcome yet. */
 const IS_AWAITING_PAYMENT = `(b.status IN ('held', 'expired')
   AND EXISTS (SELECT 1 FROM payments
               WHERE booking_id = b.id AND gateway_order_id IS NOT NULL
-                AND next_lookup_at < hold_expires_at + ${LOOKUP_DELAY_HOURS[1] * HOUR_MS})
+                AND next_lookup_at < hold_expires_at + ${SECOND_LOOKUP_DELAY_MS})
   AND NOT EXISTS (SELECT 1 FROM refunds WHERE booking_id = b.id))`;
 const IS_UPCOMING = `(b.status = 'held' AND b.hold_expires_at > :now OR b.status = 'confirmed' AND b.end_at > :now
   OR ${IS_AWAITING_PAYMENT})`;
-const HAS_TAKEN_MONEY =
+const HAS_SUCCESSFUL_PAYMENT =
   '(b.confirmed_at IS NOT NULL OR EXISTS (SELECT 1 FROM refunds WHERE booking_id = b.id))';
 
 const SELECT_BY_ID = `${SELECT_BOOKINGS} WHERE b.id = :bookingId`;
@@ -115,7 +115,7 @@ export function listLatestBookings(
   return selectBookings(
     db,
     `${SELECT_BOOKINGS}
-     WHERE b.player_id = :playerId AND (NOT :isPastOnly OR NOT ${IS_UPCOMING} AND ${HAS_TAKEN_MONEY})
+     WHERE b.player_id = :playerId AND (NOT :isPastOnly OR NOT ${IS_UPCOMING} AND ${HAS_SUCCESSFUL_PAYMENT})
        AND (b.start_at, b.rowid) < (:cursorStart, :cursorRowNumber)
      ORDER BY b.start_at DESC, b.rowid DESC LIMIT :limit + 1`,
     {...filter, isPastOnly: Number(isPastOnly)},

@@ -3,7 +3,7 @@ import {processDueRows} from '../jobs/job';
 import {listDueTransitions} from './queries';
 import {saveBookingStatus} from './writeQueries';
 
-/** Stores `expired` for lapsed holds and `completed` for bookings that have ended. */
+/** Stores `expired` for holds past `holdExpiresAt` and `completed` for bookings that have ended. */
 export async function storeDueTransitions({
   db,
   clock,

@@ -51,18 +51,21 @@ function findAffectedRecords(
   const now = clock.now();
   const isAffected = ({pitchId, end}: BookingRecord | BlockRecord): boolean =>
     end > now && pitchId === (target.pitchId ?? pitchId);
-  const online = listOverlappingBookings(db, turf.id, target, now).filter(
-    isAffected,
-  );
+  const onlineBookings = listOverlappingBookings(
+    db,
+    turf.id,
+    target,
+    now,
+  ).filter(isAffected);
   return {
-    bookings: online.filter(({status}) => status === 'confirmed'),
-    holds: online.filter(({status}) => status === 'held'),
+    bookings: onlineBookings.filter(({status}) => status === 'confirmed'),
+    holds: onlineBookings.filter(({status}) => status === 'held'),
     movingBookings: listBookingsMovingInto(db, {
       ...target,
       turfId: turf.id,
       pitchId: target.pitchId ?? null,
       now,
-    }).filter(moving => !online.some(({id}) => id === moving.id)),
+    }).filter(moving => !onlineBookings.some(({id}) => id === moving.id)),
     counterBookings: listOverlappingBlocks(db, turf.id, target)
       .filter(isActiveCounterBooking)
       .filter(isAffected),
@@ -96,10 +99,13 @@ function blockFreeTime(
     ? [request.pitchId]
     : [undefined, ...turf.pitches.map(({id}) => id)];
   for (const pitchId of pitchIds) {
-    const taken = listReservations(db, turf.id, request, clock.now()).filter(
-      reservation => !pitchId || reservation.pitchId === pitchId,
-    );
-    for (const gap of listGaps(request, taken)) {
+    const reservations = listReservations(
+      db,
+      turf.id,
+      request,
+      clock.now(),
+    ).filter(reservation => !pitchId || reservation.pitchId === pitchId);
+    for (const gap of listGaps(request, reservations)) {
       insertBlock(context, turf, {
         ...gap,
         pitchId,

@@ -7,7 +7,7 @@ const CHECKPOINT_INTERVAL_MS = 50;
 const connection = new Sqlite(workerData.databaseFile, {fileMustExist: true});
 connection.pragma('synchronous = FULL');
 
-// Counted from the end of each checkpoint, so that other connections get their turn at one.
+// Counted from the end of each checkpoint, so that other connections can also take the checkpoint lock.
 const timer = setTimeout(() => {
   connection.pragma('wal_checkpoint(PASSIVE)');
   timer.refresh();

@@ -3,7 +3,7 @@ import {Worker} from 'node:worker_threads';
 import type {ServerContext} from '../context';
 
 // Under constant writes the log can restart only after a checkpoint by the writer itself.
-const MAX_LOG_PAGES = 25_000;
+const MAX_WAL_PAGES = 25_000;
 
 /**
  * Copies the write-ahead log into the database on another thread, because a checkpoint would block
@@ -13,7 +13,7 @@ export function startCheckpointer({
   db,
   logger,
 }: Pick<ServerContext, 'db' | 'logger'>): () => Promise<unknown> {
-  db.connection.pragma(`wal_autocheckpoint = ${MAX_LOG_PAGES}`);
+  db.connection.pragma(`wal_autocheckpoint = ${MAX_WAL_PAGES}`);
   const worker = new Worker(path.join(__dirname, 'checkpointWorker.js'), {
     workerData: {databaseFile: db.connection.name},
     execArgv: [],
@@ -24,9 +24,9 @@ export function startCheckpointer({
       'The checkpoint thread failed; automatic checkpoints continue',
     ),
   );
-  const exit = new Promise(resolve => worker.once('exit', resolve));
+  const exitPromise = new Promise(resolve => worker.once('exit', resolve));
   return () => {
     worker.postMessage('stop');
-    return exit;
+    return exitPromise;
   };
 }

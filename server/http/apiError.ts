@@ -19,12 +19,12 @@ export class ApiError extends Error {
   }
 }
 
-/** Also the answer for a resource that belongs to another user. */
+/** Also the error for a resource that belongs to another user. */
 export function createNotFoundError(resource: string, id: string): ApiError {
   return new ApiError('not_found', `${resource} ${id} was not found`);
 }
 
-/** A well-formed request whose `fields` break a rule. */
+/** A well-formed request whose `fields` fail validation. */
 export function createFieldsError(fields: FieldErrors): ApiError {
   return new ApiError(
     'invalid_fields',

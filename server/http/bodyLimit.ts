@@ -11,7 +11,7 @@ export function createBodyTooLargeError(): ApiError {
   return new ApiError('too_large', 'The request body exceeds 1 MB');
 }
 
-/** Express's parsers also apply the limit, but they answer only after reading the whole body. */
+/** Express's parsers also apply the limit, but they respond only after reading the whole body. */
 export const rejectLargeBody: RequestHandler = (request, _response, next) => {
   if (getDeclaredBodyBytes(request) > MAX_BODY_BYTES) {
     throw createBodyTooLargeError();

@@ -3,7 +3,7 @@ import {sendDueReminders} from '../bookings/reminders';
 import {storeDueTransitions} from '../bookings/transitions';
 import {eraseDueAccounts} from '../deletion/erasure';
 import {purgeErasedData} from '../deletion/purge';
-import {voidLapsedMoves} from '../moves/expiry';
+import {voidExpiredMoves} from '../moves/expiry';
 import {lookUpDueOrders} from '../payments/orderLookup';
 import {sendDueRefunds} from '../refunds/settle';
 import {checkDueAlerts} from '../slotAlerts/slotAlerts';
@@ -25,7 +25,7 @@ export const JOBS: Job[] = [
   {
     name: 'moveExpiry',
     intervalMs: EXPIRY_INTERVAL_MS,
-    runStep: voidLapsedMoves,
+    runStep: voidExpiredMoves,
   },
   {name: 'slotAlerts', intervalMs: SECOND_MS, runStep: checkDueAlerts},
   {name: 'reminders', intervalMs: SECOND_MS, runStep: sendDueReminders},

@@ -1,14 +1,14 @@
 import type {DataContext} from '../context';
 import {processDueRows} from '../jobs/job';
-import {listLapsedMoves, voidPendingMove} from './queries';
+import {listExpiredMoves, voidPendingMove} from './queries';
 
-export async function voidLapsedMoves({
+export async function voidExpiredMoves({
   db,
   clock,
 }: DataContext): Promise<number> {
   const moves = await processDueRows(
     db,
-    () => listLapsedMoves(db, clock.now()),
+    () => listExpiredMoves(db, clock.now()),
     move => voidPendingMove(db, move.bookingId),
   );
   return moves.length;

@@ -97,7 +97,7 @@ function startMove(
     return null;
   }
   assertWithinHoldLimits(db, playerId, now);
-  // A lapsed move is still stored as pending until the job runs.
+  // An expired move is still stored as pending until the job runs.
   voidPendingMove(db, bookingId);
   const id = randomUUID();
   insertMove(db, {

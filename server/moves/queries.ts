@@ -26,7 +26,7 @@ export function findLiveMove(
   );
 }
 
-export function listLapsedMoves(
+export function listExpiredMoves(
   db: Database,
   now: number,
 ): {bookingId: string}[] {

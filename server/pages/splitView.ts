@@ -68,13 +68,13 @@ async function buildQrCode(
   payee: UpiPayee,
   shares: Share[],
 ): Promise<QrCode | null> {
-  const debts = [...new Set(shares.map(getShareBalance))].filter(
+  const unpaidBalances = [...new Set(shares.map(getShareBalance))].filter(
     balance => balance > 0,
   );
-  if (debts.length === 0) {
+  if (unpaidBalances.length === 0) {
     return null;
   }
-  const amount = debts.length === 1 ? debts[0] : undefined;
+  const amount = unpaidBalances.length === 1 ? unpaidBalances[0] : undefined;
   return {
     svg: await QRCode.toString(buildUpiUrl(payee, amount), {type: 'svg'}),
     amount: amount === undefined ? null : formatRupees(amount),

@@ -13,7 +13,7 @@ import {
 
 type AttemptSource = 'webhook' | 'lookup';
 
-/** Uses a successful attempt to buy its slot. Returns null if it did, and otherwise why not. */
+/** Confirms the booking or applies the move that `payment` is for. Returns null, or the reason for a refund. */
 function applyAttempt(
   context: DataContext,
   payment: PaymentRecord,
@@ -36,7 +36,7 @@ function applyAttempt(
   return isApplied ? null : 'slot_unavailable';
 }
 
-/** Each success is decided once: it buys its slot or is refunded in full. Only a failure can be superseded. */
+/** Each success is decided once: it is applied or refunded in full. Only a failure can be superseded. */
 export function recordAttempt(
   context: DataContext,
   payment: PaymentRecord,

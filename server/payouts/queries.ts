@@ -46,7 +46,7 @@ export function sumPayouts(
   ) as PayoutTotals;
 }
 
-/** Latest first. Money that bought no slot was never the owner's, so only applied attempts count. */
+/** Latest first. Only applied attempts count, because an unapplied one is refunded in full. */
 export function listPayoutLines(
   db: Database,
   filter: PayoutFilter & {

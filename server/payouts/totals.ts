@@ -1,6 +1,6 @@
 import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
 import type {Database} from '../db/database';
-import {sumCounterMoney, type CounterTotals} from '../reports/queries';
+import {sumCounterPayments, type CounterTotals} from '../reports/queries';
 import {listOwnedTurfs} from '../turfs/queries';
 import {sumPayouts, type PayoutFilter, type PayoutTotals} from './queries';
 
@@ -14,7 +14,7 @@ function addAmounts<Name extends string>(
 }
 
 /** Yields between turfs, so that an owner's years of bookings do not delay other requests. */
-export async function sumOwnerMoney(
+export async function calculatePayoutTotals(
   db: Database,
   filter: PayoutFilter,
 ): Promise<PayoutTotals & {counter: CounterTotals}> {
@@ -25,7 +25,7 @@ export async function sumOwnerMoney(
       await yieldToEventLoop();
     }
     addAmounts(online, sumPayouts(db, turf.id, filter));
-    addAmounts(counter, sumCounterMoney(db, turf.id, filter));
+    addAmounts(counter, sumCounterPayments(db, turf.id, filter));
   }
   return {...online, counter};
 }

@@ -41,7 +41,7 @@ export async function deletePhotoFiles(
   );
 }
 
-/** The bytes behind a photo URL never change, so clients may cache them for good. */
+/** The bytes behind a photo URL never change, so clients may cache them indefinitely. */
 export function createPhotoFileHandler(photoDirectory: string): RequestHandler {
   return express.static(photoDirectory, {
     immutable: true,

@@ -66,7 +66,7 @@ async function readUploadedFile(request: Request): Promise<Buffer> {
   return request.file.buffer;
 }
 
-function isStored(turf: TurfRecord, uploadId: string): boolean {
+function isUploadStored(turf: TurfRecord, uploadId: string): boolean {
   return turf.photoIds.some(photoId => photoId.startsWith(uploadId));
 }
 
@@ -75,7 +75,10 @@ function getTurfForUpload(
   {ownerId, turfId, uploadId}: Required<UploadTarget>,
 ): TurfRecord {
   const turf = getOwnedTurf(db, ownerId, turfId);
-  if (turf.photoIds.length >= LIMITS.maxPhotos && !isStored(turf, uploadId)) {
+  if (
+    turf.photoIds.length >= LIMITS.maxPhotos &&
+    !isUploadStored(turf, uploadId)
+  ) {
     throw new ApiError(
       'too_many_photos',
       `A turf can have at most ${LIMITS.maxPhotos} photos`,
@@ -99,7 +102,7 @@ export async function addTurfPhoto(
   try {
     turf = await db.write(() => {
       const stored = getTurfForUpload(db, target);
-      if (isStored(stored, uploadId)) {
+      if (isUploadStored(stored, uploadId)) {
         return stored;
       }
       const edited = {...stored, photoIds: [...stored.photoIds, photoId]};

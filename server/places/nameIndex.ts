@@ -12,7 +12,7 @@ const SCORE_PER_LETTER = 0.1;
 const MIN_PREFIX_LENGTH = 3;
 const MIN_INFIX_LENGTH = 4;
 
-interface Named {
+interface NamedItem {
   name: string;
   aliases: string[];
 }
@@ -32,11 +32,18 @@ export interface Match {
 type NameMatcher<Item> = (phrases: Phrase[]) => Map<Item, Match>;
 
 /** A word inside an address gets fewer edits than a whole query, as most such words name no place. */
-function getMaxEditDistance({key, start, end, isWholeQuery}: Phrase): number {
+function getMaxEditDistance(
+  {key, start, end, isWholeQuery}: Phrase,
+  isKnownName: boolean,
+): number {
   if (isWholeQuery) {
-    return Math.min(2, Math.floor(key.length / 3));
+    // A known name can still be a typo for a larger place, as Kanur is for Kanpur.
+    return Math.min(isKnownName ? 1 : 2, Math.floor(key.length / 3));
   }
-  return end - start > 2 ? 0 : Math.min(2, Math.floor(key.length / 5));
+  const wordCount = end - start;
+  return isKnownName || wordCount > 2
+    ? 0
+    : Math.min(2, Math.floor(key.length / 5));
 }
 
 function isPartOfName({letters}: Phrase, nameLetters: string): boolean {
@@ -45,7 +52,7 @@ function isPartOfName({letters}: Phrase, nameLetters: string): boolean {
     : nameLetters.includes(letters);
 }
 
-export function createNameMatcher<Item extends Named>(
+export function createNameMatcher<Item extends NamedItem>(
   items: Item[],
 ): NameMatcher<Item> {
   const entriesByKey = new SearchableMap<Entry<Item>[]>();
@@ -72,10 +79,9 @@ export function createNameMatcher<Item extends Named>(
         yield [key, PARTIAL_QUALITY];
       }
     }
-    // A known name can still be a slip for a larger place, as Kanur is for Kanpur.
-    const maxEditDistance = Math.min(
-      getMaxEditDistance(phrase),
-      entriesByKey.has(phrase.key) ? Number(phrase.isWholeQuery) : Infinity,
+    const maxEditDistance = getMaxEditDistance(
+      phrase,
+      entriesByKey.has(phrase.key),
     );
     if (maxEditDistance > 0) {
       const results = entriesByKey.fuzzyGet(phrase.key, maxEditDistance);

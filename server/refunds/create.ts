@@ -18,7 +18,7 @@ const UNAPPLIED_EXPLANATIONS = {
 
 export type UnappliedReason = keyof typeof UNAPPLIED_EXPLANATIONS;
 
-/** Refunds `amount` from the payments that bought the booking. */
+/** Refunds `amount` from the applied payment attempts of the booking. */
 export function refundBookingAmount(
   {db, clock}: DataContext,
   bookingId: string,
@@ -44,7 +44,7 @@ export function refundBookingAmount(
   }
 }
 
-/** Returns money that bought no slot, and tells the player why. */
+/** Refunds `attempt` in full and notifies the player of `reason`. */
 export function refundUnappliedAttempt(
   context: DataContext,
   bookingId: string,

@@ -14,16 +14,16 @@ import {listOwnedTurfs, type TurfRecord} from '../turfs/queries';
 import {
   hasSales,
   listBookedTimes,
-  listOldestUncollected,
+  listOldestUnpaidBookings,
   sumTakingsByDay,
-  sumUncollected,
+  sumUnpaidBalances,
   sumUpcomingSales,
   type ReportFilter,
 } from './queries';
 
 const TAKINGS_DAY_COUNT = 14;
 const OCCUPANCY_WEEK_COUNT = 4;
-const MAX_UNCOLLECTED_BOOKINGS = 50;
+const MAX_UNPAID_BOOKINGS = 50;
 
 interface DashboardScope {
   ownerId: string;
@@ -60,7 +60,7 @@ function summariseTurf(
   };
 }
 
-function summariseUncollected(
+function summariseUnpaidBalances(
   db: Database,
   turfs: TurfRecord[],
   now: number,
@@ -69,11 +69,11 @@ function summariseUncollected(
     turfs.map(turf => [turf.id, getGridDayStart(turf, now)]),
   );
   return {
-    ...sumUncollected(db, todayByTurfId),
-    counterBookings: listOldestUncollected(
+    ...sumUnpaidBalances(db, todayByTurfId),
+    counterBookings: listOldestUnpaidBookings(
       db,
       todayByTurfId,
-      MAX_UNCOLLECTED_BOOKINGS,
+      MAX_UNPAID_BOOKINGS,
     ).map(toBlockResponse),
   };
 }
@@ -132,7 +132,7 @@ export async function buildDashboard(
       online: sumUpcomingSales(db, 'online', scope),
       counter: sumUpcomingSales(db, 'counter', scope),
     },
-    toCollect: summariseUncollected(db, turfs, scope.now),
+    toCollect: summariseUnpaidBalances(db, turfs, scope.now),
     takings,
     occupancy,
   }));

@@ -36,7 +36,7 @@ export const FROM_SALES = {
 
 const TAKINGS_COLUMNS = {online: 'amount', counter: 'paid_amount'};
 
-const FROM_UNCOLLECTED = `
+const FROM_UNPAID_BOOKINGS = `
   FROM json_each(?) AS today CROSS JOIN blocks ON turf_id = today.key AND grid_day <= today.value
   WHERE paid_amount < amount AND cancelled_at IS NULL`;
 
@@ -81,31 +81,31 @@ export function listBookedTimes(
 }
 
 /** `todayByTurfId` holds each turf's current grid day. */
-export function sumUncollected(
+export function sumUnpaidBalances(
   db: Database,
   todayByTurfId: Record<string, number>,
 ): Totals {
   return db.get(
-    `SELECT count(*) AS count, total(amount - paid_amount) AS amount ${FROM_UNCOLLECTED}`,
+    `SELECT count(*) AS count, total(amount - paid_amount) AS amount ${FROM_UNPAID_BOOKINGS}`,
     JSON.stringify(todayByTurfId),
   ) as Totals;
 }
 
-export function listOldestUncollected(
+export function listOldestUnpaidBookings(
   db: Database,
   todayByTurfId: Record<string, number>,
   limit: number,
 ): BlockRecord[] {
   return db.all(
     buildBlocksQuery(
-      `SELECT blocks.id ${FROM_UNCOLLECTED} ORDER BY grid_day, start_at LIMIT ?`,
+      `SELECT blocks.id ${FROM_UNPAID_BOOKINGS} ORDER BY grid_day, start_at LIMIT ?`,
     ),
     JSON.stringify(todayByTurfId),
     limit,
   );
 }
 
-export function sumCounterMoney(
+export function sumCounterPayments(
   db: Database,
   turfId: string,
   filter: ReportFilter,

@@ -5,7 +5,7 @@ import type {Handlers} from '../http/handler';
 import {buildPayoutsCsv} from '../payouts/csv';
 import {getPayoutPage} from '../payouts/lines';
 import type {PayoutFilter} from '../payouts/queries';
-import {sumOwnerMoney} from '../payouts/totals';
+import {calculatePayoutTotals} from '../payouts/totals';
 import {buildDashboard} from './dashboard';
 
 function buildPayoutFilter(
@@ -26,7 +26,7 @@ export const ownerReportHandlers: Handlers<typeof ownerReportRoutes> = {
 
   async listPayouts({db, clock}, {caller, query}) {
     const filter = buildPayoutFilter(caller.id, query, clock.now());
-    const totals = await sumOwnerMoney(db, filter);
+    const totals = await calculatePayoutTotals(db, filter);
     return {...totals, ...getPayoutPage(db, filter, query)};
   },
 

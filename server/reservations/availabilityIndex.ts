@@ -70,7 +70,7 @@ export function listEntryReservations(
   interval: Interval,
   now: number,
 ): Reservation[] {
-  return getSnapshot(db, entry, now).listOverlapping(interval);
+  return getSnapshot(db, entry, now).listOverlappingReservations(interval);
 }
 
 /** Loads everything at start-up, so that no request waits for it. */

@@ -8,7 +8,7 @@ const FROM_LIVE_RESERVATIONS = `
     AND (expires_at IS NULL OR expires_at > :now)
   ORDER BY start_at`;
 
-/** Reservations that overlap `interval`, in start order. A lapsed hold is not one. */
+/** Reservations that overlap `interval`, in start order, without expired holds. */
 export function listReservations(
   db: Database,
   turfId: string,

@@ -5,12 +5,12 @@ import {findFirstIndex} from '../binarySearch';
 import type {Database} from '../db/database';
 import {listUnfinishedReservations} from './queries';
 
-const NUMBERS_PER_RESERVATION = 4;
+const VALUES_PER_RESERVATION = 4;
 
 /** One turf's unfinished reservations, packed so that those of every turf fit in memory. */
 export class ReservationSnapshot {
   /** For each reservation, in start order: start, end, pitch index, and 1 if it is a hold. */
-  private readonly numbers: Float64Array;
+  private readonly packedValues: Float64Array;
   private firstHoldExpiry = Infinity;
   private longestDurationMs = 0;
 
@@ -18,17 +18,17 @@ export class ReservationSnapshot {
     db: Database,
     turfId: string,
     private readonly pitches: Pitch[],
-    private readonly takenAt: number,
+    private readonly createdAt: number,
   ) {
-    const numbers: number[] = [];
+    const packedValues: number[] = [];
     for (const [start, end, pitchId, expiresAt] of listUnfinishedReservations(
       db,
       turfId,
-      takenAt,
+      createdAt,
     )) {
       const pitchIndex = pitches.findIndex(({id}) => id === pitchId);
       if (pitchIndex !== -1) {
-        numbers.push(start, end, pitchIndex, Number(expiresAt !== null));
+        packedValues.push(start, end, pitchIndex, Number(expiresAt !== null));
       }
       this.longestDurationMs = Math.max(this.longestDurationMs, end - start);
       this.firstHoldExpiry = Math.min(
@@ -36,32 +36,34 @@ export class ReservationSnapshot {
         expiresAt ?? Infinity,
       );
     }
-    this.numbers = new Float64Array(numbers);
+    this.packedValues = new Float64Array(packedValues);
   }
 
-  /** False once one of its holds has lapsed, which needs no write to the database. */
+  /** False once one of its holds has expired, which needs no write to the database. */
   isValidAt(now: number): boolean {
-    return now >= this.takenAt && now < this.firstHoldExpiry;
+    return now >= this.createdAt && now < this.firstHoldExpiry;
   }
 
-  listOverlapping(interval: Interval): Reservation[] {
-    const {numbers, pitches} = this;
+  listOverlappingReservations(interval: Interval): Reservation[] {
+    const {packedValues, pitches} = this;
     const earliestStart = interval.start - this.longestDurationMs;
     const skippedCount = findFirstIndex(
-      numbers.length / NUMBERS_PER_RESERVATION,
-      count => numbers[count * NUMBERS_PER_RESERVATION]! > earliestStart,
+      packedValues.length / VALUES_PER_RESERVATION,
+      reservationIndex =>
+        packedValues[reservationIndex * VALUES_PER_RESERVATION]! >
+        earliestStart,
     );
     const reservations: Reservation[] = [];
     for (
-      let index = skippedCount * NUMBERS_PER_RESERVATION;
-      index < numbers.length && numbers[index]! < interval.end;
-      index += NUMBERS_PER_RESERVATION
+      let index = skippedCount * VALUES_PER_RESERVATION;
+      index < packedValues.length && packedValues[index]! < interval.end;
+      index += VALUES_PER_RESERVATION
     ) {
-      const end = numbers[index + 1]!;
+      const end = packedValues[index + 1]!;
       if (end > interval.start) {
-        const pitchId = pitches[numbers[index + 2]!]!.id;
-        const status = numbers[index + 3] ? 'held' : 'booked';
-        reservations.push({pitchId, start: numbers[index]!, end, status});
+        const pitchId = pitches[packedValues[index + 2]!]!.id;
+        const status = packedValues[index + 3] ? 'held' : 'booked';
+        reservations.push({pitchId, start: packedValues[index]!, end, status});
       }
     }
     return reservations;

@@ -117,11 +117,11 @@ function getNextPopularStart(instant: number): number {
 export function listSuggestedRuns(
   search: RunSearch,
   from: number,
-  count: number,
+  runCount: number,
 ): FreeRun[] {
   const runs: FreeRun[] = [];
   let start = from;
-  while (runs.length < count) {
+  while (runs.length < runCount) {
     const run = findFirstRun(search, {
       start,
       end: from + SUGGESTION_HORIZON_MS,

@@ -8,24 +8,32 @@ import {
   type FreeRun,
   type RunSearch,
 } from './freeRuns';
-import {listCandidates, visitInSlices, type Circle} from './scans';
+import {listCandidates, visitItemsInBatches, type Circle} from './scans';
 
 const NEAREST_RUN_COUNT = 6;
 const ALTERNATIVE_COUNT = 4;
 const MAX_ALTERNATIVE_OFFSET_MS = 2 * DAY_MS;
 const FIRST_NEAREST_SPAN_MS = 3 * HOUR_MS;
+const SPAN_GROWTH_FACTOR = 4;
 
-/** The slot starts less than `maxOffsetMs` from `near`, nearest first and the earlier one on a tie. */
+/** The slot starts less than `maxOffsetMs` from `targetStart`, nearest first and the earlier one on a tie. */
 function* iterateNearestStarts(
   search: RunSearch,
-  near: number,
+  targetStart: number,
   maxOffsetMs: number,
 ): Generator<number> {
-  const getOffset = (start: number): number => Math.abs(start - near);
+  const getOffset = (start: number): number => Math.abs(start - targetStart);
   let innerMs = 0;
   while (innerMs < maxOffsetMs) {
-    const outerMs = Math.min(maxOffsetMs, 4 * innerMs || FIRST_NEAREST_SPAN_MS);
-    const window = {start: near - outerMs + 1, end: near + outerMs};
+    const spanMs = Math.max(
+      FIRST_NEAREST_SPAN_MS,
+      SPAN_GROWTH_FACTOR * innerMs,
+    );
+    const outerMs = Math.min(maxOffsetMs, spanMs);
+    const window = {
+      start: targetStart - outerMs + 1,
+      end: targetStart + outerMs,
+    };
     yield* [...iterateSlotStarts(search, window)]
       .filter(start => getOffset(start) >= innerMs)
       .sort((first, second) => getOffset(first) - getOffset(second));
@@ -40,15 +48,21 @@ export function listNearestRuns(
 ): FreeRun[] {
   // The last day's grid can run into the day after it.
   const latestStart = getLastBookableDayStart(search.now) + 2 * DAY_MS;
-  const near = Math.min(Math.max(requestedStart, search.now), latestStart);
+  const targetStart = Math.min(
+    Math.max(requestedStart, search.now),
+    latestStart,
+  );
   const runs: FreeRun[] = [];
   for (const start of iterateNearestStarts(
     search,
-    near,
+    targetStart,
     latestStart - search.now,
   )) {
     const run = findRunAt(search, start);
-    if (run && runs.push(run) === NEAREST_RUN_COUNT) {
+    if (run) {
+      runs.push(run);
+    }
+    if (runs.length === NEAREST_RUN_COUNT) {
       break;
     }
   }
@@ -66,7 +80,7 @@ export async function listAlternativeStarts(
   const getOffset = (start: number): number => Math.abs(start - requestedStart);
   let maxOffsetMs = MAX_ALTERNATIVE_OFFSET_MS;
 
-  await visitInSlices(listCandidates(index, circle), ({entry}) => {
+  await visitItemsInBatches(listCandidates(index, circle), ({entry}) => {
     if (!matchesFilter(filter, entry)) {
       return;
     }

@@ -2,7 +2,7 @@ import type {TurfPin} from '../../domain/api/search';
 import type {Bounds} from '../../domain/rules/geo';
 import type {TurfIndex} from '../turfs/turfIndex';
 import {findOffer, matchesFilter, type TurfFilter} from './filters';
-import {listPointsInBounds, visitInSlices} from './scans';
+import {listPointsInBounds, visitItemsInBatches} from './scans';
 
 export async function listPins(
   index: TurfIndex,
@@ -10,12 +10,15 @@ export async function listPins(
   bounds: Bounds,
 ): Promise<TurfPin[]> {
   const pins: TurfPin[] = [];
-  await visitInSlices(listPointsInBounds(index, bounds), ({item: entry}) => {
-    const offer = matchesFilter(filter, entry) && findOffer(filter, entry);
-    if (offer) {
-      const {id, name, lat, lng} = entry.turf;
-      pins.push({id, name, lat, lng, amount: offer.amount});
-    }
-  });
+  await visitItemsInBatches(
+    listPointsInBounds(index, bounds),
+    ({item: entry}) => {
+      const offer = matchesFilter(filter, entry) && findOffer(filter, entry);
+      if (offer) {
+        const {id, name, lat, lng} = entry.turf;
+        pins.push({id, name, lat, lng, amount: offer.amount});
+      }
+    },
+  );
   return pins;
 }

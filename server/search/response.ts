@@ -26,14 +26,14 @@ export function toFreeTimeResponse({
 function listCardTimes(
   filter: TurfFilter,
   {entry, run}: SearchResult,
-  count: number,
+  freeTimeCount: number,
 ): FreeTime[] | undefined {
-  if (count === 0 || entry.turf.ownerId === filter.callerId) {
+  if (freeTimeCount === 0 || entry.turf.ownerId === filter.callerId) {
     return undefined;
   }
   const sport = run?.sport ?? filter.sport ?? entry.turf.sports[0];
   const search = createRunSearch(filter, entry, sport);
-  return listSuggestedRuns(search, run?.start ?? filter.now, count).map(
+  return listSuggestedRuns(search, run?.start ?? filter.now, freeTimeCount).map(
     toFreeTimeResponse,
   );
 }

@@ -12,7 +12,7 @@ import type {IndexedTurf, TurfIndex} from '../turfs/turfIndex';
 const FIRST_RING_WIDTH_KM = 0.6;
 const SPARSE_RING_SIZE = 10;
 const KEY_BATCH_SIZE = 32;
-const VISITS_PER_TURN = 250;
+const VISITS_PER_BATCH = 250;
 
 export type Circle = Pick<AreaFilters, 'lat' | 'lng' | 'radiusKm'>;
 
@@ -52,7 +52,7 @@ export function listCandidates(index: TurfIndex, circle: Circle): Candidate[] {
 }
 
 /** The turfs in `circle` beyond `fromKm`, nearest first, found ring by ring. */
-export function* iterateByDistance(
+export function* iterateCandidatesByDistance(
   index: TurfIndex,
   circle: Circle,
   fromKm: number,
@@ -65,7 +65,7 @@ export function* iterateByDistance(
     const outerKm = Math.min(innerKm + widthKm, circle.radiusKm);
     const bounds = getCircleBounds(circle, outerKm);
     const newPoints = listPointsInBounds(index, bounds, scannedBounds);
-    // Turfs in the corners of the bounds wait for a later ring.
+    // Turfs in the corners of the bounds are kept for a later ring.
     candidates = candidates
       .concat(toCandidates(newPoints, circle))
       .filter(({distanceKm}) => distanceKm > innerKm);
@@ -80,7 +80,7 @@ export function* iterateByDistance(
 }
 
 /** The turfs in `circle` whose key in `list` is at least `minKey`, in key order. Keys must be integers. */
-export function* iterateByKey(
+export function* iterateCandidatesByKey(
   list: SortedPointList<IndexedTurf>,
   circle: Circle,
   minKey: number,
@@ -98,7 +98,7 @@ export function* iterateByKey(
 }
 
 /** Calls `visitItem` until it returns false. A long scan pauses, so that it does not delay other requests. */
-export async function visitInSlices<Item>(
+export async function visitItemsInBatches<Item>(
   items: Iterable<Item>,
   visitItem: (item: Item) => boolean | void,
 ): Promise<void> {
@@ -107,7 +107,7 @@ export async function visitInSlices<Item>(
     if (visitItem(item) === false) {
       return;
     }
-    if (++visitCount % VISITS_PER_TURN === 0) {
+    if (++visitCount % VISITS_PER_BATCH === 0) {
       await yieldToEventLoop();
     }
   }

@@ -7,9 +7,9 @@ import type {TurfIndex} from '../turfs/turfIndex';
 import {findOffer, matchesFilter, type TurfFilter} from './filters';
 import type {FreeRun} from './freeRuns';
 import {
-  iterateByDistance,
-  iterateByKey,
-  visitInSlices,
+  iterateCandidatesByDistance,
+  iterateCandidatesByKey,
+  visitItemsInBatches,
   type Candidate,
 } from './scans';
 
@@ -47,20 +47,20 @@ function planScan(
   if (query.sort === 'distance') {
     const fromKm = (cursorRank - 1) / METRES_PER_KM;
     return {
-      candidates: iterateByDistance(index, query, fromKm),
+      candidates: iterateCandidatesByDistance(index, query, fromKm),
       getMinRank: getDistanceMetres,
     };
   }
   if (query.sort === 'rating') {
     return {
-      candidates: iterateByKey(index.byRatingRank, query, cursorRank),
+      candidates: iterateCandidatesByKey(index.byRatingRank, query, cursorRank),
       getMinRank: ({entry}) => entry.ratingRank,
     };
   }
   const hourCount =
     filter.dayStart === undefined ? 1 : filter.durationMs / HOUR_MS;
   return {
-    candidates: iterateByKey(index.byLowestHourlyPrice, query, 0),
+    candidates: iterateCandidatesByKey(index.byLowestHourlyPrice, query, 0),
     // One rupee lower, because an amount is rounded.
     getMinRank: ({entry}) =>
       entry.lowestHourlyPrice * hourCount - PAISE_PER_RUPEE,
@@ -78,7 +78,7 @@ export async function searchTurfs(
   const results: SearchResult[] = [];
   const {candidates, getMinRank} = planScan(index, filter, query, cursorKey);
 
-  await visitInSlices(candidates, candidate => {
+  await visitItemsInBatches(candidates, candidate => {
     const minRank = getMinRank(candidate);
     const maxRank = results[query.limit]?.sortKey[0] ?? Infinity;
     if (minRank > maxRank) {

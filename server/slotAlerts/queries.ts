@@ -16,7 +16,7 @@ const SELECT_ALERTS = `
   FROM slot_alerts`;
 
 /** Soonest first. */
-export function listWaitingAlerts(
+export function listPendingAlerts(
   db: Database,
   playerId: string,
   now: number,

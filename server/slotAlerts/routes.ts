@@ -1,7 +1,7 @@
 import type {slotAlertRoutes} from '../../domain/api/slotAlerts';
 import type {Handlers} from '../http/handler';
 import {mapPage, slicePage} from '../http/paging';
-import {listWaitingAlerts} from './queries';
+import {listPendingAlerts} from './queries';
 import {toSlotAlertResponse} from './response';
 import {createSlotAlert, deleteSlotAlert} from './slotAlerts';
 
@@ -13,7 +13,7 @@ export const slotAlertHandlers: Handlers<typeof slotAlertRoutes> = {
 
   listSlotAlerts: ({db, clock}, {caller, query}) =>
     mapPage(
-      slicePage(listWaitingAlerts(db, caller.id, clock.now()), query),
+      slicePage(listPendingAlerts(db, caller.id, clock.now()), query),
       toSlotAlertResponse,
     ),
 

@@ -22,7 +22,7 @@ import {
   deleteAlertRow,
   insertAlert,
   listDueAlerts,
-  listWaitingAlerts,
+  listPendingAlerts,
   markAlertChecked,
   type SlotAlertRecord,
 } from './queries';
@@ -42,8 +42,8 @@ export function createSlotAlert(
   request: RunRequest & {turfId: string},
 ): SlotAlertRecord {
   const {db, clock} = context;
-  const waitingAlerts = listWaitingAlerts(db, playerId, clock.now());
-  const existingAlert = waitingAlerts.find(alert => isSameRun(alert, request));
+  const pendingAlerts = listPendingAlerts(db, playerId, clock.now());
+  const existingAlert = pendingAlerts.find(alert => isSameRun(alert, request));
   if (existingAlert) {
     return existingAlert;
   }
@@ -58,7 +58,7 @@ export function createSlotAlert(
   if (quote !== 'slot_taken') {
     throw createRejectionError(quote);
   }
-  if (waitingAlerts.length >= LIMITS.maxSlotAlerts) {
+  if (pendingAlerts.length >= LIMITS.maxSlotAlerts) {
     throw new ApiError(
       'too_many_alerts',
       `A player can have at most ${LIMITS.maxSlotAlerts} slot alerts`,

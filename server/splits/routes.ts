@@ -3,7 +3,7 @@ import {getPlayerBooking} from '../bookings/access';
 import type {Handlers} from '../http/handler';
 import {deleteSplit, findSplitByBooking, getSplitDefaults} from './queries';
 import {toSplitResponse} from './response';
-import {markShare, saveSplit} from './splits';
+import {updateSharePayment, saveSplit} from './splits';
 
 export const splitHandlers: Handlers<typeof splitRoutes> = {
   saveSplit: (context, {caller, params, body}) =>
@@ -29,7 +29,12 @@ export const splitHandlers: Handlers<typeof splitRoutes> = {
   updateShare: (context, {caller, params, body}) =>
     context.db.write(() => {
       const booking = getPlayerBooking(context, caller.id, params.id);
-      const split = markShare(context, booking, params.index, body.paid);
+      const split = updateSharePayment(
+        context,
+        booking,
+        params.index,
+        body.paid,
+      );
       return toSplitResponse(context, booking, split);
     }),
 

@@ -2,7 +2,7 @@ import {randomBytes} from 'node:crypto';
 import {isBooked} from '../../domain/rules/booking';
 import {
   buildShares,
-  carryPaidMarks,
+  transferPaidAmounts,
   fillBlankNames,
   getSplitExpiry,
   ORGANISER_SHARE_INDEX,
@@ -33,7 +33,7 @@ interface SplitRequest {
   upiId: string;
 }
 
-function assertSplittable(booking: BookingRecord, now: number): void {
+function assertBookingSplittable(booking: BookingRecord, now: number): void {
   if (!isBooked(booking.status)) {
     throw new ApiError(
       'not_confirmed',
@@ -56,7 +56,7 @@ export function saveSplit(
   {organiserId, players, upiId}: SplitRequest,
 ): SplitRecord {
   const now = clock.now();
-  assertSplittable(booking, now);
+  assertBookingSplittable(booking, now);
   const previous = findSplitByBooking(db, booking.id, now);
   const hasNames = Array.isArray(players);
   const names = fillBlankNames(
@@ -73,7 +73,7 @@ export function saveSplit(
     organiserId,
     token: previous?.token ?? randomBytes(TOKEN_BYTES).toString('hex'),
     upiId,
-    players: carryPaidMarks(previous?.players ?? [], names),
+    players: transferPaidAmounts(previous?.players ?? [], names),
   };
   upsertSplit(db, split);
   saveSplitDefaults(db, organiserId, {
@@ -83,7 +83,7 @@ export function saveSplit(
   return split;
 }
 
-export function markShare(
+export function updateSharePayment(
   {db, clock}: DataContext,
   booking: BookingRecord,
   index: number,

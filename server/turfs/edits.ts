@@ -34,7 +34,7 @@ function resolvePhotoIds(photoUrls: string[], storedIds: string[]): string[] {
   return [...new Set(photoIds)];
 }
 
-/** Bands in `edit` follow their pitch to its assigned id. Stored bands go with a removed pitch. */
+/** Maps the `pitchId` of each band in `edit` to its assigned id. Drops the stored bands of a removed pitch. */
 function resolvePriceBands(
   edit: TurfEdit,
   storedBands: PriceBand[],
@@ -92,7 +92,7 @@ function assertValidTurf(
   assertNoFieldErrors(errors);
 }
 
-/** Returns `stored` with `edit` applied, or throws when the result breaks a rule. */
+/** Returns `stored` with `edit` applied, or throws when the result is invalid. */
 export function applyTurfEdit(
   {db, clock}: DataContext,
   stored: TurfRecord,

@@ -14,7 +14,7 @@ const PITCH_MATCHERS: PitchMatcher[] = [
     (!input.id || stored.isReserved === 1) &&
     input.name.toLowerCase() === stored.name.toLowerCase(),
   // A new pitch may be a removed one under another name. Taking over its id keeps its
-  // reservations in force, so the same ground cannot be sold twice.
+  // reservations, so the same physical pitch cannot be booked twice.
   (_input, stored) => stored.isReserved === 1,
 ];
 

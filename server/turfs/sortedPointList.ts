@@ -59,13 +59,17 @@ export class SortedPointList<Item extends Coordinates> {
     );
   }
 
-  /** The next `count` items inside `bounds` with a key above `key`, and any that tie with the last. */
-  listBatchAfter(bounds: Bounds, key: number, count: number): Point<Item>[] {
+  /** The next `itemCount` items inside `bounds` with a key above `key`, and any that tie with the last. */
+  listBatchAfter(
+    bounds: Bounds,
+    key: number,
+    itemCount: number,
+  ): Point<Item>[] {
     return this.scanRange(
       bounds,
       this.countKeysUpTo(key),
       this.keys.length,
-      count,
+      itemCount,
     );
   }
 
@@ -73,13 +77,13 @@ export class SortedPointList<Item extends Coordinates> {
     bounds: Bounds,
     startIndex: number,
     endIndex: number,
-    count: number,
+    itemCount: number,
     excludedBounds?: Bounds,
   ): Point<Item>[] {
     const {items, keys, lats, lngs} = this;
     const matches: Point<Item>[] = [];
     for (let index = startIndex; index < endIndex; index++) {
-      if (matches.length >= count && keys[index] !== keys[index - 1]) {
+      if (matches.length >= itemCount && keys[index] !== keys[index - 1]) {
         break;
       }
       const lat = lats[index]!;

@@ -40,9 +40,8 @@ export function listStrandedBookings(
   const isUnpublished =
     previous.status === 'published' && turf.status !== 'published';
   const isStranded = (game: Game): boolean =>
-    [isOpenForGame, hasPitchForGame].some(
-      isMet => isMet(previous, game) && !isMet(turf, game),
-    );
+    (isOpenForGame(previous, game) && !isOpenForGame(turf, game)) ||
+    (hasPitchForGame(previous, game) && !hasPitchForGame(turf, game));
   return {
     strandedBookings: listUnfinishedBookings(db, turf.id, now)
       .filter(

@@ -6,7 +6,7 @@ export interface GatewayAttempt {
   amount: number;
 }
 
-/** `rejected`: the gateway refused the request as invalid and created no refund. */
+/** `rejected`: the gateway rejected the request as invalid and created no refund. */
 export type RefundOutcome = 'pending' | 'processed' | 'failed' | 'rejected';
 
 export type GatewayEvent =

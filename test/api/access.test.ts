@@ -15,12 +15,12 @@ import {
 import {startTestServer} from '../support/server';
 import {DEFAULT_TURF} from '../support/serverActions';
 
-type CallerName = 'nobody' | keyof RouteFixture['users'];
+type CallerName = 'anonymous' | keyof RouteFixture['users'];
 type Audience = keyof typeof ROUTES_BY_AUDIENCE;
 
 /** Stated here a second time, so that a wrong `access` in the routes table fails a test. */
 const ROUTES_BY_AUDIENCE = {
-  anyone: ['getHealth', 'requestOtp', 'verifyOtp', 'refreshSession', 'signOut'],
+  public: ['getHealth', 'requestOtp', 'verifyOtp', 'refreshSession', 'signOut'],
   gateway: ['receivePaymentEvent'],
   anyUser: [
     'getMe',
@@ -57,7 +57,7 @@ const ROUTES_BY_AUDIENCE = {
     'listPayouts',
     'exportPayouts',
   ],
-  itsPlayer: [
+  resourcePlayer: [
     'getBooking',
     'updateBooking',
     'moveBooking',
@@ -73,8 +73,8 @@ const ROUTES_BY_AUDIENCE = {
     'deleteReview',
     'updateNotification',
   ],
-  itsPlayerOrOwner: ['cancelBooking'],
-  itsOwner: [
+  resourcePlayerOrOwner: ['cancelBooking'],
+  resourceOwner: [
     'getOwnerTurf',
     'updateTurf',
     'deleteTurf',
@@ -93,28 +93,28 @@ const ROUTES_BY_AUDIENCE = {
 
 const ACCESS_RULES: Record<
   Audience,
-  {refused: Partial<Record<CallerName, number>>; allowed: CallerName[]}
+  {rejected: Partial<Record<CallerName, number>>; allowed: CallerName[]}
 > = {
-  anyone: {refused: {}, allowed: ['nobody']},
-  gateway: {refused: {nobody: 401, player: 401, owner: 401}, allowed: []},
+  public: {rejected: {}, allowed: ['anonymous']},
+  gateway: {rejected: {anonymous: 401, player: 401, owner: 401}, allowed: []},
   anyUser: {
-    refused: {nobody: 401},
+    rejected: {anonymous: 401},
     allowed: ['otherPlayer', 'otherOwner', 'player', 'owner'],
   },
   anyOwner: {
-    refused: {nobody: 401, otherPlayer: 403},
+    rejected: {anonymous: 401, otherPlayer: 403},
     allowed: ['otherOwner', 'owner'],
   },
-  itsPlayer: {
-    refused: {nobody: 401, otherPlayer: 404, otherOwner: 404, owner: 404},
+  resourcePlayer: {
+    rejected: {anonymous: 401, otherPlayer: 404, otherOwner: 404, owner: 404},
     allowed: ['player'],
   },
-  itsPlayerOrOwner: {
-    refused: {nobody: 401, otherPlayer: 404, otherOwner: 404},
+  resourcePlayerOrOwner: {
+    rejected: {anonymous: 401, otherPlayer: 404, otherOwner: 404},
     allowed: ['player', 'owner'],
   },
-  itsOwner: {
-    refused: {nobody: 401, otherPlayer: 403, otherOwner: 404, player: 403},
+  resourceOwner: {
+    rejected: {anonymous: 401, otherPlayer: 403, otherOwner: 404, player: 403},
     allowed: ['owner'],
   },
 };
@@ -126,40 +126,55 @@ const CASES = Object.entries(ROUTES_BY_AUDIENCE).flatMap(([audience, names]) =>
   names.map(name => ({name, ...ACCESS_RULES[audience as Audience]})),
 );
 
-/** Sends the route's valid request as each refused caller, and then as each allowed one. */
-async function tryRoute({name, refused, allowed}: (typeof CASES)[number]) {
+/** Sends the route's valid request as each rejected caller, and then as each allowed one. */
+async function sendRequestsForRoute({
+  name,
+  rejected,
+  allowed,
+}: (typeof CASES)[number]) {
   const server = await startTestServer({isManual: true});
   const fixture = await createRouteFixture(server);
   const countWrites = () => server.db.getNumber('SELECT total_changes()');
 
-  async function sendAs(callerNames: CallerName[]) {
-    const replies: (ApiResponse & {callerName: CallerName})[] = [];
+  async function sendRequestsAs(callerNames: CallerName[]) {
+    const responses: (ApiResponse & {callerName: CallerName})[] = [];
     for (const callerName of callerNames) {
       const client =
-        callerName === 'nobody' ? server.anonymous : fixture.users[callerName];
-      const reply = await sendRouteRequest(
+        callerName === 'anonymous'
+          ? server.anonymous
+          : fixture.users[callerName];
+      const response = await sendRouteRequest(
         client,
         name,
         buildValidRequests(fixture)[name],
       );
-      replies.push({...reply, callerName});
+      responses.push({...response, callerName});
     }
-    return replies;
+    return responses;
   }
 
   const initialWriteCount = countWrites();
-  const refusals = await sendAs(Object.keys(refused) as CallerName[]);
-  const refusalWriteCount = countWrites() - initialWriteCount;
-  const replies = await sendAs(
+  const rejections = await sendRequestsAs(
+    Object.keys(rejected) as CallerName[],
+  );
+  const rejectionWriteCount = countWrites() - initialWriteCount;
+  const responses = await sendRequestsAs(
     SINGLE_CALLER_ROUTES.includes(name) ? allowed.slice(0, 1) : allowed,
   );
   await server.close();
-  return {fixture, refusals, refusalWriteCount, replies};
+  return {fixture, rejections, rejectionWriteCount, responses};
 }
 
-/** What must not be in a reply to `callerName`. The owner hosts the player and the counter customer. */
+/** What must not be in a response to `callerName`. The owner hosts the player and the counter customer. */
 function listPrivateValues(
-  {users, booking, playedBooking, draft, slotAlert, notification}: RouteFixture,
+  {
+    users,
+    booking,
+    completedBooking,
+    draft,
+    slotAlert,
+    notification,
+  }: RouteFixture,
   callerName: CallerName,
 ) {
   const readersByValue: Record<string, CallerName[]> = {
@@ -169,7 +184,7 @@ function listPrivateValues(
     [users.otherOwner.phone.slice(3)]: ['otherOwner'],
     [CUSTOMER_PHONE.slice(3)]: ['owner'],
     [booking.code]: ['player', 'owner'],
-    [playedBooking.code]: ['player', 'owner'],
+    [completedBooking.code]: ['player', 'owner'],
     [slotAlert.id]: ['player'],
     [notification.id]: ['player'],
     [draft.id]: ['owner'],
@@ -187,30 +202,30 @@ test('every route has exactly one audience', () => {
 
 describe.each(CASES)('$name', routeCase => {
   const route: Route = routes[routeCase.name];
-  let result: Awaited<ReturnType<typeof tryRoute>>;
+  let result: Awaited<ReturnType<typeof sendRequestsForRoute>>;
 
   beforeAll(async () => {
-    result = await tryRoute(routeCase);
+    result = await sendRequestsForRoute(routeCase);
   });
 
-  test('refuses everyone outside its audience and writes nothing', () => {
-    const statuses = result.refusals.map(({callerName, status}) => [
+  test('rejects everyone outside its audience and writes nothing', () => {
+    const statuses = result.rejections.map(({callerName, status}) => [
       callerName,
       status,
     ]);
-    expect(Object.fromEntries(statuses)).toEqual(routeCase.refused);
-    expect(result.refusalWriteCount).toBe(0);
+    expect(Object.fromEntries(statuses)).toEqual(routeCase.rejected);
+    expect(result.rejectionWriteCount).toBe(0);
   });
 
-  test('answers its audience with the declared status and schema', () => {
-    for (const {status, body} of result.replies) {
+  test('responds to its audience with the declared status and schema', () => {
+    for (const {status, body} of result.responses) {
       expect(body).toEqual(parseResponseBody(routeCase.name, body));
       expect(status).toBe(route.response ? (route.status ?? 200) : 204);
     }
   });
 
-  test("shows nobody else's phone number, booking code or private row", () => {
-    for (const {callerName, body} of result.replies) {
+  test("shows no other user's phone number, booking code or private row", () => {
+    for (const {callerName, body} of result.responses) {
       for (const value of listPrivateValues(result.fixture, callerName)) {
         expect(JSON.stringify(body)).not.toContain(value);
       }

@@ -16,7 +16,7 @@ import {setUpServer} from '../support/serverFixture';
 
 const RUN_OPTIONS = {seed: 1, numRuns: 40};
 
-const ODD_TEXTS = [
+const EDGE_CASE_TEXTS = [
   '',
   ' ',
   '\u0000',
@@ -50,10 +50,21 @@ const ODD_TEXTS = [
   '9007199254740991_0',
   '9007199254740991_0_0',
 ];
-const ODD_NUMBERS = [0, -1, 1, 0.5, 5e-324, 90, -180, 2 ** 31, 2 ** 53, 1e308];
+const EDGE_CASE_NUMBERS = [
+  0,
+  -1,
+  1,
+  0.5,
+  5e-324,
+  90,
+  -180,
+  2 ** 31,
+  2 ** 53,
+  1e308,
+];
 
 const anyText = fc.oneof(
-  fc.constantFrom(...ODD_TEXTS),
+  fc.constantFrom(...EDGE_CASE_TEXTS),
   fc.string({unit: 'binary'}),
 );
 const anyValue = fc.oneof(
@@ -61,7 +72,7 @@ const anyValue = fc.oneof(
   {
     weight: 2,
     arbitrary: fc.constantFrom<unknown>(
-      ...ODD_NUMBERS,
+      ...EDGE_CASE_NUMBERS,
       undefined,
       null,
       true,
@@ -116,18 +127,18 @@ const ROUTE_NAMES_WITH_INPUT = (Object.entries(routes) as [RouteName, Route][])
   .map(([name]) => name);
 
 test.each(ROUTE_NAMES_WITH_INPUT)(
-  '%s answers a mutated request with its schema or a 4xx error',
+  '%s responds to a mutated request with its schema or a 4xx error',
   async name => {
     const {request, caller} = await setUpRoute(name);
     const property = fc.asyncProperty(
       generateMutation(request),
       async mutated => {
-        const reply = await sendRouteRequest(caller, name, mutated);
-        if (reply.status >= 300) {
-          expectClientError(reply);
+        const response = await sendRouteRequest(caller, name, mutated);
+        if (response.status >= 300) {
+          expectClientError(response);
         } else if (mutated.params === request.params) {
           // An empty path parameter can select another route.
-          expect(reply.body).toEqual(parseResponseBody(name, reply.body));
+          expect(response.body).toEqual(parseResponseBody(name, response.body));
         }
       },
     );
@@ -226,7 +237,7 @@ test('the split page and its calendar file render any stored names', async () =>
   await fc.assert(property, RUN_OPTIONS);
 });
 
-test('no path or header makes a public page answer 5xx', async () => {
+test('no path or header makes a public page respond with 5xx', async () => {
   const {server, split} = await createRouteFixture(
     await setUpServer({webDirectory: resolve('public')}),
   );

@@ -45,7 +45,7 @@ test('a block of one pitch leaves the other bookable', async () => {
   });
 });
 
-test('a block over a live hold, a booking or a block is refused', async () => {
+test('a block over a live hold, a booking or a block is rejected', async () => {
   const {server, owner, turf, player} = await setUpVenue();
   await getBody(requestHold(player, turf, buildRange('10:00', '11:00')));
   await bookSlots(server, player, turf, buildRange('13:00', '14:00'));
@@ -62,7 +62,7 @@ test('a block over a live hold, a booking or a block is refused', async () => {
   }
 });
 
-test('a block replaces a lapsed hold before the expiry job runs', async () => {
+test('a block replaces an expired hold before the expiry job runs', async () => {
   const {server, owner, turf, player} = await setUpVenue();
   await getBody(requestHold(player, turf, EVENING));
   server.clock.advance(10 * MINUTE_MS);
@@ -108,7 +108,7 @@ test.each([
   ['an unknown pitch', {pitchId: 'east'}, '422 pitch_not_offered'],
   ['more than 366 days', {end: '2028-02-01T00:00:00Z'}, '422 invalid_fields'],
   ['a blank reason', {reason: ' '}, '400 invalid_request'],
-])('a block with %s is refused', async (_description, fields, expected) => {
+])('a block with %s is rejected', async (_description, fields, expected) => {
   const {owner, turf} = await setUpVenue();
 
   expect(
@@ -134,7 +134,7 @@ test('a retry with the same id returns the same block', async () => {
   expect(await getBody(requestBlock(owner, turf, fields))).toEqual(block);
 });
 
-test('a repeated id is refused for a different time', async () => {
+test('a repeated id is rejected for a different time', async () => {
   const {owner, turf} = await setUpVenue();
   const id = randomUUID();
   await getBody(requestBlock(owner, turf, {...EVENING, id}));

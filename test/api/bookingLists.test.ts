@@ -30,7 +30,7 @@ test('a booking moves from upcoming to past when it ends', async () => {
   ]).toEqual([[], ['completed']]);
 });
 
-test('a hold that lapsed unpaid is in neither list', async () => {
+test('a hold that expired unpaid is in neither list', async () => {
   const {server, turf, player} = await setUpVenue();
   await getBody(requestHold(player, turf, buildRange('20:00', '21:00')));
   expect(await listStatuses(player, 'upcoming')).toEqual(['held']);
@@ -41,8 +41,8 @@ test('a hold that lapsed unpaid is in neither list', async () => {
   ]).toEqual([[], []]);
 });
 
-describe('a hold that lapses with an order', () => {
-  async function setUpLapsedOrder() {
+describe('a hold that expires with an order', () => {
+  async function setUpExpiredOrder() {
     const {server, turf, player} = await setUpVenue();
     const {orderId} = await startCheckout(
       player,
@@ -55,13 +55,13 @@ describe('a hold that lapses with an order', () => {
   }
 
   test('stays upcoming while its payment is unknown', async () => {
-    const {player} = await setUpLapsedOrder();
+    const {player} = await setUpExpiredOrder();
 
     expect(await listStatuses(player, 'upcoming')).toEqual(['expired']);
   });
 
   test('leaves the list once the order look-up finds no payment', async () => {
-    const {server, player} = await setUpLapsedOrder();
+    const {server, player} = await setUpExpiredOrder();
     server.clock.advance(30 * MINUTE_MS);
     await server.runJobs();
 
@@ -93,7 +93,7 @@ test('paging does not skip bookings that start at the same time', async () => {
   ]);
 });
 
-test('a malformed cursor is refused', async () => {
+test('a malformed cursor is rejected', async () => {
   const {player} = await setUpVenue();
   expect(await getOutcome(player.get('/bookings?cursor=abc'))).toBe(
     '400 invalid_request',

@@ -98,7 +98,7 @@ describe('one counter booking', () => {
     ['paidAmount', {paidAmount: 120_100, paidMethod: 'cash'}],
     ['paidMethod', {paidAmount: 100}],
     ['end', {end: SECOND_EVENING.end}],
-  ])('names %s when it breaks a rule', async (field, fields) => {
+  ])('names %s when it is invalid', async (field, fields) => {
     const {owner, turf} = await setUpVenue();
     const {status, body} = await requestCounterBooking(owner, turf, {
       ...EVENING,
@@ -109,7 +109,7 @@ describe('one counter booking', () => {
     expect(Object.keys(body.error.fields)).toEqual([field]);
   });
 
-  test('is refused for a sport that the turf does not offer', async () => {
+  test('is rejected for a sport that the turf does not offer', async () => {
     const {owner, turf} = await setUpVenue();
 
     expect(
@@ -119,16 +119,16 @@ describe('one counter booking', () => {
     ).toBe('422 sport_not_offered');
   });
 
-  test('has exactly one winner in a race with an online hold', async () => {
+  test('and a concurrent online hold of its slot give exactly one success', async () => {
     const {server, owner, turf} = await setUpVenue();
     for (let hour = 10; hour < 20; hour++) {
       const range = buildRange(`${hour}:00`, `${hour + 1}:00`);
       const player = await signInUser(server);
-      const contenders = [
+      const requestSenders = [
         () => requestCounterBooking(owner, turf, range),
         () => requestHold(player, turf, range),
       ];
-      const ordered = hour % 2 ? contenders : contenders.reverse();
+      const ordered = hour % 2 ? requestSenders : requestSenders.reverse();
       const outcomes = await Promise.all(
         ordered.map(sendRequest => getOutcome(sendRequest())),
       );
@@ -162,7 +162,7 @@ describe('a repeated id', () => {
     expect(items).toMatchObject(Array(3).fill({hasClash: false}));
   });
 
-  test('is refused for a different time', async () => {
+  test('is rejected for a different time', async () => {
     const {owner, turf} = await setUpVenue();
     const id = randomUUID();
     await bookAtCounter(owner, turf, {...EVENING, id});
@@ -198,7 +198,7 @@ describe('weekly repeats', () => {
     ]);
   });
 
-  test('one clash refuses every week', async () => {
+  test('one clash rejects every week', async () => {
     const {owner, turf} = await setUpClashInSecondWeek();
 
     expect(

@@ -46,13 +46,13 @@ test("a move to another day takes its advance to that day's calendar", async () 
 test('a move that overlaps the old time frees the rest of it and reserves the new time', async () => {
   const {player, turf, requestMove} = await setUpCounterBooking();
   await getBody(requestMove(buildRange('19:30', '20:30')));
-  const holdNorth = (start: string, end: string) =>
+  const holdNorthPitch = (start: string, end: string) =>
     getOutcome(
       requestHold(player, turf, {...buildRange(start, end), pitchId: 'north'}),
     );
 
-  expect(await holdNorth('19:00', '19:30')).toBe('201');
-  expect(await holdNorth('20:00', '20:30')).toBe('409 slot_taken');
+  expect(await holdNorthPitch('19:00', '19:30')).toBe('201');
+  expect(await holdNorthPitch('20:00', '20:30')).toBe('409 slot_taken');
 });
 
 test('a move onto a live hold changes nothing', async () => {
@@ -78,7 +78,7 @@ test.each([
   ['an unknown pitch', {pitchId: 'west'}, '422 pitch_not_offered'],
   ['an end before its start', {start: EVENING.end}, '422 invalid_fields'],
   ['more than 24 hours', {end: SATURDAY_EVENING.end}, '422 invalid_fields'],
-])('a move to %s is refused', async (_description, changes, expected) => {
+])('a move to %s is rejected', async (_description, changes, expected) => {
   const {requestMove} = await setUpCounterBooking(CRICKET_ON_SOUTH);
 
   expect(await getOutcome(requestMove(changes))).toBe(expected);

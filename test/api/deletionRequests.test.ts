@@ -147,7 +147,7 @@ describe("an owner's turf", () => {
     );
   });
 
-  test('cannot be published while the request stands', async () => {
+  test('cannot be published while the request is pending', async () => {
     const {owner, turf} = await setUpVenue();
     await getBody(owner.post(PATH));
 

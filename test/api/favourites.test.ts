@@ -51,7 +51,7 @@ test('hides a favourite only while it is unpublished', async () => {
   expect(await listFavouriteIds(player)).toEqual([turf.id]);
 });
 
-test('refuses to save an unknown turf', async () => {
+test('rejects saving an unknown turf', async () => {
   const {player} = await setUpVenue();
   expect(await getOutcome(player.put('/favourites/unknown'))).toBe(
     '404 not_found',

@@ -23,7 +23,7 @@ test('of 20 concurrent holds on one slot, one succeeds', async () => {
   expect(outcomes.sort()).toEqual(['201', ...Array(19).fill('409 slot_taken')]);
 });
 
-test('an overlapping run is refused and an adjacent one is accepted', async () => {
+test('an overlapping run is rejected and an adjacent one is accepted', async () => {
   const {turf, player} = await setUpVenue();
   await getBody(requestHold(player, turf, buildRange('19:00', '20:30')));
   expect(await getOutcome(requestHold(player, turf, EVENING))).toBe(
@@ -69,7 +69,7 @@ test('instants with any offset are returned in UTC', async () => {
   expect(booking).toMatchObject(EVENING);
 });
 
-test('a lapsed hold frees its slot before the job has run', async () => {
+test('an expired hold frees its slot before the job has run', async () => {
   const {server, turf, player} = await setUpVenue();
   const booking = await getBody(requestHold(player, turf, EVENING));
   server.clock.advance(10 * MINUTE_MS);
@@ -79,7 +79,7 @@ test('a lapsed hold frees its slot before the job has run', async () => {
   ).toBe('201');
 });
 
-test('the job stores a lapsed hold as expired', async () => {
+test('the job stores the expired status of a hold', async () => {
   const {server, turf, player} = await setUpVenue();
   await getBody(requestHold(player, turf, EVENING));
   server.clock.advance(10 * MINUTE_MS);
@@ -96,7 +96,7 @@ test('a retry with the same id returns the same booking', async () => {
   expect(await getBody(requestHold(player, turf, fields))).toEqual(booking);
 });
 
-test("another player's booking id is refused", async () => {
+test("another player's booking id is rejected", async () => {
   const {server, turf, player} = await setUpVenue();
   const {id} = await getBody(requestHold(player, turf, EVENING));
   expect(
@@ -159,7 +159,7 @@ test('an owner cannot book their own turf', async () => {
   );
 });
 
-test('a fourth live hold is refused', async () => {
+test('a fourth live hold is rejected', async () => {
   const {turf, player} = await setUpVenue();
   for (const hour of [10, 11, 12]) {
     await getBody(

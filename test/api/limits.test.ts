@@ -32,7 +32,7 @@ test.each([
   ['/auth/otp/request', 'application/json'],
   ['/webhooks/payments', 'application/json'],
   ['/owner/turfs/:id/photos', 'multipart/form-data; boundary=x'],
-])('%s refuses an oversized body before it arrives', async (path, type) => {
+])('%s rejects an oversized body before it arrives', async (path, type) => {
   const {server, owner, turf} = await setUpVenue();
   const headers = {
     Authorization: `Bearer ${owner.tokens.accessToken}`,
@@ -95,18 +95,18 @@ describe('the request rate', () => {
   });
 
   test('of one user does not limit another at the same address', async () => {
-    const neighbour = await signInUser((await setUpLimitedPlayer()).server);
-    expect(await getOutcome(neighbour.get('/me'))).toBe('200');
+    const otherPlayer = await signInUser((await setUpLimitedPlayer()).server);
+    expect(await getOutcome(otherPlayer.get('/me'))).toBe('200');
   });
 
   test('of an address ignores X-Forwarded-For when no proxy is trusted', async () => {
     const {url} = await setUpServer({
       rateLimits: {requestsPerAddressPerMinute: 1},
     });
-    const refreshFrom = (address: string) =>
+    const refreshSessionFrom = (address: string) =>
       getRawOutcome(`${url}/auth/refresh`, {'X-Forwarded-For': address}, '{}');
-    await refreshFrom('192.0.2.1');
-    expect(await refreshFrom('192.0.2.2')).toBe('429 rate_limited');
+    await refreshSessionFrom('192.0.2.1');
+    expect(await refreshSessionFrom('192.0.2.2')).toBe('429 rate_limited');
   });
 });
 

@@ -78,7 +78,7 @@ async function setUpWatchedHold() {
 }
 
 test.each([undefined, 'not-a-token', {length: 1}])(
-  'a connection with the token %j is refused',
+  'a connection with the token %j is rejected',
   async token => {
     const socket = openSocket(await setUpServer(), token);
     expect(await waitForEvent(socket, 'connect_error')).toMatchObject({
@@ -87,7 +87,7 @@ test.each([undefined, 'not-a-token', {length: 1}])(
   },
 );
 
-test('a connection with an expired token is refused', async () => {
+test('a connection with an expired token is rejected', async () => {
   const {server, player} = await setUpVenue();
   server.clock.advance(15 * MINUTE_MS);
   const socket = openSocket(server, player.tokens.accessToken);

@@ -11,8 +11,8 @@ import {
 } from '../support/serverActions';
 
 const SAME_PRICE = buildRange('20:30', '21:30');
-const CHEAPER = buildRange('20:30', '21:00');
-const DEARER = buildRange('19:30', '21:30');
+const LOWER_PRICE = buildRange('20:30', '21:00');
+const HIGHER_PRICE = buildRange('19:30', '21:30');
 
 async function setUpMove(turfOverrides = {}) {
   const fixture = await setUpBooking(turfOverrides);
@@ -28,8 +28,8 @@ async function setUpMove(turfOverrides = {}) {
 
 describe.each([
   ['the same price', SAME_PRICE, 120_000],
-  ['a lower price', CHEAPER, 60_000],
-  ['a higher price', DEARER, 240_000],
+  ['a lower price', LOWER_PRICE, 60_000],
+  ['a higher price', HIGHER_PRICE, 240_000],
 ])('a move to %s', (_name, target, amount) => {
   async function completeMove() {
     const fixture = await setUpMove();
@@ -71,27 +71,27 @@ describe.each([
 describe('a pending move', () => {
   test('holds the added time on both sides of the booking', async () => {
     const {requestMove, requestOtherHold} = await setUpMove();
-    await getBody(requestMove(DEARER));
+    await getBody(requestMove(HIGHER_PRICE));
     expect(await requestOtherHold('19:30', '20:00')).toBe('409 slot_taken');
     expect(await requestOtherHold('21:00', '21:30')).toBe('409 slot_taken');
   });
 
-  test('frees the added time when its hold lapses', async () => {
+  test('frees the added time when its hold expires', async () => {
     const {server, requestMove, requestOtherHold} = await setUpMove();
-    await getBody(requestMove(DEARER));
+    await getBody(requestMove(HIGHER_PRICE));
     server.clock.advance(10 * MINUTE_MS);
     expect(await requestOtherHold('21:00', '21:30')).toBe('201');
   });
 
-  test('refuses a different move', async () => {
+  test('rejects a different move', async () => {
     const {requestMove} = await setUpMove();
-    await getBody(requestMove(DEARER));
-    expect(await getOutcome(requestMove(CHEAPER))).toBe('409 move_pending');
+    await getBody(requestMove(HIGHER_PRICE));
+    expect(await getOutcome(requestMove(LOWER_PRICE))).toBe('409 move_pending');
   });
 
   test('can be discarded', async () => {
     const {player, booking, bookingPath, requestMove} = await setUpMove();
-    await getBody(requestMove(DEARER));
+    await getBody(requestMove(HIGHER_PRICE));
     expect(await getBody(player.delete(`${bookingPath}/move`))).toEqual(
       booking,
     );
@@ -99,7 +99,7 @@ describe('a pending move', () => {
 
   test('refunds a payment that arrives after its hold', async () => {
     const {server, gateway, player, booking, requestMove} = await setUpMove();
-    const {orderId} = await getBody(requestMove(DEARER));
+    const {orderId} = await getBody(requestMove(HIGHER_PRICE));
     server.clock.advance(10 * MINUTE_MS);
     await gateway.payOrder(orderId);
     await server.runJobs();
@@ -113,7 +113,7 @@ describe('a pending move', () => {
   test('refunds a payment that arrives after the booking is cancelled', async () => {
     const {server, gateway, player, bookingPath, requestMove} =
       await setUpMove();
-    const {orderId} = await getBody(requestMove(DEARER));
+    const {orderId} = await getBody(requestMove(HIGHER_PRICE));
     await getBody(player.post(`${bookingPath}/cancel`));
     await gateway.payOrder(orderId);
     await server.runJobs();
@@ -131,11 +131,13 @@ test('a move onto taken time leaves the booking unchanged', async () => {
 test('a move whose order cannot be created leaves the booking unchanged', async () => {
   const {gateway, player, booking, requestMove} = await setUpMove();
   gateway.setMode('fail');
-  expect(await getOutcome(requestMove(DEARER))).toBe('503 gateway_unavailable');
+  expect(await getOutcome(requestMove(HIGHER_PRICE))).toBe(
+    '503 gateway_unavailable',
+  );
   expect(await reloadBooking(player, booking)).toEqual(booking);
 });
 
-test('a move after the deadline is refused', async () => {
+test('a move after the deadline is rejected', async () => {
   const {server, booking, requestMove} = await setUpMove();
   server.clock.set(Date.parse(booking.cancellableUntil) + 1);
   expect(await getOutcome(requestMove(SAME_PRICE))).toBe('422 deadline_passed');

@@ -42,10 +42,10 @@ describe('payouts', () => {
     const {server, owner, turf, player} = await setUpVenue();
     const moved = await bookSlots(server, player, turf, EVENING);
     const movePath = `/bookings/${moved.id}/move`;
-    const dearerMove = await getBody(
+    const higherPriceMove = await getBody(
       player.post(movePath, buildRange('19:00', '21:00')),
     );
-    await server.gateway.payOrder(dearerMove.orderId);
+    await server.gateway.payOrder(higherPriceMove.orderId);
     await getBody(player.post(movePath, buildRange('19:00', '19:30')));
     const cancelled = await bookSlots(
       server,
@@ -105,7 +105,7 @@ describe('payouts', () => {
     });
   });
 
-  test('a date range that ends before it starts is refused', async () => {
+  test('a date range that ends before it starts is rejected', async () => {
     const {owner} = await setUpVenue();
 
     expect(

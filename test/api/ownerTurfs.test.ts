@@ -30,7 +30,7 @@ describe('creating a turf', () => {
     });
   });
 
-  test('refuses to publish without a price, and names it', async () => {
+  test('rejects publishing without a price, and names it', async () => {
     const {owner} = await setUpVenue();
     const {status, body} = await owner.post('/owner/turfs', {
       ...DEFAULT_TURF,
@@ -55,7 +55,7 @@ describe('creating a turf', () => {
     expect((await getBody(owner.get('/owner/turfs'))).items).toEqual([turf]);
   });
 
-  test("refuses the id of another owner's turf", async () => {
+  test("rejects the id of another owner's turf", async () => {
     const {server, turf} = await setUpVenue();
     const otherOwner = await signInOwner(server);
     expect(
@@ -65,7 +65,7 @@ describe('creating a turf', () => {
     ).toBe('409 id_conflict');
   });
 
-  test('refuses an unknown sport', async () => {
+  test('rejects an unknown sport', async () => {
     const {owner} = await setUpVenue();
     const {body} = await owner.post('/owner/turfs', {
       name: 'New',
@@ -129,7 +129,7 @@ describe('editing a turf', () => {
   });
 
   test.each(['get', 'patch', 'delete'])(
-    "answers %s on another owner's turf with 404",
+    "responds to %s on another owner's turf with 404",
     async method => {
       const {server, turf} = await setUpVenue();
       const otherOwner = await signInOwner(server);
@@ -150,7 +150,7 @@ describe('deleting a turf', () => {
     expect(await searchTurfs(player)).toEqual([]);
   });
 
-  test('is refused once it has a booking', async () => {
+  test('is rejected once it has a booking', async () => {
     const {owner, turf, player} = await setUpVenue();
     await requestHold(player, turf, buildRange('19:00', '20:00'));
     expect(await getOutcome(owner.delete(`/owner/turfs/${turf.id}`))).toBe(

@@ -49,10 +49,10 @@ describe('orders', () => {
     ]);
   });
 
-  test('a retry after a lost gateway reply reuses the order', async () => {
+  test('a retry after a lost gateway response reuses the order', async () => {
     const {server, turf, player} = await setUpVenue();
     const {id} = await getBody(requestHold(player, turf, EVENING));
-    server.gateway.setMode('dropReply');
+    server.gateway.setMode('dropResponse');
     expect(await getOutcome(player.post(`/bookings/${id}/pay`))).toBe(
       '503 gateway_unavailable',
     );
@@ -61,7 +61,7 @@ describe('orders', () => {
     expect(server.gateway.ledger.orders).toHaveLength(1);
   });
 
-  test('a lapsed hold cannot be paid', async () => {
+  test('an expired hold cannot be paid', async () => {
     const {server, player, booking} = await setUpCheckout();
     server.clock.advance(10 * MINUTE_MS);
     expect(await getOutcome(player.post(`/bookings/${booking.id}/pay`))).toBe(
@@ -147,8 +147,8 @@ describe('webhook', () => {
   });
 });
 
-describe('money that buys no slot is refunded in full', () => {
-  test('a success at minute 12 for a slot that has gone', async () => {
+describe('a payment that cannot be applied is refunded in full', () => {
+  test('a success at minute 12 for a slot that another player holds', async () => {
     const {server, gateway, turf, player, orderId, getSettlement} =
       await setUpCheckout();
     server.clock.advance(12 * MINUTE_MS);

@@ -33,7 +33,7 @@ test('stores a full size and a card size', async () => {
   });
 });
 
-test('turns a rotated photo upright', async () => {
+test('applies the EXIF orientation', async () => {
   const {owner, turf} = await setUpVenue();
   const bytes = await createImage(40, 30)
     .withMetadata({orientation: 6})
@@ -80,7 +80,7 @@ test.each([
     async () =>
       (await createImage(900, 900).jpeg().toBuffer()).subarray(0, 2000),
   ],
-])('refuses %s', async (_name, createBytes) => {
+])('rejects %s', async (_name, createBytes) => {
   const {owner, turf} = await setUpVenue();
   expect(await getOutcome(uploadPhoto(owner, turf, await createBytes()))).toBe(
     '422 unsupported_photo',
@@ -93,7 +93,7 @@ test.each([
     '60 megapixels',
     () => createImage(10_000, 6001).jpeg({optimiseCoding: false}).toBuffer(),
   ],
-])('refuses a photo above %s and says so', async (limit, createBytes) => {
+])('rejects a photo above %s and says so', async (limit, createBytes) => {
   const {owner, turf} = await setUpVenue();
   const {status, body} = await uploadPhoto(owner, turf, await createBytes());
   expect(status).toBe(413);
@@ -111,7 +111,7 @@ test('accepts a photo of exactly 15 MB', async () => {
   expect(await getOutcome(uploadPhoto(owner, turf, bytes))).toBe('201');
 });
 
-test('refuses a file in another field', async () => {
+test('rejects a file in another field', async () => {
   const {owner, turf} = await setUpVenue();
   expect(await getOutcome(uploadPhoto(owner, turf, undefined, 'image'))).toBe(
     '400 invalid_request',
@@ -160,7 +160,7 @@ test('reorders photos', async () => {
   expect(edited.photoUrls).toEqual([second, first]);
 });
 
-test('refuses a URL that is not a photo of this turf', async () => {
+test('rejects a URL that is not a photo of this turf', async () => {
   const {owner, turf} = await setUpVenue();
   expect(
     await getOutcome(

@@ -17,7 +17,7 @@ async function setUpRefund() {
   };
 }
 
-test.each(['fail', 'dropReply'] as const)(
+test.each(['fail', 'dropResponse'] as const)(
   'after gateway mode %s, the retry makes one refund',
   async mode => {
     const {gateway, runJobsAnHourLater, getRefundStatus} = await setUpRefund();

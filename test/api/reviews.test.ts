@@ -5,7 +5,7 @@ import {setUpVenue} from '../support/serverFixture';
 import {searchTurfs} from '../support/turfActions';
 
 /** Two bookings that have ended. The completion job has not run. */
-async function setUpPlayedGames() {
+async function setUpCompletedBookings() {
   const venue = await setUpVenue();
   const {server, player, turf} = venue;
   const firstBooking = await bookSlots(
@@ -46,7 +46,7 @@ async function setUpPlayedGames() {
 
 describe('writing a review', () => {
   test('attaches it to the booking', async () => {
-    const {player, firstBooking, postReview} = await setUpPlayedGames();
+    const {player, firstBooking, postReview} = await setUpCompletedBookings();
     await postReview({text: ' Good lights. '});
     expect((await reloadBooking(player, firstBooking)).review).toMatchObject({
       stars: 4,
@@ -56,19 +56,19 @@ describe('writing a review', () => {
   });
 
   test('succeeds once per booking', async () => {
-    const {postReview} = await setUpPlayedGames();
+    const {postReview} = await setUpCompletedBookings();
     await postReview();
     expect(await getOutcome(postReview())).toBe('409 already_reviewed');
   });
 
-  test('is refused until the game has ended', async () => {
-    const {server, postReview} = await setUpPlayedGames();
+  test('is rejected until the game has ended', async () => {
+    const {server, postReview} = await setUpCompletedBookings();
     server.clock.set(toIstInstant(FRIDAY, '18:59'));
     expect(await getOutcome(postReview())).toBe('422 not_completed');
   });
 
-  test("is refused for another player's booking", async () => {
-    const {owner, firstBooking} = await setUpPlayedGames();
+  test("is rejected for another player's booking", async () => {
+    const {owner, firstBooking} = await setUpCompletedBookings();
     expect(
       await getOutcome(
         owner.post('/reviews', {bookingId: firstBooking.id, stars: 5}),
@@ -76,19 +76,19 @@ describe('writing a review', () => {
     ).toBe('404 not_found');
   });
 
-  test('is refused for a turf that the player now owns', async () => {
-    const {server, player, postReview} = await setUpPlayedGames();
+  test('is rejected for a turf that the player now owns', async () => {
+    const {server, player, postReview} = await setUpCompletedBookings();
     server.db.run('UPDATE turfs SET owner_id = ?', player.id);
     expect(await getOutcome(postReview())).toBe('403 own_turf');
   });
 
-  test.each([0, 6, 3.5, '4'])('refuses %j stars', async stars => {
-    const {postReview} = await setUpPlayedGames();
+  test.each([0, 6, 3.5, '4'])('rejects %j stars', async stars => {
+    const {postReview} = await setUpCompletedBookings();
     expect(await getOutcome(postReview({stars}))).toBe('400 invalid_request');
   });
 
   test('allows 500 characters, counting an emoji as one', async () => {
-    const {postReview} = await setUpPlayedGames();
+    const {postReview} = await setUpCompletedBookings();
     expect(await getOutcome(postReview({text: '🏏'.repeat(501)}))).toBe(
       '400 invalid_request',
     );
@@ -98,7 +98,8 @@ describe('writing a review', () => {
 
 describe("a turf's rating", () => {
   test('averages its reviews', async () => {
-    const {secondBooking, postReview, getRating} = await setUpPlayedGames();
+    const {secondBooking, postReview, getRating} =
+      await setUpCompletedBookings();
     await postReview();
     await postReview({bookingId: secondBooking.id, stars: 5});
     expect(await getRating()).toEqual({
@@ -109,7 +110,7 @@ describe("a turf's rating", () => {
   });
 
   test('follows an edit', async () => {
-    const {player, postReview, getRating} = await setUpPlayedGames();
+    const {player, postReview, getRating} = await setUpCompletedBookings();
     const {id} = await getBody(postReview());
     await player.patch(`/reviews/${id}`, {stars: 1});
     expect(await getRating()).toEqual({
@@ -120,7 +121,7 @@ describe("a turf's rating", () => {
   });
 
   test('returns to zero when the only review is deleted', async () => {
-    const {player, postReview, getRating} = await setUpPlayedGames();
+    const {player, postReview, getRating} = await setUpCompletedBookings();
     const {id} = await getBody(postReview());
     await player.delete(`/reviews/${id}`);
     expect(await getRating()).toEqual({
@@ -133,7 +134,7 @@ describe("a turf's rating", () => {
 
 test('keeps a hidden review out of the list and the rating, even after an edit', async () => {
   const {server, player, postReview, listReviews, getRating} =
-    await setUpPlayedGames();
+    await setUpCompletedBookings();
   const {id} = await getBody(postReview());
   server.db.run('UPDATE reviews SET is_hidden = 1');
   await getBody(player.patch(`/reviews/${id}`, {stars: 1}));
@@ -142,7 +143,7 @@ test('keeps a hidden review out of the list and the rating, even after an edit',
 });
 
 test('keeps the text when an edit changes only the stars', async () => {
-  const {player, secondBooking, postReview} = await setUpPlayedGames();
+  const {player, secondBooking, postReview} = await setUpCompletedBookings();
   const {id} = await getBody(postReview({text: 'Good lights.'}));
   expect(
     await getBody(player.patch(`/reviews/${id}`, {stars: 5})),
@@ -150,9 +151,9 @@ test('keeps the text when an edit changes only the stars', async () => {
 });
 
 test.each(['patch', 'delete'])(
-  "answers %s on another user's review with 404",
+  "responds to %s on another user's review with 404",
   async method => {
-    const {owner, postReview} = await setUpPlayedGames();
+    const {owner, postReview} = await setUpCompletedBookings();
     const {id} = await getBody(postReview());
     expect(await getOutcome(owner.sendRequest(method, `/reviews/${id}`))).toBe(
       '404 not_found',
@@ -161,7 +162,8 @@ test.each(['patch', 'delete'])(
 );
 
 test('pages through reviews, newest first', async () => {
-  const {secondBooking, postReview, listReviews} = await setUpPlayedGames();
+  const {secondBooking, postReview, listReviews} =
+    await setUpCompletedBookings();
   const older = await getBody(postReview());
   const newer = await getBody(postReview({bookingId: secondBooking.id}));
   const firstPage = await listReviews('limit=1');
@@ -172,7 +174,7 @@ test('pages through reviews, newest first', async () => {
 });
 
 test('stores one report per user and review', async () => {
-  const {server, owner, postReview} = await setUpPlayedGames();
+  const {server, owner, postReview} = await setUpCompletedBookings();
   const {id} = await getBody(postReview());
   await owner.post(`/reviews/${id}/report`, {reason: 'Spam'});
   await owner.post(`/reviews/${id}/report`, {reason: 'Abusive'});

@@ -26,7 +26,7 @@ test('an access token expires after 15 minutes', async () => {
   );
 });
 
-test('a refresh whose reply was lost can be repeated', async () => {
+test('a refresh whose response was lost can be repeated', async () => {
   const {player, refreshTokens} = await setUpSession();
   await refreshTokens(player.tokens);
   const repeated = await getBody(refreshTokens(player.tokens));

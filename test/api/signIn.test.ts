@@ -108,7 +108,7 @@ test('five wrong codes lock the number for 15 minutes', async () => {
   expect(response.headers.get('Retry-After')).toBe('900');
 });
 
-test('a locked number can sign in after the wait', async () => {
+test('a locked number can sign in after the lockout', async () => {
   const {server, requestCode, verifyCode, enterWrongCodes} =
     await setUpSignIn();
   await requestCode();
@@ -129,7 +129,7 @@ test('a new code does not reset the failure count', async () => {
   expect(await getOutcome(verifyCode())).toBe('429 rate_limited');
 });
 
-test('a second code needs a wait of 30 seconds', async () => {
+test('a second code requires a delay of 30 seconds', async () => {
   const {server, requestCode} = await setUpSignIn();
   await requestCode();
   server.clock.advance(10 * SECOND_MS);

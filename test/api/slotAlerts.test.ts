@@ -134,14 +134,14 @@ describe('creating an alert', () => {
       buildRange('03:00', '04:00'),
       '422 outside_hours',
     ],
-  ])('is refused for %s', async (_name, range, expectedOutcome) => {
+  ])('is rejected for %s', async (_name, range, expectedOutcome) => {
     const {player, turf} = await setUpVenue();
     expect(await getOutcome(requestAlert(player, turf, range))).toBe(
       expectedOutcome,
     );
   });
 
-  test("is refused at the caller's own turf", async () => {
+  test("is rejected at the caller's own turf", async () => {
     const {owner, turf} = await setUpAlert();
     expect(await getOutcome(requestAlert(owner, turf))).toBe('403 own_turf');
   });

@@ -42,7 +42,7 @@ test('has no slots on a closed day', async () => {
   expect(await listFridaySlots(player, turf)).toEqual([]);
 });
 
-test('shows a hold until it lapses, without waiting for the expiry job', async () => {
+test('shows a hold until it expires, without waiting for the expiry job', async () => {
   const {server, player, turf} = await setUpVenue();
   await requestHold(player, turf, FIRST_SLOT);
   expect((await listFridaySlots(player, turf))[0].status).toBe('held');

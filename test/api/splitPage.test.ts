@@ -24,8 +24,8 @@ test('shows the game and its directions without an account', async () => {
 });
 
 test('links each unpaid share to a UPI payment', async () => {
-  const {requestPage, markPaid} = await setUpSplit();
-  await getBody(markPaid(1));
+  const {requestPage, markSharePaid} = await setUpSplit();
+  await getBody(markSharePaid(1));
   expect(listUpiUrls(await getBody(requestPage()))).toEqual([
     `${UPI_URL}&am=600.00`,
   ]);
@@ -97,8 +97,8 @@ test('offers a calendar event with escaped text', async () => {
 });
 
 test('follows a move to a cheaper time', async () => {
-  const {player, bookingPath, requestPage, markPaid} = await setUpSplit();
-  await getBody(markPaid(1));
+  const {player, bookingPath, requestPage, markSharePaid} = await setUpSplit();
+  await getBody(markSharePaid(1));
   await getBody(
     player.post(`${bookingPath}/move`, buildRange('06:00', '07:00', SATURDAY)),
   );
@@ -108,10 +108,10 @@ test('follows a move to a cheaper time', async () => {
   expect(html).toContain('Pay ₹400 for Sam');
 });
 
-test('asks a player who has paid for only the difference after a dearer move', async () => {
-  const {server, player, bookingPath, requestPage, markPaid} =
+test('asks a player who has paid for only the difference after a move to a higher price', async () => {
+  const {server, player, bookingPath, requestPage, markSharePaid} =
     await setUpSplit();
-  await getBody(markPaid(1));
+  await getBody(markSharePaid(1));
   const {orderId} = await getBody(
     player.post(`${bookingPath}/move`, buildRange('19:00', '21:00')),
   );

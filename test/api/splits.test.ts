@@ -48,8 +48,8 @@ test('keeps one 128-bit link across edits', async () => {
 });
 
 test('keeps what a player paid when the list is edited', async () => {
-  const {markPaid, saveSplit} = await setUpSplit();
-  await getBody(markPaid(2));
+  const {markSharePaid, saveSplit} = await setUpSplit();
+  await getBody(markSharePaid(2));
   const {shares} = await saveSplit({players: ['Asha', 'Sam']});
   expect(shares[1]).toEqual({
     name: 'Sam',
@@ -60,29 +60,29 @@ test('keeps what a player paid when the list is edited', async () => {
 });
 
 test('clears a paid mark', async () => {
-  const {markPaid} = await setUpSplit();
-  await getBody(markPaid(1));
-  const {shares} = await getBody(markPaid(1, false));
+  const {markSharePaid} = await setUpSplit();
+  await getBody(markSharePaid(1));
+  const {shares} = await getBody(markSharePaid(1, false));
   expect(shares[1]).toMatchObject({paid: false, paidAmount: 0});
 });
 
-test('refuses to mark the organiser unpaid', async () => {
-  const {markPaid} = await setUpSplit();
-  expect(await getOutcome(markPaid(0, false))).toBe('422 invalid_fields');
+test('rejects marking the organiser unpaid', async () => {
+  const {markSharePaid} = await setUpSplit();
+  expect(await getOutcome(markSharePaid(0, false))).toBe('422 invalid_fields');
 });
 
-test('refuses to mark a share beyond the list', async () => {
-  const {markPaid} = await setUpSplit();
-  expect(await getOutcome(markPaid(3))).toBe('404 not_found');
+test('rejects marking a share beyond the list', async () => {
+  const {markSharePaid} = await setUpSplit();
+  expect(await getOutcome(markSharePaid(3))).toBe('404 not_found');
 });
 
 test('settles a paid share again after a cancellation', async () => {
-  const {player, bookingPath, splitPath, markPaid} = await setUpSplit();
-  await getBody(markPaid(1));
+  const {player, bookingPath, splitPath, markSharePaid} = await setUpSplit();
+  await getBody(markSharePaid(1));
   await getBody(player.post(`${bookingPath}/cancel`));
   const {split} = await getBody(player.get(splitPath));
   expect(split.shares[1]).toMatchObject({amount: 0, paidAmount: 60_000});
-  expect((await getBody(markPaid(1))).shares[1]).toMatchObject({
+  expect((await getBody(markSharePaid(1))).shares[1]).toMatchObject({
     amount: 0,
     paidAmount: 0,
   });
@@ -105,7 +105,7 @@ test('remembers the names and UPI id for the next booking', async () => {
   });
 });
 
-test('refuses to split an unpaid hold', async () => {
+test('rejects splitting an unpaid hold', async () => {
   const {player, turf} = await setUpSplit();
   const hold = await getBody(
     requestHold(player, turf, buildRange('21:00', '22:00')),

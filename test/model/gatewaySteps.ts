@@ -4,8 +4,8 @@ import {DAY_MS} from '../../domain/rules/time';
 import type {GatewayEvent, PaymentOptions} from '../standIns/gateway';
 import {getById, isOrderPaid} from '../standIns/gateway/ledger';
 import {buildWebhookRequest} from '../standIns/gateway/webhooks';
+import type {ModelState} from './state';
 import {anyRecentIndex, defineStep, pickRecent} from './step';
-import type {World} from './world';
 
 const MAX_PAYMENT_DELAY_MS = 3 * DAY_MS;
 
@@ -13,7 +13,7 @@ const ATTEMPTS = {
   succeeded: {},
   failed: {status: 'failed'},
   wrongAmount: {amount: 12_345},
-  // The gateway refuses to refund less than 100 paise.
+  // The gateway rejects a refund of less than 100 paise.
   unrefundableAmount: {amount: 50},
 } satisfies Record<string, PaymentOptions>;
 
@@ -22,21 +22,21 @@ type Delivery = 'once' | 'twice' | 'late' | 'never';
 const anyDelivery = fc.constantFrom<Delivery>('once', 'twice', 'late', 'never');
 
 export async function sendEvent(
-  world: World,
+  state: ModelState,
   event: GatewayEvent,
   delivery: Delivery = 'once',
 ) {
   if (delivery === 'once') {
-    world.deliveredEvents.push(event);
-    assert.equal(await world.server.gateway.deliverEvent(event), 200);
+    state.deliveredEvents.push(event);
+    assert.equal(await state.server.gateway.deliverEvent(event), 200);
   } else if (delivery === 'twice') {
-    await Promise.all([sendEvent(world, event), sendEvent(world, event)]);
+    await Promise.all([sendEvent(state, event), sendEvent(state, event)]);
   } else if (delivery === 'late') {
-    world.delayedEvents.push(event);
+    state.delayedEvents.push(event);
   }
 }
 
-function listPayableOrderIds({orders, server}: World) {
+function listPayableOrderIds({orders, server}: ModelState) {
   return orders
     .filter(
       order => server.clock.now() - order.createdAt <= MAX_PAYMENT_DELAY_MS,
@@ -45,7 +45,7 @@ function listPayableOrderIds({orders, server}: World) {
 }
 
 /** In payment order, because concurrent refund requests reach the ledger in any order. */
-function listGatewayRefunds({server}: World, status: string) {
+function listGatewayRefunds({server}: ModelState, status: string) {
   const {payments, refunds} = server.gateway.ledger;
   return payments.flatMap(({id}) =>
     refunds
@@ -71,16 +71,16 @@ export const gatewaySteps = [
       ),
       delivery: anyDelivery,
     },
-    async (world, {recentIndex, attempt, delivery}) => {
-      const orderId = pickRecent(listPayableOrderIds(world), recentIndex);
+    async (state, {recentIndex, attempt, delivery}) => {
+      const orderId = pickRecent(listPayableOrderIds(state), recentIndex);
       if (!orderId) {
         return undefined;
       }
-      const event = world.server.gateway.recordPayment(
+      const event = state.server.gateway.recordPayment(
         orderId,
         ATTEMPTS[attempt],
       );
-      await sendEvent(world, event, delivery);
+      await sendEvent(state, event, delivery);
       return `delivered ${delivery}`;
     },
   ),
@@ -89,9 +89,9 @@ export const gatewaySteps = [
     'succeedFailedAttempt',
     2,
     {recentIndex: anyRecentIndex, delivery: anyDelivery},
-    async (world, {recentIndex, delivery}) => {
-      const {gateway} = world.server;
-      const orderIds = listPayableOrderIds(world);
+    async (state, {recentIndex, delivery}) => {
+      const {gateway} = state.server;
+      const orderIds = listPayableOrderIds(state);
       const failures = gateway.ledger.payments.filter(
         ({status, orderId}) =>
           status === 'failed' && orderIds.includes(orderId),
@@ -103,7 +103,7 @@ export const gatewaySteps = [
       const event = gateway.recordPayment(failure.orderId, {
         paymentId: failure.id,
       });
-      await sendEvent(world, event, delivery);
+      await sendEvent(state, event, delivery);
       return 'done';
     },
   ),
@@ -112,18 +112,18 @@ export const gatewaySteps = [
     'deliverOldEvent',
     5,
     {recentIndex: anyRecentIndex, isRepeat: fc.boolean()},
-    async (world, {recentIndex, isRepeat}) => {
+    async (state, {recentIndex, isRepeat}) => {
       const event = pickRecent(
-        isRepeat ? world.deliveredEvents : world.delayedEvents,
+        isRepeat ? state.deliveredEvents : state.delayedEvents,
         recentIndex,
       );
       if (!event) {
         return undefined;
       }
-      world.delayedEvents = world.delayedEvents.filter(
+      state.delayedEvents = state.delayedEvents.filter(
         other => other !== event,
       );
-      await sendEvent(world, event);
+      await sendEvent(state, event);
       return isRepeat ? 'repeated' : 'late';
     },
   ),
@@ -160,16 +160,16 @@ export const gatewaySteps = [
       status: fc.constantFrom('processed', 'failed'),
       delivery: anyDelivery,
     },
-    async (world, {recentIndex, status, delivery}) => {
+    async (state, {recentIndex, status, delivery}) => {
       const refund = pickRecent(
-        listGatewayRefunds(world, 'pending'),
+        listGatewayRefunds(state, 'pending'),
         recentIndex,
       );
       if (!refund) {
         return undefined;
       }
-      const event = world.server.gateway.settleRefund(refund.id, status);
-      await sendEvent(world, event, delivery);
+      const event = state.server.gateway.settleRefund(refund.id, status);
+      await sendEvent(state, event, delivery);
       return status;
     },
   ),
@@ -182,16 +182,16 @@ export const gatewaySteps = [
       recentIndex: anyRecentIndex,
       delivery: fc.constantFrom<Delivery>('once', 'twice', 'late'),
     },
-    async (world, {recentIndex, delivery}) => {
+    async (state, {recentIndex, delivery}) => {
       const refund = pickRecent(
-        listGatewayRefunds(world, 'processed'),
+        listGatewayRefunds(state, 'processed'),
         recentIndex,
       );
       if (!refund) {
         return undefined;
       }
-      const event = world.server.gateway.settleRefund(refund.id, 'failed');
-      await sendEvent(world, event, delivery);
+      const event = state.server.gateway.settleRefund(refund.id, 'failed');
+      await sendEvent(state, event, delivery);
       return 'done';
     },
   ),
@@ -200,7 +200,15 @@ export const gatewaySteps = [
     'setGatewayBehaviour',
     5,
     {
-      mode: fc.constantFrom('ok', 'ok', 'ok', 'ok', 'ok', 'fail', 'dropReply'),
+      mode: fc.constantFrom(
+        'ok',
+        'ok',
+        'ok',
+        'ok',
+        'ok',
+        'fail',
+        'dropResponse',
+      ),
       refundOutcome: fc.constantFrom('processed', 'pending', 'failed'),
     },
     async ({server}, {mode, refundOutcome}) => {

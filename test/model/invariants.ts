@@ -4,10 +4,10 @@ import {isOverlapping, parseInterval} from '../../domain/rules/time';
 import {findTurf} from '../../server/turfs/queries';
 import {getById} from '../standIns/gateway/ledger';
 import {assertNoOverlap, listLiveRows} from '../support/liveRows';
-import type {World} from './world';
+import type {ModelState} from './state';
 
 export function assertGridIsCurrent(
-  {server: {db, clock}}: World,
+  {server: {db, clock}}: ModelState,
   turfId: string,
   slots: Slot[],
 ) {
@@ -26,7 +26,7 @@ export function assertGridIsCurrent(
 }
 
 /** For each booking, the total of its orders that had a signed success for their exact amount. */
-function sumSignedAmounts({server, orders, deliveredEvents}: World) {
+function sumSignedAmounts({server, orders, deliveredEvents}: ModelState) {
   const amountByBookingId = new Map<string, number>();
   for (const {id, bookingId} of orders) {
     const {amount} = getById(server.gateway.ledger.orders, id);
@@ -46,9 +46,9 @@ function sumSignedAmounts({server, orders, deliveredEvents}: World) {
   return amountByBookingId;
 }
 
-function assertConfirmedByWebhook(world: World) {
-  const signedAmounts = sumSignedAmounts(world);
-  const bookings = world.server.db.all<{id: string; amount: number}>(
+function assertConfirmedByWebhook(state: ModelState) {
+  const signedAmounts = sumSignedAmounts(state);
+  const bookings = state.server.db.all<{id: string; amount: number}>(
     'SELECT id, amount FROM bookings WHERE confirmed_at IS NOT NULL',
   );
   for (const {id, amount} of bookings) {
@@ -60,15 +60,15 @@ function assertConfirmedByWebhook(world: World) {
 }
 
 /** A 500 and a failed job step both log a stack. */
-function assertNoLoggedError({server}: World) {
+function assertNoLoggedError({server}: ModelState) {
   const errorLine = server.logLines
     .splice(0)
     .find(line => line.includes('"stack"'));
   assert.ok(!errorLine, `The server logged an error: ${errorLine}`);
 }
 
-export function assertInvariants(world: World) {
-  assertNoLoggedError(world);
-  assertNoOverlap(world.server.db, world.server.clock.now());
-  assertConfirmedByWebhook(world);
+export function assertInvariants(state: ModelState) {
+  assertNoLoggedError(state);
+  assertNoOverlap(state.server.db, state.server.clock.now());
+  assertConfirmedByWebhook(state);
 }

@@ -1,4 +1,4 @@
-import type {World} from './world';
+import type {ModelState} from './state';
 
 /** States that no single response shows. */
 const SELECT_FINAL_STATES = `
@@ -30,7 +30,7 @@ const REQUIRED_OUTCOMES = {
   sendBadSignature: ['401'],
   settleRefund: ['processed', 'failed'],
   failProcessedRefund: ['done'],
-  setGatewayBehaviour: ['fail', 'dropReply'],
+  setGatewayBehaviour: ['fail', 'dropResponse'],
   cancelAsPlayer: ['200', '422 deadline_passed'],
   cancelAsOwner: ['200'],
   move: ['200', '200 with an order', '409 slot_taken', '409 move_pending'],
@@ -64,7 +64,7 @@ const REQUIRED_OUTCOMES = {
   erasure: ['booking without its player', 'turf without its owner'],
 };
 
-export function listFinalStates({server}: World): string[] {
+export function listFinalStates({server}: ModelState): string[] {
   return server.db
     .all<{outcome: string}>(SELECT_FINAL_STATES)
     .map(row => row.outcome);

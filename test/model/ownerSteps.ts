@@ -8,6 +8,7 @@ import {
 import {buildDailyHours, DEFAULT_TURF} from '../support/serverActions';
 import {editTurf} from '../support/turfActions';
 import {defineBookingStep} from './playerSteps';
+import {getVenue, NIGHT_BAND, VENUES} from './state';
 import {
   anyOwnerIndex,
   anyRecentIndex,
@@ -16,7 +17,6 @@ import {
   defineStep,
   pickRecent,
 } from './step';
-import {getVenue, NIGHT_BAND, VENUES} from './world';
 
 /** Each edit also undoes the previous one, so that a turf stays bookable for most of a run. */
 const TURF_EDITS = [
@@ -37,16 +37,16 @@ const TURF_EDITS = [
 const targetFields = {ownerIndex: anyOwnerIndex, run: anyRun};
 
 export const ownerSteps = [
-  defineStep('block', 3, targetFields, async (world, {ownerIndex, run}) => {
-    const {owner, turf} = await getVenue(world, ownerIndex);
+  defineStep('block', 3, targetFields, async (state, {ownerIndex, run}) => {
+    const {owner, turf} = await getVenue(state, ownerIndex);
     const request = requestBlock(
       owner,
       turf,
-      buildRunFields(world, ownerIndex, run),
+      buildRunFields(state, ownerIndex, run),
     );
     const {status, body} = await request;
     if (status === 201) {
-      world.blocks.push({id: body.id, ownerIndex});
+      state.blocks.push({id: body.id, ownerIndex});
     }
     return getOutcome(request);
   }),
@@ -59,14 +59,14 @@ export const ownerSteps = [
       weekCount: fc.integer({min: 1, max: 3}),
       skipClashes: fc.boolean(),
     },
-    async (world, {ownerIndex, run, ...fields}) => {
-      const {owner, turf} = await getVenue(world, ownerIndex);
+    async (state, {ownerIndex, run, ...fields}) => {
+      const {owner, turf} = await getVenue(state, ownerIndex);
       const request = requestCounterBooking(owner, turf, {
-        ...buildRunFields(world, ownerIndex, run),
+        ...buildRunFields(state, ownerIndex, run),
         ...fields,
       });
       for (const {id} of (await request).body.blocks ?? []) {
-        world.blocks.push({id, ownerIndex});
+        state.blocks.push({id, ownerIndex});
       }
       return getOutcome(request);
     },
@@ -76,21 +76,21 @@ export const ownerSteps = [
     'unblock',
     3,
     {recentIndex: anyRecentIndex},
-    async (world, {recentIndex}) => {
-      const block = pickRecent(world.blocks, recentIndex);
+    async (state, {recentIndex}) => {
+      const block = pickRecent(state.blocks, recentIndex);
       if (!block) {
         return undefined;
       }
-      world.blocks = world.blocks.filter(other => other !== block);
-      const {owner} = await getVenue(world, block.ownerIndex);
+      state.blocks = state.blocks.filter(other => other !== block);
+      const {owner} = await getVenue(state, block.ownerIndex);
       return getOutcome(owner.delete(`/owner/blocks/${block.id}`));
     },
   ),
 
-  defineStep('close', 2, targetFields, async (world, {ownerIndex, run}) => {
-    const {owner, turf} = await getVenue(world, ownerIndex);
+  defineStep('close', 2, targetFields, async (state, {ownerIndex, run}) => {
+    const {owner, turf} = await getVenue(state, ownerIndex);
     const request = owner.post(`/owner/turfs/${turf.id}/closures`, {
-      ...buildRunFields(world, ownerIndex, {...run, hourCount: 2}),
+      ...buildRunFields(state, ownerIndex, {...run, hourCount: 2}),
       reason: 'Rain',
     });
     return (await request).body.refundAmount > 0
@@ -98,8 +98,8 @@ export const ownerSteps = [
       : getOutcome(request);
   }),
 
-  defineBookingStep('cancelAsOwner', 2, async (world, booking) => {
-    const {owner} = await getVenue(world, booking.ownerIndex);
+  defineBookingStep('cancelAsOwner', 2, async (state, booking) => {
+    const {owner} = await getVenue(state, booking.ownerIndex);
     return getOutcome(
       owner.post(`/bookings/${booking.id}/cancel`, {reason: 'Repairs'}),
     );
@@ -109,8 +109,8 @@ export const ownerSteps = [
     'editTurf',
     5,
     {ownerIndex: anyOwnerIndex, edit: fc.constantFrom(...TURF_EDITS)},
-    async (world, {ownerIndex, edit}) => {
-      const {owner, turf} = await getVenue(world, ownerIndex);
+    async (state, {ownerIndex, edit}) => {
+      const {owner, turf} = await getVenue(state, ownerIndex);
       const request = editTurf(owner, turf, {
         ...DEFAULT_TURF,
         ...VENUES[ownerIndex],

@@ -5,6 +5,7 @@ import {getOutcome} from '../support/apiClient';
 import {requestHold} from '../support/serverActions';
 import {sendEvent} from './gatewaySteps';
 import {assertGridIsCurrent} from './invariants';
+import {getPlayer, getVenue, type ModelBooking, type ModelState} from './state';
 import {
   anyOwnerIndex,
   anyPlayerIndex,
@@ -15,7 +16,6 @@ import {
   pickRecent,
   type Run,
 } from './step';
-import {getPlayer, getVenue, type ModelBooking, type World} from './world';
 
 const holdFields = {
   playerIndex: anyPlayerIndex,
@@ -37,7 +37,7 @@ const anyBookingChoice = fc.record({
 
 /** Without `status`, picks among all bookings. */
 function pickBooking(
-  {bookings, server: {db, clock}}: World,
+  {bookings, server: {db, clock}}: ModelState,
   {recentIndex, status}: {recentIndex: number; status?: string},
 ) {
   const candidates = bookings.filter(
@@ -49,21 +49,21 @@ function pickBooking(
 export function defineBookingStep(
   name: string,
   weight: number,
-  run: (world: World, booking: ModelBooking) => Promise<string>,
+  run: (state: ModelState, booking: ModelBooking) => Promise<string>,
 ) {
   return defineStep(
     name,
     weight,
     {choice: anyBookingChoice},
-    async (world, {choice}) => {
-      const booking = pickBooking(world, choice);
-      return booking && run(world, booking);
+    async (state, {choice}) => {
+      const booking = pickBooking(state, choice);
+      return booking && run(state, booking);
     },
   );
 }
 
 async function recordOrder(
-  world: World,
+  state: ModelState,
   {
     orderId,
     bookingId,
@@ -73,20 +73,20 @@ async function recordOrder(
   if (!orderId) {
     return;
   }
-  if (!world.orders.some(({id}) => id === orderId)) {
-    world.orders.push({
+  if (!state.orders.some(({id}) => id === orderId)) {
+    state.orders.push({
       id: orderId,
       bookingId,
-      createdAt: world.server.clock.now(),
+      createdAt: state.server.clock.now(),
     });
   }
   if (isPaid) {
-    await sendEvent(world, world.server.gateway.recordPayment(orderId));
+    await sendEvent(state, state.server.gateway.recordPayment(orderId));
   }
 }
 
 async function holdRun(
-  world: World,
+  state: ModelState,
   {
     playerIndex,
     ownerIndex,
@@ -94,26 +94,26 @@ async function holdRun(
   }: {playerIndex: number; ownerIndex: number; run: Run},
 ) {
   const request = requestHold(
-    await getPlayer(world, playerIndex),
-    (await getVenue(world, ownerIndex)).turf,
-    buildRunFields(world, ownerIndex, run),
+    await getPlayer(state, playerIndex),
+    (await getVenue(state, ownerIndex)).turf,
+    buildRunFields(state, ownerIndex, run),
   );
   const {status, body} = await request;
   if (status === 201) {
-    world.bookings.push({id: body.id, playerIndex, ownerIndex});
+    state.bookings.push({id: body.id, playerIndex, ownerIndex});
   }
   return getOutcome(request);
 }
 
 async function requestOrder(
-  world: World,
+  state: ModelState,
   booking: ModelBooking,
   isPaid: boolean,
 ) {
-  const player = await getPlayer(world, booking.playerIndex);
+  const player = await getPlayer(state, booking.playerIndex);
   const request = player.post(`/bookings/${booking.id}/pay`);
   const {orderId} = (await request).body;
-  await recordOrder(world, {orderId, bookingId: booking.id, isPaid});
+  await recordOrder(state, {orderId, bookingId: booking.id, isPaid});
   return getOutcome(request);
 }
 
@@ -122,12 +122,12 @@ export const playerSteps = [
     'readGrid',
     4,
     holdFields,
-    async (world, {playerIndex, ownerIndex, run}) => {
-      const player = await getPlayer(world, playerIndex);
-      const {turf} = await getVenue(world, ownerIndex);
-      const date = addDays(toIstDate(world.server.clock.now()), run.dayOffset);
+    async (state, {playerIndex, ownerIndex, run}) => {
+      const player = await getPlayer(state, playerIndex);
+      const {turf} = await getVenue(state, ownerIndex);
+      const date = addDays(toIstDate(state.server.clock.now()), run.dayOffset);
       const request = player.get(`/turfs/${turf.id}/slots?date=${date}`);
-      assertGridIsCurrent(world, turf.id, (await request).body.slots ?? []);
+      assertGridIsCurrent(state, turf.id, (await request).body.slots ?? []);
       return getOutcome(request);
     },
   ),
@@ -138,20 +138,20 @@ export const playerSteps = [
     'checkOut',
     24,
     {...holdFields, isPaid: fc.boolean()},
-    async (world, input) => {
-      const outcome = await holdRun(world, input);
+    async (state, input) => {
+      const outcome = await holdRun(state, input);
       return outcome === '201'
-        ? requestOrder(world, world.bookings.at(-1)!, input.isPaid)
+        ? requestOrder(state, state.bookings.at(-1)!, input.isPaid)
         : outcome;
     },
   ),
 
-  defineBookingStep('requestOrder', 3, (world, booking) =>
-    requestOrder(world, booking, false),
+  defineBookingStep('requestOrder', 3, (state, booking) =>
+    requestOrder(state, booking, false),
   ),
 
-  defineBookingStep('cancelAsPlayer', 5, async (world, booking) => {
-    const player = await getPlayer(world, booking.playerIndex);
+  defineBookingStep('cancelAsPlayer', 5, async (state, booking) => {
+    const player = await getPlayer(state, booking.playerIndex);
     return getOutcome(player.post(`/bookings/${booking.id}/cancel`));
   }),
 
@@ -159,24 +159,24 @@ export const playerSteps = [
     'move',
     14,
     {choice: anyBookingChoice, run: anyRun, isPaid: fc.boolean()},
-    async (world, {choice, run, isPaid}) => {
-      const booking = pickBooking(world, choice);
+    async (state, {choice, run, isPaid}) => {
+      const booking = pickBooking(state, choice);
       if (!booking) {
         return undefined;
       }
-      const player = await getPlayer(world, booking.playerIndex);
+      const player = await getPlayer(state, booking.playerIndex);
       const request = player.post(
         `/bookings/${booking.id}/move`,
-        buildRunFields(world, booking.ownerIndex, run),
+        buildRunFields(state, booking.ownerIndex, run),
       );
       const {orderId} = (await request).body;
-      await recordOrder(world, {orderId, bookingId: booking.id, isPaid});
+      await recordOrder(state, {orderId, bookingId: booking.id, isPaid});
       return orderId ? '200 with an order' : getOutcome(request);
     },
   ),
 
-  defineBookingStep('discardMove', 1, async (world, booking) => {
-    const player = await getPlayer(world, booking.playerIndex);
+  defineBookingStep('discardMove', 1, async (state, booking) => {
+    const player = await getPlayer(state, booking.playerIndex);
     return getOutcome(player.delete(`/bookings/${booking.id}/move`));
   }),
 ];

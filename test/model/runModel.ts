@@ -5,10 +5,10 @@ import {assertInvariants} from './invariants';
 import {listFinalStates} from './outcomes';
 import {ownerSteps} from './ownerSteps';
 import {playerSteps} from './playerSteps';
-import {assertMoneyBalances, settleWorld} from './settlement';
+import {assertMoneyBalances, finishPendingWork} from './settlement';
+import {createModelState, type ModelState} from './state';
 import type {Step} from './step';
 import {systemSteps} from './systemSteps';
-import {createWorld, type World} from './world';
 
 /** Each run starts with an empty database and ends with a settlement. */
 const STEPS_PER_RUN = 250;
@@ -26,29 +26,29 @@ interface ModelOptions {
 }
 
 /** Returns the outcomes. A step that finds nothing to act on does not count. */
-async function runSteps(world: World, steps: Iterator<Step>) {
+async function runSteps(state: ModelState, steps: Iterator<Step>) {
   const outcomes: string[] = [];
   const trace: string[] = [];
   try {
     while (outcomes.length < STEPS_PER_RUN) {
       const {name, input, run}: Step = steps.next().value;
       trace.push(`\n${name} ${JSON.stringify(input)}`);
-      const outcome = await run(world);
+      const outcome = await run(state);
       if (outcome) {
         trace.push(` -> ${outcome}`);
         outcomes.push(`${name}: ${outcome}`);
-        assertInvariants(world);
+        assertInvariants(state);
       } else {
         trace.pop();
       }
     }
-    await settleWorld(world);
-    assertInvariants(world);
-    await assertMoneyBalances(world);
+    await finishPendingWork(state);
+    assertInvariants(state);
+    await assertMoneyBalances(state);
   } catch (error) {
     throw new Error(`Steps:${trace.join('')}\n${error}`, {cause: error});
   }
-  return [...outcomes, ...listFinalStates(world)];
+  return [...outcomes, ...listFinalStates(state)];
 }
 
 /** Returns every outcome. Rejects, with the steps of the failing run, when an invariant does not hold. */
@@ -58,7 +58,7 @@ export async function runModel({seed, stepCount, prepareServer}: ModelOptions) {
     const server = await startTestServer({isManual: true});
     try {
       prepareServer?.(server);
-      outcomes.push(...(await runSteps(createWorld(server), steps)));
+      outcomes.push(...(await runSteps(createModelState(server), steps)));
     } finally {
       await server.close();
     }

@@ -6,11 +6,11 @@ import {listFailedRefunds} from '../../server/refunds/queries';
 import {getNetAmount} from '../standIns/gateway/ledger';
 import {getPayouts} from '../support/ownerActions';
 import {sendEvent} from './gatewaySteps';
-import {getVenue, VENUES, type World} from './world';
+import {getVenue, VENUES, type ModelState} from './state';
 
 /** Ends every outage and lets every game, order look-up, refund and erasure finish. */
-export async function settleWorld(world: World) {
-  const {gateway, clock, runJobs} = world.server;
+export async function finishPendingWork(state: ModelState) {
+  const {gateway, clock, runJobs} = state.server;
   gateway.setMode('ok');
   gateway.setRefundOutcome('processed');
   for (const {id, status} of gateway.ledger.refunds) {
@@ -18,8 +18,8 @@ export async function settleWorld(world: World) {
       gateway.settleRefund(id, 'processed');
     }
   }
-  for (const event of world.delayedEvents.splice(0).reverse()) {
-    await sendEvent(world, event);
+  for (const event of state.delayedEvents.splice(0).reverse()) {
+    await sendEvent(state, event);
   }
   for (const delayMs of [32 * DAY_MS, HOUR_MS]) {
     clock.advance(delayMs);
@@ -28,7 +28,7 @@ export async function settleWorld(world: World) {
 }
 
 /** By the gateway's ledger: money taken, less money refunded or listed for the operator. */
-function getRetainedAmount({server, orders}: World, bookingId: string) {
+function getRetainedAmount({server, orders}: ModelState, bookingId: string) {
   const {ledger} = server.gateway;
   const payments = ledger.payments.filter(({orderId}) =>
     orders.some(order => order.id === orderId && order.bookingId === bookingId),
@@ -46,17 +46,17 @@ function getRetainedAmount({server, orders}: World, bookingId: string) {
 }
 
 async function assertOwnerPayouts(
-  world: World,
+  state: ModelState,
   ownerIndex: number,
   sales: {ownerId: string | null; amount: number}[],
 ) {
-  const {owner} = await getVenue(world, ownerIndex);
+  const {owner} = await getVenue(state, ownerIndex);
   const {due, upcoming, paid, items} = await getPayouts(owner, 'limit=100');
   const salesAmount = sumAmounts(
     sales.filter(({ownerId}) => ownerId === owner.id),
   );
   const paidOutAmount = sumAmounts(
-    world.payouts.filter(({payeeId}) => payeeId === owner.id),
+    state.payouts.filter(({payeeId}) => payeeId === owner.id),
   );
   assert.deepEqual(
     {due, upcoming, paid, lineTotal: sumAmounts(items)},
@@ -69,25 +69,25 @@ async function assertOwnerPayouts(
   );
 }
 
-export async function assertMoneyBalances(world: World) {
-  const {db, clock} = world.server;
+export async function assertMoneyBalances(state: ModelState) {
+  const {db, clock} = state.server;
   const sales = db.all<{id: string; ownerId: string | null; amount: number}>(
     `SELECT b.id, owner_id AS ownerId, iif(b.status = 'completed', amount, 0) AS amount
      FROM bookings b JOIN turfs ON turfs.id = turf_id`,
   );
   for (const {id, amount} of sales) {
-    const retainedAmount = getRetainedAmount(world, id);
+    const retainedAmount = getRetainedAmount(state, id);
     assert.ok(
       retainedAmount === amount,
       `The gateway retains ${retainedAmount} paise for booking ${id}; expected ${amount}`,
     );
   }
   assert.equal(
-    sumAmounts(listDuePayees(db, clock.now())) + sumAmounts(world.payouts),
+    sumAmounts(listDuePayees(db, clock.now())) + sumAmounts(state.payouts),
     sumAmounts(sales),
     'Payouts due and made do not add up to the completed bookings',
   );
   for (const ownerIndex of VENUES.keys()) {
-    await assertOwnerPayouts(world, ownerIndex, sales);
+    await assertOwnerPayouts(state, ownerIndex, sales);
   }
 }

@@ -5,27 +5,27 @@ import {
   HOUR_MS,
   toIsoRange,
 } from '../../domain/rules/time';
-import {PLAYER_COUNT, VENUES, type World} from './world';
+import {PLAYER_COUNT, VENUES, type ModelState} from './state';
 
 export interface Step {
   name: string;
   input: object;
-  /** Resolves to the outcome, or to undefined when the world has nothing for the step to act on. */
-  run(world: World): Promise<string | undefined>;
+  /** Resolves to the outcome, or to undefined when the state has nothing for the step to act on. */
+  run(state: ModelState): Promise<string | undefined>;
 }
 
 export function defineStep<Input extends object>(
   name: string,
   weight: number,
   fields: {[Field in keyof Input]: fc.Arbitrary<Input[Field]>},
-  run: (world: World, input: Input) => Promise<string | undefined>,
+  run: (state: ModelState, input: Input) => Promise<string | undefined>,
 ): fc.WeightedArbitrary<Step> {
   return {
     weight,
     arbitrary: fc.record(fields).map(input => ({
       name,
       input,
-      run: world => run(world, input as Input),
+      run: state => run(state, input as Input),
     })),
   };
 }
@@ -46,7 +46,11 @@ export type Run =
   typeof anyRun extends fc.Arbitrary<infer Value> ? Value : never;
 
 /** The request fields of `run`. Only a venue with named pitches takes `pitchId`. */
-export function buildRunFields({server}: World, ownerIndex: number, run: Run) {
+export function buildRunFields(
+  {server}: ModelState,
+  ownerIndex: number,
+  run: Run,
+) {
   const start =
     getDayStart(server.clock.now()) +
     run.dayOffset * DAY_MS +

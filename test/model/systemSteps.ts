@@ -7,16 +7,22 @@ import {listFailedRefunds} from '../../server/refunds/queries';
 import {findTurf} from '../../server/turfs/queries';
 import {runAdmin} from '../support/admin';
 import {getOutcome} from '../support/apiClient';
+import {
+  getPlayer,
+  getVenue,
+  PLAYER_COUNT,
+  VENUES,
+  type ModelState,
+} from './state';
 import {anyOwnerIndex, anyRecentIndex, defineStep, pickRecent} from './step';
-import {getPlayer, getVenue, PLAYER_COUNT, VENUES, type World} from './world';
 
 const anyUserIndex = fc.nat(PLAYER_COUNT + VENUES.length - 1);
 
 /** Players come first, then owners. */
-async function getUser(world: World, userIndex: number) {
+async function getUser(state: ModelState, userIndex: number) {
   return userIndex < PLAYER_COUNT
-    ? getPlayer(world, userIndex)
-    : (await getVenue(world, userIndex - PLAYER_COUNT)).owner;
+    ? getPlayer(state, userIndex)
+    : (await getVenue(state, userIndex - PLAYER_COUNT)).owner;
 }
 
 function defineTimeStep(name: string, weight: number, minuteCounts: number[]) {
@@ -49,9 +55,9 @@ export const systemSteps = [
     'requestDeletion',
     1,
     {userIndex: anyUserIndex},
-    async (world, {userIndex}) =>
+    async (state, {userIndex}) =>
       getOutcome(
-        (await getUser(world, userIndex)).post('/me/deletion-request'),
+        (await getUser(state, userIndex)).post('/me/deletion-request'),
       ),
   ),
 
@@ -59,9 +65,9 @@ export const systemSteps = [
     'withdrawDeletion',
     10,
     {userIndex: anyUserIndex},
-    async (world, {userIndex}) => {
-      const user = await getUser(world, userIndex);
-      return findUser(world.server.db, user.id)?.deletionRequestedAt
+    async (state, {userIndex}) => {
+      const user = await getUser(state, userIndex);
+      return findUser(state.server.db, user.id)?.deletionRequestedAt
         ? getOutcome(user.delete('/me/deletion-request'))
         : undefined;
     },
@@ -71,9 +77,9 @@ export const systemSteps = [
     'suspendTurf',
     1,
     {ownerIndex: anyOwnerIndex},
-    async (world, {ownerIndex}) => {
-      const {turf} = await getVenue(world, ownerIndex);
-      await runAdmin(world.server, 'turf', 'suspend', turf.id);
+    async (state, {ownerIndex}) => {
+      const {turf} = await getVenue(state, ownerIndex);
+      await runAdmin(state.server, 'turf', 'suspend', turf.id);
       return 'done';
     },
   ),
@@ -82,12 +88,12 @@ export const systemSteps = [
     'restoreTurf',
     30,
     {ownerIndex: anyOwnerIndex},
-    async (world, {ownerIndex}) => {
-      const {turf} = await getVenue(world, ownerIndex);
-      if (findTurf(world.server.db, turf.id)?.status !== 'suspended') {
+    async (state, {ownerIndex}) => {
+      const {turf} = await getVenue(state, ownerIndex);
+      if (findTurf(state.server.db, turf.id)?.status !== 'suspended') {
         return undefined;
       }
-      await runAdmin(world.server, 'turf', 'restore', turf.id);
+      await runAdmin(state.server, 'turf', 'restore', turf.id);
       return 'done';
     },
   ),

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {LIMITS} from '../../domain/rules/limits';
 import {
-  carryPaidMarks,
+  transferPaidAmounts,
   fillBlankNames,
   getShareAmount,
 } from '../../domain/rules/split';
@@ -49,7 +49,7 @@ test('fillBlankNames names the organiser and numbers the others', () => {
   ]);
 });
 
-describe('carryPaidMarks', () => {
+describe('transferPaidAmounts', () => {
   const previousPlayers = [
     {name: 'Asha', paidAmount: null},
     {name: 'Ravi', paidAmount: null},
@@ -58,9 +58,9 @@ describe('carryPaidMarks', () => {
 
   test.each([
     ['follows a name to its new index', ['Asha', 'sam'], [null, 60_000]],
-    ['survives a rename', ['Asha', 'Ravi', 'Samir'], [null, null, 60_000]],
+    ['is kept after a rename', ['Asha', 'Ravi', 'Samir'], [null, null, 60_000]],
     [
-      'is not copied to a newcomer at the old index',
+      'is not copied to a new player at the old index',
       ['Asha', 'Sam', 'Zoya'],
       [null, 60_000, null],
     ],
@@ -74,9 +74,11 @@ describe('carryPaidMarks', () => {
       ['Sam', 'Ravi', 'Sam'],
       [null, null, 60_000],
     ],
-  ])('a mark %s', (_title, names, expected) => {
+  ])('a paid amount %s', (_title, names, expected) => {
     expect(
-      carryPaidMarks(previousPlayers, names).map(player => player.paidAmount),
+      transferPaidAmounts(previousPlayers, names).map(
+        player => player.paidAmount,
+      ),
     ).toEqual(expected);
   });
 });

@@ -119,7 +119,7 @@ describe('turf', () => {
     expect(await getTurfStatus(owner, turf)).toBe('draft');
   });
 
-  test('restore refuses the turf of an erased owner', async () => {
+  test('restore rejects the turf of an erased owner', async () => {
     const {server, owner, turf} = await setUpVenue();
     await getBody(owner.post('/me/deletion-request'));
     server.clock.advance(14 * DAY_MS);

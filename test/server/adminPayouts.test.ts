@@ -47,14 +47,19 @@ test('list shows the amount due with the UPI id', async () => {
 
 test('list puts an owner who asked for deletion before one who is owed more', async () => {
   const {server, player} = await setUpDueBooking();
-  const leavingOwner = await signInOwner(server);
-  await bookSlots(server, player, await createTurf(leavingOwner), LATER_GAME);
+  const ownerWithDeletionRequest = await signInOwner(server);
+  await bookSlots(
+    server,
+    player,
+    await createTurf(ownerWithDeletionRequest),
+    LATER_GAME,
+  );
   server.clock.set(LATER_GAME.end);
-  await getBody(leavingOwner.post('/me/deletion-request'));
+  await getBody(ownerWithDeletionRequest.post('/me/deletion-request'));
 
   expect(await listPayeeRows(server)).toEqual([
     expect.stringMatching(
-      `^${leavingOwner.id} .* DELETION REQUESTED 2027-01-15`,
+      `^${ownerWithDeletionRequest.id} .* DELETION REQUESTED 2027-01-15`,
     ),
     expect.stringContaining('₹2,400'),
   ]);
@@ -99,7 +104,7 @@ test('a repeated record marks no further booking paid', async () => {
   expect((await getPayouts(owner)).paid).toBe(120_000);
 });
 
-test('record refuses a reference that was used for another amount', async () => {
+test('record rejects a reference that was used for another amount', async () => {
   const {server, owner} = await setUpDueBooking();
   await recordPayout(server, owner.id, '1200');
 
@@ -109,7 +114,7 @@ test('record refuses a reference that was used for another amount', async () => 
 });
 
 test.each(['600', '2400'])(
-  'record refuses ₹%s when ₹1,200 is due',
+  'record rejects ₹%s when ₹1,200 is due',
   async amount => {
     const {server, owner} = await setUpDueBooking();
 

@@ -29,7 +29,7 @@ async function fetchBytes(url: string) {
   return Buffer.from(await (await fetch(url)).arrayBuffer());
 }
 
-test('a directory without a database is refused and left untouched', async () => {
+test('a directory without a database is rejected and left untouched', async () => {
   const {photoDirectory: emptyDirectory} = (await setUpServer()).context;
 
   expect(spawnAdmin(emptyDirectory, 'sports', 'list')).toMatchObject({

@@ -104,7 +104,7 @@ test('SIGTERM lets a request in flight finish, then exits with code 0', async ()
   expect(await exit).toMatchObject({exitCode: 0});
 });
 
-test('a database from a newer version is refused and its bytes are untouched', async () => {
+test('a database from a newer version is rejected and its bytes are untouched', async () => {
   const {connection} = openReleaseDatabase();
   connection.pragma('user_version = 999');
   connection.close();

@@ -71,25 +71,25 @@ afterEach(async () => {
   rmSync(path.dirname(stateFile), {recursive: true});
 });
 
-test('refuses a wrong bearer key', async () => {
+test('rejects a wrong bearer key', async () => {
   expect((await postJson('/orders', ORDER, 'other', 'wrong')).status).toBe(401);
 });
 
-test('refuses an amount under 100 paise', async () => {
+test('rejects an amount under 100 paise', async () => {
   expect(
     (await postJson('/orders', {...ORDER, amount: 99}, 'other')).status,
   ).toBe(400);
 });
 
-test('refuses refunds beyond what was paid', async () => {
+test('rejects refunds beyond what was paid', async () => {
   await submitCheckout('pay');
   expect((await requestRefund(100_000, 'first')).status).toBe(200);
   expect((await requestRefund(100_000, 'second')).status).toBe(400);
 });
 
-test('refunds once when a lost reply is retried under the same key', async () => {
+test('refunds once when a lost response is retried under the same key', async () => {
   await submitCheckout('pay');
-  gateway.setMode('dropReply');
+  gateway.setMode('dropResponse');
   await expect(requestRefund(50_000, 'refund')).rejects.toThrow('fetch failed');
   gateway.setMode('ok');
   await requestRefund(50_000, 'refund');

@@ -105,18 +105,18 @@ describe.each<[string, Record<string, string>]>([
 });
 
 test('every neighbourhood is found first inside a generated address', () => {
-  const missed = listNeighbourhoods().filter(
+  const unmatchedPlaces = listNeighbourhoods().filter(
     ({name, city, state}) =>
       listTopNames(
         `Flat 4B, Green View, 2nd Cross, ${name}, ${city}, ${state} 400001`,
         1,
       )[0] !== name,
   );
-  expect(missed.map(place => place.name)).toEqual([]);
+  expect(unmatchedPlaces.map(place => place.name)).toEqual([]);
 });
 
 test('every large city is in the top three when its middle letter is missing', () => {
-  const missed = listTowns()
+  const unmatchedPlaces = listTowns()
     .filter(town => town.population > 500_000 && town.name.length >= 6)
     .map(town => town.name)
     .filter(name => {
@@ -126,7 +126,7 @@ test('every large city is in the top three when its middle letter is missing', (
         3,
       ).includes(name);
     });
-  expect(missed).toEqual([]);
+  expect(unmatchedPlaces).toEqual([]);
 });
 
 test('every neighbourhood lies within 30 km of its city', () => {
@@ -136,7 +136,7 @@ test('every neighbourhood lies within 30 km of its city', () => {
   expect(outliers).toEqual([]);
 });
 
-test('towns that share a name are told apart by their state', () => {
+test('towns that share a name are distinguished by their state', () => {
   expect(listTopNames('aurangabad', 2)).toEqual([
     'Aurangabad',
     'Aurangabad (Bihar)',

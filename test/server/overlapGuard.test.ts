@@ -109,7 +109,7 @@ describe.each(ROW_KINDS)('with a $kind from 19:00 to 20:30', existing => {
 });
 
 test.each(ROW_KINDS)(
-  'a $kind over a lapsed hold expires the hold',
+  'a $kind over a hold past hold_expires_at expires the hold',
   ({insertRow}) => {
     insertBooking('first', 19, 20, {status: 'held'});
     insertRow('second', 19, 20, {now: HOLD_EXPIRY});
@@ -119,7 +119,7 @@ test.each(ROW_KINDS)(
   },
 );
 
-test('updating a booking onto a lapsed hold expires the hold', () => {
+test('updating a booking onto a hold past hold_expires_at expires the hold', () => {
   insertBooking('first', 19, 20, {status: 'held'});
   insertBooking('second', 20, 21);
   db.run(

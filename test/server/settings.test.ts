@@ -12,7 +12,7 @@ const REQUIRED_SETTINGS = {
   GATEWAY_WEBHOOK_SECRET: 'webhook-secret',
 };
 
-function parseWith(overrides: NodeJS.ProcessEnv) {
+function parseOverriddenSettings(overrides: NodeJS.ProcessEnv) {
   return parseSettings(serverSettingsSchema, {
     ...REQUIRED_SETTINGS,
     ...overrides,
@@ -20,14 +20,17 @@ function parseWith(overrides: NodeJS.ProcessEnv) {
 }
 
 test('by default the server listens on loopback and trusts no proxy', () => {
-  expect(parseWith({})).toMatchObject({HOST: '127.0.0.1', TRUST_PROXY: 0});
+  expect(parseOverriddenSettings({})).toMatchObject({
+    HOST: '127.0.0.1',
+    TRUST_PROXY: 0,
+  });
 });
 
 test.each(Object.keys(REQUIRED_SETTINGS))(
   '%s must not be missing or blank',
   name => {
     for (const value of [undefined, '', ' ']) {
-      expect(() => parseWith({[name]: value})).toThrow(
+      expect(() => parseOverriddenSettings({[name]: value})).toThrow(
         `Invalid setting ${name}:`,
       );
     }
@@ -44,6 +47,8 @@ test.each([
   ['SMS_URL', 'http://127.0.0.1.sms.example'],
   ['GATEWAY_URL', 'http://gateway.example'],
   ['OTPS_PER_HOUR', '0'],
-])('%s=%s is refused by name', (name, value) => {
-  expect(() => parseWith({[name]: value})).toThrow(`Invalid setting ${name}:`);
+])('%s=%s is rejected by name', (name, value) => {
+  expect(() => parseOverriddenSettings({[name]: value})).toThrow(
+    `Invalid setting ${name}:`,
+  );
 });

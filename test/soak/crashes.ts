@@ -18,7 +18,7 @@ const WORKER_COUNT = 32;
 const TURF_COUNT = 40;
 const WRITES_BETWEEN_KILLS = 200;
 /** Processes killed at once, in turn. Killing both makes the next one recover the write-ahead log. */
-const VICTIM_COUNTS = [1, 1, 2];
+const KILLS_PER_ROUND = [1, 1, 2];
 
 interface Load {
   cluster: Cluster;
@@ -31,12 +31,12 @@ interface Load {
   bookings: {id: string; player: TestUser; orderId: string; status: string}[];
 }
 
-/** Repeats a request that a kill has cut off, as the app and the gateway do. */
-async function sendWithRetry<Reply>(
+/** Repeats a request that a kill has interrupted, as the app and the gateway do. */
+async function sendRequestWithRetry<Result>(
   load: Load,
-  sendRequest: () => Promise<Reply>,
-): Promise<Reply> {
-  return waitUntil('a request is answered', () =>
+  sendRequest: () => Promise<Result>,
+): Promise<Result> {
+  return waitUntil('a request gets a response', () =>
     sendRequest().catch(error => {
       // `fetch` reports a broken connection as a TypeError.
       assert.ok(error instanceof TypeError, error);
@@ -48,7 +48,7 @@ async function sendWithRetry<Reply>(
 
 async function payOrder(load: Load, orderId: string) {
   const event = load.cluster.release.gateway.recordPayment(orderId);
-  const status = await sendWithRetry(load, async () => {
+  const status = await sendRequestWithRetry(load, async () => {
     const url = `${await load.cluster.getNextUrl()}/webhooks/payments`;
     const response = await fetch(
       url,
@@ -60,19 +60,19 @@ async function payOrder(load: Load, orderId: string) {
   assert.equal(status, 200);
 }
 
-/** Two flows compete for each slot. The winner pays, and every third one cancels. */
+/** Two flows compete for each slot. The flow that gets the hold pays, and every third one cancels. */
 async function runBookingFlow(load: Load, flowIndex: number) {
   const {cluster, turfs} = load;
   const player = cluster.players[flowIndex % cluster.players.length]!;
-  const sendAsPlayer = <Reply>(
-    sendRequest: (client: ApiClient) => Promise<Reply>,
+  const sendPlayerRequest = <Result>(
+    sendRequest: (client: ApiClient) => Promise<Result>,
   ) =>
-    sendWithRetry(load, async () =>
+    sendRequestWithRetry(load, async () =>
       sendRequest(await getClient(cluster, player)),
     );
   const slotIndex = Math.floor(flowIndex / 2);
   const id = randomUUID();
-  const hold = sendAsPlayer(client =>
+  const hold = sendPlayerRequest(client =>
     requestHold(client, turfs[slotIndex % TURF_COUNT]!, {
       id,
       ...getSlotRange(Math.floor(slotIndex / TURF_COUNT)),
@@ -83,13 +83,13 @@ async function runBookingFlow(load: Load, flowIndex: number) {
   }
   await getBody(hold);
   const {orderId} = await getBody(
-    sendAsPlayer(client => client.post(`/bookings/${id}/pay`)),
+    sendPlayerRequest(client => client.post(`/bookings/${id}/pay`)),
   );
   await payOrder(load, orderId);
   const isCancelled = flowIndex % 3 === 0;
   if (isCancelled) {
     await getBody(
-      sendAsPlayer(client => client.post(`/bookings/${id}/cancel`)),
+      sendPlayerRequest(client => client.post(`/bookings/${id}/cancel`)),
     );
   }
   load.writeCount += isCancelled ? 4 : 3;
@@ -110,20 +110,24 @@ async function runWorker(load: Load) {
 async function killServers(load: Load) {
   const {servers, release} = load.cluster;
   let killCount = 0;
-  for (let round = 0; killCount < KILL_COUNT && load.isRunning; round++) {
+  for (
+    let roundIndex = 0;
+    killCount < KILL_COUNT && load.isRunning;
+    roundIndex++
+  ) {
     const targetCount = load.writeCount + WRITES_BETWEEN_KILLS;
     await waitUntil(
       'the load has made progress',
       () => load.writeCount >= targetCount,
     );
-    const victims = servers.splice(
+    const targetServers = servers.splice(
       0,
-      VICTIM_COUNTS[round % VICTIM_COUNTS.length],
+      KILLS_PER_ROUND[roundIndex % KILLS_PER_ROUND.length],
     );
-    killCount += victims.length;
+    killCount += targetServers.length;
     await Promise.all(
-      victims.map(async victim => {
-        await victim.kill('SIGKILL');
+      targetServers.map(async targetServer => {
+        await targetServer.kill('SIGKILL');
         servers.push(await release.startServer());
       }),
     );

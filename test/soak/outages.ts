@@ -19,7 +19,7 @@ interface Outage {
   name: string;
   vendor: {setMode(mode: OutageMode | 'ok'): void};
   expectedOutcome: string;
-  /** A request that needs the vendor's answer. */
+  /** A request that needs the vendor's response. */
   sendRequest(): Promise<ApiResponse>;
   /** Whether the vendor has received what a cancellation queued for it. */
   isQueueDrained(): Promise<boolean> | boolean;
@@ -29,7 +29,7 @@ function formatSeconds(durationMs: number) {
   return `${(durationMs / SECOND_MS).toFixed(1)} s`;
 }
 
-async function measureMs(operation: () => Promise<unknown>) {
+async function measureDurationMs(operation: () => Promise<unknown>) {
   const startedAt = performance.now();
   await operation();
   return performance.now() - startedAt;
@@ -37,13 +37,13 @@ async function measureMs(operation: () => Promise<unknown>) {
 
 async function checkErrorAndRecovery(outage: Outage, mode: OutageMode) {
   const {name, expectedOutcome, sendRequest} = outage;
-  const errorMs = await measureMs(async () =>
+  const errorMs = await measureDurationMs(async () =>
     assert.equal(await getOutcome(sendRequest()), expectedOutcome),
   );
   assert.ok(errorMs < APP_TIMEOUT_MS, `${expectedOutcome} took ${errorMs} ms`);
   outage.vendor.setMode('ok');
   await getBody(sendRequest());
-  const recoveryMs = await measureMs(() =>
+  const recoveryMs = await measureDurationMs(() =>
     waitUntil(`the ${name} queue drains`, outage.isQueueDrained),
   );
   return `${name} ${mode}s: ${expectedOutcome} after ${formatSeconds(errorMs)}; queued work sent ${formatSeconds(recoveryMs)} after it returns`;

@@ -8,7 +8,7 @@ export interface LoopbackServer {
   close(): Promise<void>;
 }
 
-/** `fail` answers 503 and `hang` never answers. Neither does the work. */
+/** `fail` responds with 503 and `hang` never responds. Neither processes the request. */
 export type VendorMode = 'ok' | 'fail' | 'hang';
 
 /** Serves `app` on 127.0.0.1. Port 0 takes a free port. */

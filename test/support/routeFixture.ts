@@ -31,7 +31,7 @@ export async function createRouteFixture(server: TestServer) {
   const bookRange = (...range: Parameters<typeof buildRange>) =>
     bookSlots(server, player, turf, buildRange(...range));
   const reviewedBooking = await bookRange('10:00', '11:00', '2027-01-08');
-  const playedBooking = await bookRange('11:00', '12:00', '2027-01-08');
+  const completedBooking = await bookRange('11:00', '12:00', '2027-01-08');
   server.clock.advance(DAY_MS / 2);
   // Renewed now, so that no later request writes to the database for that reason.
   await Promise.all(Object.values(users).map(user => user.getAccessToken()));
@@ -52,7 +52,7 @@ export async function createRouteFixture(server: TestServer) {
     users,
     turf,
     booking,
-    playedBooking,
+    completedBooking,
     otp: readLatestCode(server, NEW_USER_PHONE),
     draft: await createTurf(owner, {status: 'draft'}),
     hold: await getBody(

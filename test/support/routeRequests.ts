@@ -119,7 +119,7 @@ export function buildValidRequests(
     listSlotAlerts: {query: PAGE},
     deleteSlotAlert: {params: {id: fixture.slotAlert.id}},
     listReviews: {...turf, query: PAGE},
-    createReview: {body: {...REVIEW, bookingId: fixture.playedBooking.id}},
+    createReview: {body: {...REVIEW, bookingId: fixture.completedBooking.id}},
     updateReview: {...review, body: REVIEW},
     deleteReview: review,
     reportReview: {...review, body: {reason: 'Spam'}},

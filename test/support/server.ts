@@ -104,9 +104,9 @@ export async function startTestServer({
     anonymous: createApiClient(url),
     runJobs: server.jobRunner.runDueJobs,
     async close() {
-      const closing = server.close();
+      const closePromise = server.close();
       server.httpServer.closeAllConnections();
-      await Promise.all([closing, closeVendors()]);
+      await Promise.all([closePromise, closeVendors()]);
       rmSync(directory, {recursive: true, force: true});
     },
   };

@@ -29,7 +29,7 @@ export async function setUpSplit(turfOverrides: object = {}) {
     splitPath,
     split,
     saveSplit,
-    markPaid: (index: number, paid = true) =>
+    markSharePaid: (index: number, paid = true) =>
       player.patch(`${splitPath}/shares/${index}`, {paid}),
     /** Requests the public page, or a `suffix` under it, without signing in. */
     requestPage: (suffix = '') =>

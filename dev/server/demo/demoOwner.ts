@@ -54,11 +54,11 @@ export function planDemoOwnerSteps(
 
   return [
     ...PAYOUT_DAYS_AGO.map(dayCount => ({
-      at: now - dayCount * DAY_MS,
+      runAt: now - dayCount * DAY_MS,
       run: () => server.context.db.write(payDueBookings),
     })),
     {
-      at: now - HISTORY_DAYS * DAY_MS,
+      runAt: now - HISTORY_DAYS * DAY_MS,
       run: () =>
         getBody(
           owner.patch('/me', {
@@ -68,9 +68,9 @@ export function planDemoOwnerSteps(
         ),
     },
     {
-      at: now - RECENT_MS,
+      runAt: now - RECENT_MS,
       run: () => getBody(owner.post('/notifications/read-all')),
     },
-    {at: now, run: fillCalendar},
+    {runAt: now, run: fillCalendar},
   ].map(step => ({...step, actor: owner.phone}));
 }

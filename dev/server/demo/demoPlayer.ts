@@ -99,7 +99,7 @@ export function planDemoPlayerSteps(
     ...favourites.map(turf => () => player.put(`/favourites/${turf.id}`)),
   ];
   return requests.map(sendRequest => ({
-    at: now - 2 * DAY_MS,
+    runAt: now - 2 * DAY_MS,
     actor: player.phone,
     run: () => getBody(sendRequest()),
   }));

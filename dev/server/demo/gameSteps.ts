@@ -16,7 +16,7 @@ import type {SeedServer, Step} from './timeline';
 
 const REVIEW_HOUR = 10;
 
-interface GameParties {
+interface GameParticipants {
   turf: OwnerTurf;
   owner: ApiClient;
   player: ApiClient;
@@ -36,7 +36,7 @@ function getSlotFields(
 
 export function planCounterStep(
   game: Game,
-  {turf, owner}: Omit<GameParties, 'player'>,
+  {turf, owner}: Omit<GameParticipants, 'player'>,
 ): Step {
   async function bookAtCounter(): Promise<void> {
     const {
@@ -57,13 +57,13 @@ export function planCounterStep(
       );
     }
   }
-  return {at: game.bookedAt, actor: game.person.phone, run: bookAtCounter};
+  return {runAt: game.bookedAt, actor: game.person.phone, run: bookAtCounter};
 }
 
 export function planOnlineSteps(
   server: SeedServer,
   game: Game,
-  {turf, owner, player}: GameParties,
+  {turf, owner, player}: GameParticipants,
   now: number,
 ): Step[] {
   const {cancelledBy, review, split} = game;
@@ -96,14 +96,17 @@ export function planOnlineSteps(
     }
   }
 
-  const steps: Step[] = [{at: game.bookedAt, actor, run: bookOnline}];
+  const steps: Step[] = [{runAt: game.bookedAt, actor, run: bookOnline}];
   const reminderTime = game.start - LIMITS.defaultReminderMinutes * MINUTE_MS;
   if (actor === TEST_LOGINS.player.phone && reminderTime < now) {
-    steps.push({at: reminderTime, actor, run: server.runJobs});
+    steps.push({runAt: reminderTime, actor, run: server.runJobs});
   }
   if (review) {
     steps.push({
-      at: Math.min(now, getDayStart(game.end) + DAY_MS + REVIEW_HOUR * HOUR_MS),
+      runAt: Math.min(
+        now,
+        getDayStart(game.end) + DAY_MS + REVIEW_HOUR * HOUR_MS,
+      ),
       actor,
       run: () => getBody(player.post('/reviews', {bookingId, ...review})),
     });

@@ -19,7 +19,7 @@ export const RECENT_MS = 3 * HOUR_MS;
 const DEMO_OWNER_DAYS_AHEAD = 10;
 const BOOKING_HOUR = 10;
 
-/** The chance that a free pitch gets a game starting in each hour, from 5 am to 1 am. */
+/** The probability that a free pitch gets a game starting in each hour, from 5 am to 1 am. */
 const WEEKDAY_DEMAND = [
   0.1, 0.4, 0.35, 0.1, 0, 0, 0, 0, 0, 0, 0, 0.1, 0.3, 0.6, 0.85, 0.9, 0.75,
   0.45, 0.2, 0.05, 0,
@@ -66,9 +66,9 @@ function planIntervals(
   for (let minute = hours.start; minute < hours.end;) {
     const endMinute =
       minute + random.pickItem([60, 60, 60 + template.slotMinutes, 120]);
-    const chance =
+    const probability =
       popularity * (demand[Math.floor(minute / 60) - FIRST_DEMAND_HOUR] ?? 0);
-    if (endMinute <= hours.end && random.nextBoolean(chance)) {
+    if (endMinute <= hours.end && random.nextBoolean(probability)) {
       intervals.push({
         start: dayStart + minute * MINUTE_MS,
         end: dayStart + endMinute * MINUTE_MS,

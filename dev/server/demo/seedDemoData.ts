@@ -26,7 +26,7 @@ interface DemoData {
   turfs: OwnerTurf[];
 }
 
-/** Generated games give way to the demo player's. */
+/** Drops the generated games that overlap one of the demo player's. */
 function planVenueGames(venue: Venue, now: number): Game[] {
   const scriptedGames = planDemoPlayerGames(now).filter(
     game => game.venueName === venue.fields.name,
@@ -61,7 +61,7 @@ export async function seedDemoData(
   {cityCount}: {cityCount?: number} = {},
 ): Promise<DemoData> {
   const venues = listVenues(cityCount);
-  const rendering = renderPictures(venues.map(venue => venue.pictures));
+  const albumsPromise = renderPictures(venues.map(venue => venue.pictures));
   const now = server.clock.now();
   server.clock.set(now - (HISTORY_DAYS + 7) * DAY_MS);
 
@@ -79,7 +79,7 @@ export async function seedDemoData(
       : await signInOwner(server, venue.manager);
     const turf: OwnerTurf = await createTurf(turfOwner, venue.fields);
     for (const game of planVenueGames(venue, now)) {
-      const parties = {
+      const participants = {
         turf,
         owner: turfOwner,
         player:
@@ -87,8 +87,8 @@ export async function seedDemoData(
       };
       steps.push(
         ...(game.counterPayment
-          ? [planCounterStep(game, parties)]
-          : planOnlineSteps(server, game, parties, now)),
+          ? [planCounterStep(game, participants)]
+          : planOnlineSteps(server, game, participants, now)),
       );
     }
     listings.push({turf, turfOwner});
@@ -103,7 +103,7 @@ export async function seedDemoData(
   server.clock.set(now);
   await server.runJobs();
 
-  const albums = await rendering;
+  const albums = await albumsPromise;
   const turfs = await Promise.all(
     listings.map(({turf, turfOwner}, index) =>
       uploadPhotos(turfOwner, turf.id, albums[index] ?? []),

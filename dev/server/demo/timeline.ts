@@ -6,7 +6,7 @@ export type SeedServer = Pick<
 >;
 
 export interface Step {
-  at: number;
+  runAt: number;
   /** Steps at the same instant run concurrently, except those of one actor. */
   actor: string;
   run(): Promise<unknown>;
@@ -17,14 +17,14 @@ export async function runTimeline(
   server: SeedServer,
   steps: Step[],
 ): Promise<void> {
-  const instants = [...new Set(steps.map(step => step.at))].sort(
+  const instants = [...new Set(steps.map(step => step.runAt))].sort(
     (first, second) => first - second,
   );
   for (const instant of instants) {
     server.clock.set(instant);
     await server.runJobs();
     const queues = new Map<string, Promise<unknown>>();
-    for (const {actor, run} of steps.filter(step => step.at === instant)) {
+    for (const {actor, run} of steps.filter(step => step.runAt === instant)) {
       queues.set(actor, Promise.resolve(queues.get(actor)).then(run));
     }
     await Promise.all(queues.values());

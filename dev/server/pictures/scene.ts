@@ -31,7 +31,7 @@ export interface Layers {
   sprites: Sprite[];
 }
 
-/** A sport's playing area and the angles that it looks good from. */
+/** A sport's playing area and its camera viewpoints. */
 export interface Subject {
   viewpoints: Viewpoint[];
   drawLayers(scene: Scene): Layers;

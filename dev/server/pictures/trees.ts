@@ -59,7 +59,7 @@ function drawPalm({random}: Scene, leaf: string, bark: string): Markup {
   ];
 }
 
-/** Plants rows of trees behind a playing area of `size`, hazier with distance. */
+/** Draws rows of trees behind a playing area of `size`, hazier with distance. */
 export function drawTrees(
   scene: Scene,
   {halfLength, halfWidth}: Size,

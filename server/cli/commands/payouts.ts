@@ -25,7 +25,7 @@ function describeAccount({name, deletionRequestedAt}: DuePayee): string {
   return name === null ? 'ERASED' : 'active';
 }
 
-function listPayouts({db, clock}: AdminContext): string[] {
+function formatDuePayouts({db, clock}: AdminContext): string[] {
   const rows = listDuePayees(db, clock.now()).map(payee => ({
     Payee: payee.payeeId,
     Due: formatRupees(payee.amount),
@@ -60,7 +60,7 @@ export function addPayoutsCommands(
   payouts
     .command('list')
     .description('list the money due to each owner')
-    .action(() => runAction(listPayouts));
+    .action(() => runAction(formatDuePayouts));
   payouts
     .command('record <payee-id>')
     .description('record a transfer that you have made')

@@ -6,7 +6,7 @@ import {listFailedRefunds, requeueRefund} from '../../refunds/queries';
 import type {ActionRunner, AdminContext} from '../action';
 import {formatTable} from '../output';
 
-function listFailures({db}: AdminContext): string[] {
+function formatFailedRefunds({db}: AdminContext): string[] {
   const rows = listFailedRefunds(db).map(refund => ({
     Id: refund.id,
     Amount: formatRupees(refund.amount),
@@ -41,7 +41,7 @@ export function addRefundsCommands(
   refunds
     .command('failed')
     .description('list refunds that the server has stopped retrying')
-    .action(() => runAction(listFailures));
+    .action(() => runAction(formatFailedRefunds));
   refunds
     .command('retry <refund-id>')
     .description('send a failed refund again')

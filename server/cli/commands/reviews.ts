@@ -8,7 +8,7 @@ import {
 import type {ActionRunner, AdminContext} from '../action';
 import {formatTable} from '../output';
 
-function listReports({db}: AdminContext): string[] {
+function formatReportedReviews({db}: AdminContext): string[] {
   const rows = listReportedReviews(db).map(review => ({
     Id: review.id,
     Reports: review.reportCount,
@@ -50,7 +50,7 @@ export function addReviewsCommands(
   reviews
     .command('reported')
     .description('list reported reviews, most reported first')
-    .action(() => runAction(listReports));
+    .action(() => runAction(formatReportedReviews));
   reviews
     .command('hide <review-id>')
     .description("hide a review and remove it from the turf's rating")

@@ -15,7 +15,7 @@ const parseCode = createArgumentParser(
   '2 to 32 lower-case letters, digits or underscores, such as box_cricket',
 );
 
-function listSports({db}: AdminContext): string[] {
+function formatSports({db}: AdminContext): string[] {
   const rows = listAllSports(db).map(sport => ({
     Code: sport.code,
     Status: sport.active ? 'active' : 'retired',
@@ -53,7 +53,7 @@ export function addSportsCommands(
   sports
     .command('list')
     .description('list every sport')
-    .action(() => runAction(listSports));
+    .action(() => runAction(formatSports));
   sports
     .command('add')
     .description('add a sport, or relabel and reactivate an existing one')

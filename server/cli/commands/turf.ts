@@ -7,7 +7,7 @@ import {getTurf} from '../../turfs/access';
 import type {ActionRunner, AdminContext} from '../action';
 import {formatTable} from '../output';
 
-function findTurfs({db}: AdminContext, text: string): string[] {
+function formatMatchingTurfs({db}: AdminContext, text: string): string[] {
   const rows = listMatchingTurfs(db, text).map(turf => ({
     Id: turf.id,
     Status: turf.status,
@@ -62,7 +62,7 @@ export function addTurfCommands(
     .command('find <text...>')
     .description("find turfs by id, name, city, or the owner's name or phone")
     .action((words: string[]) =>
-      runAction(context => findTurfs(context, words.join(' '))),
+      runAction(context => formatMatchingTurfs(context, words.join(' '))),
     );
   turf
     .command('suspend <turf-id>')

@@ -12,8 +12,8 @@ import type {Ledger, Refund} from './state';
 
 const MIN_AMOUNT_PAISE = 100;
 
-/** `dropReply` does the work, then closes the connection without a response. */
-export type GatewayMode = VendorMode | 'dropReply';
+/** `dropResponse` processes the request, then closes the connection without a response. */
+export type GatewayMode = VendorMode | 'dropResponse';
 
 export interface GatewayBehaviour {
   mode: GatewayMode;
@@ -52,7 +52,7 @@ export function createApiRouter(
   behaviour: GatewayBehaviour,
 ): Router {
   function sendReply(response: Response, body: object): void {
-    if (behaviour.mode === 'dropReply') {
+    if (behaviour.mode === 'dropResponse') {
       response.destroy();
     } else {
       response.json(body);

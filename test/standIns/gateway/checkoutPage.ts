@@ -25,7 +25,7 @@ export function renderCheckoutPage(order: Order, isPaid: boolean): string {
     : `<button name="outcome" value="pay">Pay ${amount}</button>
       <button name="outcome" value="fail">Fail payment</button>
       <button name="outcome" value="late">Pay late</button>
-      <p>A late payment takes the money now and sends its webhook after the hold has lapsed.</p>`;
+      <p>A late payment takes the money now and sends its webhook after the hold has expired.</p>`;
   return `<!doctype html>
 <html lang="en">
 <head>

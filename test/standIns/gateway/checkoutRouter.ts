@@ -6,7 +6,7 @@ import {getById, isOrderPaid, recordPayment} from './ledger';
 import type {Ledger} from './state';
 import type {WebhookSender} from './webhooks';
 
-// A hold starts before its order, so it has lapsed this long after the order was created.
+// A hold starts before its order, so it has expired this long after the order was created.
 const LATE_WEBHOOK_DELAY_MS = LIMITS.holdMinutes * MINUTE_MS + 5 * SECOND_MS;
 
 /** The hosted page that a payer sees. */

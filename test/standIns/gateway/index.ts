@@ -47,7 +47,7 @@ export interface Gateway extends LoopbackServer {
   settleRefund(refundId: string, status: 'processed' | 'failed'): GatewayEvent;
   /** Posts the signed `event` once and returns the HTTP status. */
   deliverEvent(event: GatewayEvent): Promise<number>;
-  /** Records a payment and delivers its event. Rejects unless the webhook answers 200. */
+  /** Records a payment and delivers its event. Rejects unless the webhook responds with 200. */
   payOrder(orderId: string, options?: PaymentOptions): Promise<GatewayEvent>;
   /** Succeeded payments less processed refunds, in paise. */
   getNetAmount(): number;
@@ -101,7 +101,9 @@ export async function startGateway({
       const event = recordPayment(ledger, orderId, options);
       const status = await webhooks.deliverEvent(event);
       if (status !== 200) {
-        throw new Error(`The webhook answered ${event.type} with ${status}`);
+        throw new Error(
+          `The webhook responded to ${event.type} with ${status}`,
+        );
       }
       return event;
     },

@@ -2,7 +2,7 @@ import {randomBytes} from 'node:crypto';
 import {sumAmounts} from '../../../domain/rules/price';
 import type {GatewayEvent, Ledger, Order, Payment, Refund} from './state';
 
-/** A refusal, answered with the HTTP `status`. */
+/** An error response with the HTTP `status`. */
 export class GatewayError extends Error {
   readonly status: number;
 

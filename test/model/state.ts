@@ -38,7 +38,7 @@ export interface ModelOrder {
 }
 
 /** What the actors know, recorded from their own requests rather than read from the server. */
-export interface World {
+export interface ModelState {
   server: TestServer;
   players: TestUser[];
   venues: {owner: TestUser; turf: {id: string}}[];
@@ -50,7 +50,7 @@ export interface World {
   payouts: {payeeId: string; amount: number}[];
 }
 
-export function createWorld(server: TestServer): World {
+export function createModelState(server: TestServer): ModelState {
   return {
     server,
     players: [],
@@ -75,7 +75,7 @@ function isSignedIn({db, clock}: TestServer, user: TestUser): boolean {
 }
 
 /** Signs in again after an erasure or the end of a session. */
-export async function getPlayer({server, players}: World, index: number) {
+export async function getPlayer({server, players}: ModelState, index: number) {
   let player = players[index];
   if (!player || !isSignedIn(server, player)) {
     player = await signInUser(server, {phone: player?.phone});
@@ -85,7 +85,7 @@ export async function getPlayer({server, players}: World, index: number) {
 }
 
 /** An erased owner returns with a new account and a new turf. */
-export async function getVenue({server, venues}: World, index: number) {
+export async function getVenue({server, venues}: ModelState, index: number) {
   let venue = venues[index];
   if (!venue || !findUser(server.db, venue.owner.id)) {
     const owner = await signInOwner(server);

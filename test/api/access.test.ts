@@ -208,12 +208,15 @@ describe.each(CASES)('$name', routeCase => {
     result = await sendRequestsForRoute(routeCase);
   });
 
-  test('rejects everyone outside its audience and writes nothing', () => {
+  test('rejects everyone outside its audience', () => {
     const statuses = result.rejections.map(({callerName, status}) => [
       callerName,
       status,
     ]);
     expect(Object.fromEntries(statuses)).toEqual(routeCase.rejected);
+  });
+
+  test('writes nothing for a rejected caller', () => {
     expect(result.rejectionWriteCount).toBe(0);
   });
 

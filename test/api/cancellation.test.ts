@@ -52,13 +52,18 @@ test('the owner cannot cancel once the booking has ended', async () => {
   );
 });
 
-test("the owner's cancellation reaches the player's inbox and phone", async () => {
-  const {server, owner, player, bookingPath} = await setUpBooking();
+test("the owner's cancellation reaches the player's inbox", async () => {
+  const {owner, player, bookingPath} = await setUpBooking();
   await getBody(owner.post(`${bookingPath}/cancel`, {reason: 'Waterlogged'}));
   expect((await listInbox(player))[0]).toMatchObject({
     type: 'cancellation',
     body: expect.stringContaining('Waterlogged'),
   });
+});
+
+test("the owner's cancellation sends the player an SMS", async () => {
+  const {server, owner, player, bookingPath} = await setUpBooking();
+  await getBody(owner.post(`${bookingPath}/cancel`));
   await server.runJobs();
   expect(server.smsRelay.messages.at(-1)).toMatchObject({
     to: player.phone,

@@ -51,7 +51,7 @@ test('the preview lists who is affected and changes nothing', async () => {
   expect(await getCalendar(owner, turf)).toEqual(calendar);
 });
 
-test('a booking in progress is refunded in full and its player gets the reason by SMS', async () => {
+test('a booking in progress is refunded in full', async () => {
   const {server, owner, turf, player} = await setUpVenue();
   await bookSlots(server, player, turf, EVENING);
   server.clock.set(toIstInstant(FRIDAY, '19:30'));
@@ -62,6 +62,13 @@ test('a booking in progress is refunded in full and its player gets the reason b
     {status: 'cancelled', cancelledBy: 'owner'},
   ]);
   expect(server.gateway.getNetAmount()).toBe(0);
+});
+
+test('the player of a cancelled booking gets the reason by SMS', async () => {
+  const {server, owner, turf, player} = await setUpVenue();
+  await bookSlots(server, player, turf, EVENING);
+  await createClosure(owner, turf, CLOSURE);
+  await server.runJobs();
   expect(server.smsRelay.messages).toContainEqual({
     to: player.phone,
     text: expect.stringContaining('Reason: Rain'),

@@ -137,11 +137,16 @@ describe("a player's upcoming booking", () => {
 });
 
 describe("an owner's turf", () => {
-  test('leaves search and takes no holds once deletion is requested', async () => {
-    const {owner, turf, player} = await setUpVenue();
+  test('leaves search once deletion is requested', async () => {
+    const {owner, player} = await setUpVenue();
     await getBody(owner.post(PATH));
 
     expect(await searchTurfs(player)).toEqual([]);
+  });
+
+  test('rejects holds once deletion is requested', async () => {
+    const {owner, turf, player} = await setUpVenue();
+    await getBody(owner.post(PATH));
     expect(await getOutcome(requestHold(player, turf, GAME_ON_DAY_14))).toBe(
       '404 not_found',
     );

@@ -175,9 +175,11 @@ describe.each([
     ['every table', findValuesInTables],
     ['the database file and its log', findValuesInFiles],
   ])('is erased from %s', async (_description, findValues) => {
-    const {server, [role]: user} = await setUpHistory({
+    const fixture = await setUpHistory({
       dataDirectory: createTemporaryDirectory(),
     });
+    const {server} = fixture;
+    const user = fixture[role];
     const values = [user.id, ...Object.values(personalData)];
     expect(findValues(server, values)).toEqual(values);
 

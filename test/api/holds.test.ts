@@ -23,12 +23,17 @@ test('of 20 concurrent holds on one slot, one succeeds', async () => {
   expect(outcomes.sort()).toEqual(['201', ...Array(19).fill('409 slot_taken')]);
 });
 
-test('an overlapping run is rejected and an adjacent one is accepted', async () => {
+test('an overlapping run is rejected', async () => {
   const {turf, player} = await setUpVenue();
   await getBody(requestHold(player, turf, buildRange('19:00', '20:30')));
   expect(await getOutcome(requestHold(player, turf, EVENING))).toBe(
     '409 slot_taken',
   );
+});
+
+test('an adjacent run is accepted', async () => {
+  const {turf, player} = await setUpVenue();
+  await getBody(requestHold(player, turf, buildRange('19:00', '20:30')));
   expect(
     await getOutcome(requestHold(player, turf, buildRange('20:30', '21:30'))),
   ).toBe('201');
@@ -69,11 +74,17 @@ test('instants with any offset are returned in UTC', async () => {
   expect(booking).toMatchObject(EVENING);
 });
 
-test('an expired hold frees its slot before the job has run', async () => {
+test('a hold reads as expired before the job has run', async () => {
   const {server, turf, player} = await setUpVenue();
   const booking = await getBody(requestHold(player, turf, EVENING));
   server.clock.advance(10 * MINUTE_MS);
   expect((await reloadBooking(player, booking)).status).toBe('expired');
+});
+
+test('an expired hold frees its slot before the job has run', async () => {
+  const {server, turf, player} = await setUpVenue();
+  await getBody(requestHold(player, turf, EVENING));
+  server.clock.advance(10 * MINUTE_MS);
   expect(
     await getOutcome(requestHold(await signInUser(server), turf, EVENING)),
   ).toBe('201');

@@ -1,11 +1,6 @@
 import {getBody, getOutcome} from '../support/apiClient';
 import {SATURDAY} from '../support/clock';
-import {
-  TWO_PITCHES,
-  bookAtCounter,
-  getCalendar,
-  requestBlock,
-} from '../support/ownerActions';
+import {TWO_PITCHES, getCalendar, requestBlock} from '../support/ownerActions';
 import {
   bookSlots,
   buildDailyHours,
@@ -18,11 +13,10 @@ import {setUpVenue} from '../support/serverFixture';
 const EVENING = buildRange('19:00', '20:00');
 
 describe('the calendar', () => {
-  test('shows a booking with its player, and a hold without one', async () => {
+  test('shows a booking with its player', async () => {
     const {server, owner, turf, player} = await setUpVenue(TWO_PITCHES);
     const booking = await bookSlots(server, player, turf, EVENING);
-    await getBody(requestHold(player, turf, EVENING));
-    const {bookings, holds} = await getCalendar(owner, turf);
+    const {bookings} = await getCalendar(owner, turf);
 
     expect(bookings).toMatchObject([
       {
@@ -31,6 +25,12 @@ describe('the calendar', () => {
         player: {name: player.name, phone: player.phone},
       },
     ]);
+  });
+
+  test('shows a hold without its player', async () => {
+    const {owner, turf, player} = await setUpVenue(TWO_PITCHES);
+    await getBody(requestHold(player, turf, {...EVENING, pitchId: 'south'}));
+    const {holds} = await getCalendar(owner, turf);
     expect(holds).toEqual([{...EVENING, pitchId: 'south'}]);
   });
 

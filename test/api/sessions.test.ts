@@ -61,12 +61,17 @@ test('a refresh token with an altered generation is rejected', async () => {
   );
 });
 
-test('a session ends after 90 days and is pruned', async () => {
+test('a session ends after 90 days', async () => {
   const {server, player, refreshTokens} = await setUpSession();
   server.clock.advance(90 * DAY_MS);
   expect(await getOutcome(refreshTokens(player.tokens))).toBe(
     '401 unauthenticated',
   );
+});
+
+test('an expired session is pruned', async () => {
+  const {server} = await setUpSession();
+  server.clock.advance(90 * DAY_MS);
   await server.runJobs();
   expect(server.db.all('SELECT id FROM sessions')).toEqual([]);
 });

@@ -39,9 +39,8 @@ async function setUpAlert() {
 }
 
 describe('sending an alert', () => {
-  test('notifies the player with the run to open, and by SMS', async () => {
-    const {server, player, turf, removeBlock, listAlertMessages} =
-      await setUpAlert();
+  test('notifies the player with the run to open', async () => {
+    const {turf, removeBlock, listAlertMessages} = await setUpAlert();
     await removeBlock();
     expect(await listAlertMessages()).toMatchObject([
       {
@@ -53,6 +52,12 @@ describe('sending an alert', () => {
         },
       },
     ]);
+  });
+
+  test('sends the player an SMS', async () => {
+    const {server, player, removeBlock} = await setUpAlert();
+    await removeBlock();
+    await server.runJobs();
     expect(server.smsRelay.messages.at(-1)).toMatchObject({
       to: player.phone,
       text: expect.stringContaining('Greenfield Arena, Fri 15 Jan, 7:00'),

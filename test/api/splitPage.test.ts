@@ -72,16 +72,18 @@ test.each(['', '/game.ics'])(
   },
 );
 
-test('is not indexed, cached or named as a referrer, and runs no inline code', async () => {
+test.each([
+  ['is not indexed', 'x-robots-tag', 'noindex, nofollow'],
+  ['is not cached', 'cache-control', 'no-store'],
+  ['is not sent as a referrer', 'referrer-policy', 'no-referrer'],
+  [
+    'runs no inline code',
+    'content-security-policy',
+    expect.stringMatching(/^default-src 'self'(?!.*unsafe)/),
+  ],
+])('%s', async (_title, headerName, expectedValue) => {
   const {requestPage} = await setUpSplit();
-  expect(Object.fromEntries((await requestPage()).headers)).toMatchObject({
-    'x-robots-tag': 'noindex, nofollow',
-    'cache-control': 'no-store',
-    'referrer-policy': 'no-referrer',
-    'content-security-policy': expect.stringMatching(
-      /^default-src 'self'(?!.*unsafe)/,
-    ),
-  });
+  expect((await requestPage()).headers.get(headerName)).toEqual(expectedValue);
 });
 
 test('offers a calendar event with escaped text', async () => {

@@ -41,9 +41,13 @@ test('accepts a UPI id as people paste it', async () => {
   );
 });
 
-test('keeps one 128-bit link across edits', async () => {
-  const {split, saveSplit} = await setUpSplit();
+test('gives the link a 128-bit token', async () => {
+  const {split} = await setUpSplit();
   expect(split.url).toMatch(/\/split\/[0-9a-f]{32}$/);
+});
+
+test('keeps the link across edits', async () => {
+  const {split, saveSplit} = await setUpSplit();
   expect((await saveSplit({players: 5})).url).toBe(split.url);
 });
 

@@ -36,17 +36,29 @@ describe('sports', () => {
     });
   });
 
-  test('a retired sport takes no holds and keeps its bookings', async () => {
-    const {server, turf, player, booking} = await setUpBooking({
+  async function setUpRetiredFootball() {
+    const venue = await setUpBooking({
       sports: ['football', 'futsal'],
       pricePerHourBySport: {football: 120_000, futsal: 120_000},
     });
-    await runAdmin(server, 'sports', 'retire', 'football');
+    await runAdmin(venue.server, 'sports', 'retire', 'football');
+    return venue;
+  }
 
+  test('a hold for a retired sport is rejected', async () => {
+    const {turf, player} = await setUpRetiredFootball();
     expect(await getOutcome(requestHold(player, turf, MORNING))).toBe(
       '422 sport_not_offered',
     );
+  });
+
+  test('a retired sport keeps its bookings', async () => {
+    const {player, booking} = await setUpRetiredFootball();
     expect((await reloadBooking(player, booking)).status).toBe('confirmed');
+  });
+
+  test('list shows a retired sport', async () => {
+    const {server} = await setUpRetiredFootball();
     expect((await runAdmin(server, 'sports', 'list'))[1]).toMatch(
       /^football +retired/,
     );
@@ -67,14 +79,23 @@ describe('turf', () => {
     }
   });
 
-  test('suspend takes the turf down, releases holds and refunds bookings', async () => {
-    const {server, turf, player, booking} = await setUpBooking();
+  test('suspend removes the turf from search', async () => {
+    const {server, turf, player} = await setUpVenue();
+    await runAdmin(server, 'turf', 'suspend', turf.id);
+    expect(await searchTurfs(player)).toEqual([]);
+  });
+
+  test('suspend releases holds', async () => {
+    const {server, turf, player} = await setUpVenue();
     const hold = await getBody(requestHold(player, turf, MORNING));
     await runAdmin(server, 'turf', 'suspend', turf.id);
-    await server.runJobs();
-
-    expect(await searchTurfs(player)).toEqual([]);
     expect((await reloadBooking(player, hold)).status).toBe('cancelled');
+  });
+
+  test('suspend refunds bookings', async () => {
+    const {server, turf, player, booking} = await setUpBooking();
+    await runAdmin(server, 'turf', 'suspend', turf.id);
+    await server.runJobs();
     expect(await reloadBooking(player, booking)).toMatchObject({
       cancelledBy: 'operator',
       payment: {status: 'refunded'},
@@ -195,13 +216,20 @@ describe('refunds', () => {
     );
   });
 
-  test('retry returns the money and cannot be repeated afterwards', async () => {
+  test('retry sends the refund', async () => {
     const {server, gateway, refundId} = await setUpFailedRefund();
     gateway.setRefundOutcome('processed');
     await runAdmin(server, 'refunds', 'retry', refundId);
     await server.runJobs();
 
     expect(gateway.getNetAmount()).toBe(0);
+  });
+
+  test('retry rejects a refund that has been processed', async () => {
+    const {server, gateway, refundId} = await setUpFailedRefund();
+    gateway.setRefundOutcome('processed');
+    await runAdmin(server, 'refunds', 'retry', refundId);
+    await server.runJobs();
     await expect(
       runAdmin(server, 'refunds', 'retry', refundId),
     ).rejects.toThrow('was not found');

@@ -90,7 +90,7 @@ const counterTargetSchema = intervalSchema.safeExtend({
 const counterBookingBodySchema = counterTargetSchema.safeExtend({
   ...counterFieldsSchema.partial().shape,
   customerName: nameSchema,
-  skipClashes: z.boolean().default(false),
+  skipConflicts: z.boolean().default(false),
 });
 
 const closureImpactSchema = z.object({
@@ -182,17 +182,19 @@ export const ownerCalendarRoutes = {
     path: '/owner/turfs/:id/counter-bookings/preview',
     access: 'owner',
     summary:
-      'Lists each week of a counter booking and whether it clashes. Weeks already stored under `id` do not clash. Stores nothing.',
+      'Lists each week of a counter booking and whether it conflicts. Weeks already stored under `id` do not conflict. Stores nothing.',
     params: idParamsSchema,
     body: counterTargetSchema,
-    response: createPageSchema(timeRangeSchema.extend({hasClash: z.boolean()})),
+    response: createPageSchema(
+      timeRangeSchema.extend({hasConflict: z.boolean()}),
+    ),
   },
   createCounterBooking: {
     method: 'post',
     path: '/owner/turfs/:id/counter-bookings',
     access: 'owner',
     summary:
-      'Stores a counter booking for `weekCount` weeks. `amount` defaults to the listed price and `paidAmount` applies to the first week. A clash rejects every week unless `skipClashes` is set.',
+      'Stores a counter booking for `weekCount` weeks. `amount` defaults to the listed price and `paidAmount` applies to the first week. A conflict rejects every week unless `skipConflicts` is set.',
     params: idParamsSchema,
     body: counterBookingBodySchema,
     response: z.object({

@@ -93,8 +93,8 @@ export const ownerTurfRoutes = {
     params: idParamsSchema,
     body: turfFieldsSchema.partial(),
     response: ownerTurfSchema.extend({
-      strandedBookings: z.array(ownerBookingSchema),
-      strandedCounterBookings: z.array(blockSchema),
+      orphanedBookings: z.array(ownerBookingSchema),
+      orphanedCounterBookings: z.array(blockSchema),
     }),
   },
   deleteTurf: {

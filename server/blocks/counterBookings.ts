@@ -80,7 +80,7 @@ function insertSeries(
   const freeWeeks = planCounterWeeks(context, turf, request).flatMap(
     ({pitch, ...interval}) => (pitch ? [{pitch, interval}] : []),
   );
-  const requiredWeekCount = request.skipClashes ? 1 : request.weekCount;
+  const requiredWeekCount = request.skipConflicts ? 1 : request.weekCount;
   if (freeWeeks.length < requiredWeekCount) {
     throw createRejectionError('slot_taken');
   }
@@ -93,18 +93,18 @@ function insertSeries(
   );
 }
 
-/** A week that an earlier attempt stored under the same `id` does not clash. */
+/** A week that an earlier attempt stored under the same `id` does not conflict. */
 export function previewCounterBooking(
   context: DataContext,
   ownerId: string,
   turfId: string,
   {id, ...request}: PreviewRequest,
-): (Interval & {hasClash: boolean})[] {
+): (Interval & {hasConflict: boolean})[] {
   const turf = getOwnedTurf(context.db, ownerId, turfId);
   const storedWeeks = id ? listSeriesBlocks(context.db, turfId, id) : [];
   return planCounterWeeks(context, turf, request).map(({pitch, ...week}) => ({
     ...week,
-    hasClash:
+    hasConflict:
       !pitch && !storedWeeks.some(stored => isSameInterval(stored, week)),
   }));
 }

@@ -14,7 +14,7 @@ interface WeeklyRequest extends Interval {
 }
 
 interface PlannedWeek extends Interval {
-  /** Undefined when the week clashes on every suitable pitch. */
+  /** Undefined when the week conflicts on every suitable pitch. */
   pitch: Pitch | undefined;
 }
 
@@ -57,10 +57,10 @@ export function planCounterWeeks(
       ({pitchId}) => pitchId,
     ),
   }));
-  const countClashes = ({id}: Pitch): number =>
+  const countConflicts = ({id}: Pitch): number =>
     weeks.filter(week => week.takenPitchIds.includes(id)).length;
   const rankedPitches = suitablePitches.toSorted(
-    (first, second) => countClashes(first) - countClashes(second),
+    (first, second) => countConflicts(first) - countConflicts(second),
   );
   return weeks.map(({takenPitchIds, ...week}) => ({
     ...week,

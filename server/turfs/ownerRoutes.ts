@@ -25,11 +25,11 @@ export const ownerTurfHandlers: Handlers<typeof ownerTurfRoutes> = {
   },
 
   async updateTurf(context, {caller, params, body}) {
-    const {turf, removedPhotoIds, stranded} = await context.db.write(() =>
+    const {turf, removedPhotoIds, orphaned} = await context.db.write(() =>
       updateTurf(context, caller.id, params.id, body),
     );
     await deletePhotoFiles(context.photoDirectory, removedPhotoIds);
-    return {...toTurfResponse(context.publicUrl, turf), ...stranded};
+    return {...toTurfResponse(context.publicUrl, turf), ...orphaned};
   },
 
   async deleteTurf({db, photoDirectory}, {caller, params}) {

@@ -6,6 +6,7 @@ import type {Database} from '../db/database';
 import {ApiError} from '../http/apiError';
 import {getOwnedTurf} from './access';
 import {applyTurfEdit, type TurfEdit} from './edits';
+import {listOrphanedBookings, type OrphanedBookings} from './orphanedBookings';
 import {
   deleteTurfRow,
   findTurf,
@@ -13,7 +14,6 @@ import {
   type TurfRecord,
 } from './queries';
 import {saveTurf} from './save';
-import {listStrandedBookings, type StrandedBookings} from './strandedBookings';
 
 const EMPTY_DRAFT: Omit<TurfRecord, 'id' | 'ownerId' | 'createdAt'> = {
   name: '',
@@ -65,7 +65,7 @@ export function updateTurf(
   ownerId: string,
   turfId: string,
   edit: TurfEdit,
-): {turf: TurfRecord; removedPhotoIds: string[]; stranded: StrandedBookings} {
+): {turf: TurfRecord; removedPhotoIds: string[]; orphaned: OrphanedBookings} {
   const previous = getOwnedTurf(context.db, ownerId, turfId);
   saveTurf(context.db, applyTurfEdit(context, previous, edit));
   const turf = getOwnedTurf(context.db, ownerId, turfId);
@@ -74,7 +74,7 @@ export function updateTurf(
     removedPhotoIds: previous.photoIds.filter(
       id => !turf.photoIds.includes(id),
     ),
-    stranded: listStrandedBookings(context, previous, turf),
+    orphaned: listOrphanedBookings(context, previous, turf),
   };
 }
 

@@ -94,7 +94,7 @@ test('deleting a block of several days frees all of it', async () => {
   expect(await getOutcome(requestHold(player, turf, lastHour))).toBe('201');
 });
 
-test('a long block that clashes on its second day stores nothing', async () => {
+test('a long block that conflicts on its second day stores nothing', async () => {
   const {server, owner, turf, player} = await setUpVenue();
   await bookSlots(server, player, turf, buildRange('19:00', '20:00', SATURDAY));
 

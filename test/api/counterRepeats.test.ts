@@ -22,7 +22,7 @@ describe('a repeated id', () => {
   test('returns the same weeks and takes no second pitch', async () => {
     const {owner, turf} = await setUpVenue(TWO_PITCHES);
     await getBody(requestBlock(owner, turf, EVENING));
-    const fields = {...THREE_WEEKS, skipClashes: true, id: randomUUID()};
+    const fields = {...THREE_WEEKS, skipConflicts: true, id: randomUUID()};
     const first = await getBody(requestCounterBooking(owner, turf, fields));
 
     expect(await getBody(requestCounterBooking(owner, turf, fields))).toEqual(
@@ -31,7 +31,7 @@ describe('a repeated id', () => {
     expect((await getCalendar(owner, turf, FRIDAYS[1])).blocks).toHaveLength(1);
   });
 
-  test('does not clash with its own weeks in the preview', async () => {
+  test('does not conflict with its own weeks in the preview', async () => {
     const {owner, turf} = await setUpVenue();
     const fields = {...THREE_WEEKS, id: randomUUID()};
     await bookAtCounter(owner, turf, fields);
@@ -39,7 +39,7 @@ describe('a repeated id', () => {
       owner.post(`/owner/turfs/${turf.id}/counter-bookings/preview`, fields),
     );
 
-    expect(items).toMatchObject(Array(3).fill({hasClash: false}));
+    expect(items).toMatchObject(Array(3).fill({hasConflict: false}));
   });
 
   test('is rejected for a different time', async () => {
@@ -56,14 +56,14 @@ describe('a repeated id', () => {
 });
 
 describe('weekly repeats', () => {
-  async function setUpClashInSecondWeek() {
+  async function setUpConflictInSecondWeek() {
     const venue = await setUpVenue();
     await bookSlots(venue.server, venue.player, venue.turf, SECOND_EVENING);
     return venue;
   }
 
-  test('the preview marks each week that clashes', async () => {
-    const {owner, turf} = await setUpClashInSecondWeek();
+  test('the preview marks each week that conflicts', async () => {
+    const {owner, turf} = await setUpConflictInSecondWeek();
     const {items} = await getBody(
       owner.post(
         `/owner/turfs/${turf.id}/counter-bookings/preview`,
@@ -72,14 +72,14 @@ describe('weekly repeats', () => {
     );
 
     expect(items).toEqual([
-      {...EVENING, hasClash: false},
-      {...SECOND_EVENING, hasClash: true},
-      {...THIRD_EVENING, hasClash: false},
+      {...EVENING, hasConflict: false},
+      {...SECOND_EVENING, hasConflict: true},
+      {...THIRD_EVENING, hasConflict: false},
     ]);
   });
 
-  test('one clash rejects every week', async () => {
-    const {owner, turf} = await setUpClashInSecondWeek();
+  test('one conflict rejects every week', async () => {
+    const {owner, turf} = await setUpConflictInSecondWeek();
 
     expect(
       await getOutcome(requestCounterBooking(owner, turf, THREE_WEEKS)),
@@ -87,12 +87,15 @@ describe('weekly repeats', () => {
     expect((await getCalendar(owner, turf)).blocks).toEqual([]);
   });
 
-  test('skipClashes stores the free weeks and lists the others', async () => {
-    const {owner, turf} = await setUpClashInSecondWeek();
+  test('skipConflicts stores the free weeks and lists the others', async () => {
+    const {owner, turf} = await setUpConflictInSecondWeek();
 
     expect(
       await getBody(
-        requestCounterBooking(owner, turf, {...THREE_WEEKS, skipClashes: true}),
+        requestCounterBooking(owner, turf, {
+          ...THREE_WEEKS,
+          skipConflicts: true,
+        }),
       ),
     ).toMatchObject({
       blocks: [EVENING, THIRD_EVENING],

@@ -82,7 +82,7 @@ describe('pitch identity', () => {
   });
 });
 
-describe('stranded bookings', () => {
+describe('orphaned bookings', () => {
   test.each([
     ['closing earlier', EARLIER_CLOSING],
     [
@@ -93,8 +93,8 @@ describe('stranded bookings', () => {
     ['unpublishing', {status: 'draft'}],
   ])('are listed and kept after %s', async (_name, edit) => {
     const {owner, turf, player, booking} = await setUpBookedVenue();
-    const {strandedBookings} = await getBody(editTurf(owner, turf, edit));
-    expect(strandedBookings).toMatchObject([
+    const {orphanedBookings} = await getBody(editTurf(owner, turf, edit));
+    expect(orphanedBookings).toMatchObject([
       {id: booking.id, player: {phone: player.phone}},
     ]);
     expect((await reloadBooking(player, booking)).status).toBe('confirmed');
@@ -107,7 +107,7 @@ describe('stranded bookings', () => {
       openingHours: buildDailyHours('05:30', '01:30'),
     };
     expect(
-      (await getBody(editTurf(owner, turf, edit))).strandedBookings,
+      (await getBody(editTurf(owner, turf, edit))).orphanedBookings,
     ).toEqual([]);
   });
 
@@ -116,17 +116,17 @@ describe('stranded bookings', () => {
     await editTurf(owner, turf, EARLIER_CLOSING);
     expect(
       (await getBody(editTurf(owner, turf, {name: 'Renamed'})))
-        .strandedBookings,
+        .orphanedBookings,
     ).toEqual([]);
   });
 
   test('include counter bookings', async () => {
     const {owner, turf} = await setUpVenue();
     await bookAtCounter(owner, turf, {...LATE_GAME, customerName: 'Ravi'});
-    const {strandedCounterBookings} = await getBody(
+    const {orphanedCounterBookings} = await getBody(
       editTurf(owner, turf, EARLIER_CLOSING),
     );
-    expect(strandedCounterBookings).toMatchObject([
+    expect(orphanedCounterBookings).toMatchObject([
       {counter: {customerName: 'Ravi'}},
     ]);
   });

@@ -38,7 +38,7 @@ const REQUIRED_OUTCOMES = {
   unblock: ['204'],
   bookAtCounter: ['201', '409 slot_taken'],
   close: ['201 with refunds'],
-  editTurf: ['200 with stranded bookings'],
+  editTurf: ['200 with orphaned bookings'],
   restoreTurf: ['done'],
   recordPayout: ['done'],
   retryRefund: ['done'],

@@ -57,7 +57,7 @@ export const ownerSteps = [
     {
       ...targetFields,
       weekCount: fc.integer({min: 1, max: 3}),
-      skipClashes: fc.boolean(),
+      skipConflicts: fc.boolean(),
     },
     async (state, {ownerIndex, run, ...fields}) => {
       const {owner, turf} = await getVenue(state, ownerIndex);
@@ -116,8 +116,8 @@ export const ownerSteps = [
         ...VENUES[ownerIndex],
         ...edit,
       });
-      return (await request).body.strandedBookings?.length > 0
-        ? '200 with stranded bookings'
+      return (await request).body.orphanedBookings?.length > 0
+        ? '200 with orphaned bookings'
         : getOutcome(request);
     },
   ),

@@ -151,7 +151,7 @@ export function buildValidRequests(
         ...CUSTOMER,
         id: CLIENT_ID,
         weekCount: 2,
-        skipClashes: true,
+        skipConflicts: true,
       },
     },
     updateCounterBooking: {...counterBooking, body: CUSTOMER},

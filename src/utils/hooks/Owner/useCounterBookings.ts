@@ -41,7 +41,7 @@ export function useWeeklyClashes(
     select: ({items}) =>
       items
         .slice(0, weekCount)
-        .filter(week => week.hasClash)
+        .filter(week => week.hasConflict)
         .map(parseInterval),
     enabled: isEnabled,
   });

@@ -54,7 +54,7 @@ export function NewCounterBookingSheet({
           ...target,
           sport,
           weekCount,
-          skipClashes: clashCount > 0,
+          skipConflicts: clashCount > 0,
         },
       },
       {

@@ -19,9 +19,9 @@ export function StrandedSheet({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const turf = report?.type === 'stranded' ? report.turf : null;
-  const bookings = turf?.strandedBookings ?? [];
+  const bookings = turf?.orphanedBookings ?? [];
   const counterBookings =
-    turf?.strandedCounterBookings.filter(isCounterBooking) ?? [];
+    turf?.orphanedCounterBookings.filter(isCounterBooking) ?? [];
   const count = bookings.length + counterBookings.length;
 
   function openBooking(bookingId: string): void {

@@ -72,8 +72,8 @@ export function useSaveTurf(
 
   function reportUpdate(updatedTurf: UpdatedTurf, message: string): void {
     if (
-      updatedTurf.strandedBookings.length +
-        updatedTurf.strandedCounterBookings.length >
+      updatedTurf.orphanedBookings.length +
+        updatedTurf.orphanedCounterBookings.length >
       0
     ) {
       setReport({type: 'stranded', turf: updatedTurf});

@@ -14,12 +14,12 @@ interface Game extends Interval {
   sport: string | null;
 }
 
-export interface StrandedBookings {
-  strandedBookings: OwnerBooking[];
-  strandedCounterBookings: Block[];
+export interface OrphanedBookings {
+  orphanedBookings: OwnerBooking[];
+  orphanedCounterBookings: Block[];
 }
 
-/** Tests with one-minute slots, because a new slot length alone strands nothing. */
+/** Tests with one-minute slots, because a new slot length alone orphans nothing. */
 function isOpenForGame({openingHours}: TurfRecord, game: Game): boolean {
   return findSlotRun({openingHours, slotMinutes: 1}, game) !== null;
 }
@@ -30,28 +30,28 @@ function hasPitchForGame(turf: TurfRecord, game: Game): boolean {
   );
 }
 
-/** The unfinished bookings that `previous` provided for and `turf` does not. */
-export function listStrandedBookings(
+/** The unfinished bookings whose hours, pitch or sport exist in `previous` but not in `turf`. */
+export function listOrphanedBookings(
   {db, clock}: DataContext,
   previous: TurfRecord,
   turf: TurfRecord,
-): StrandedBookings {
+): OrphanedBookings {
   const now = clock.now();
   const isUnpublished =
     previous.status === 'published' && turf.status !== 'published';
-  const isStranded = (game: Game): boolean =>
+  const isOrphaned = (game: Game): boolean =>
     (isOpenForGame(previous, game) && !isOpenForGame(turf, game)) ||
     (hasPitchForGame(previous, game) && !hasPitchForGame(turf, game));
   return {
-    strandedBookings: listUnfinishedBookings(db, turf.id, now)
+    orphanedBookings: listUnfinishedBookings(db, turf.id, now)
       .filter(
         booking =>
           booking.status === 'confirmed' &&
-          (isUnpublished || isStranded(booking)),
+          (isUnpublished || isOrphaned(booking)),
       )
       .map(booking => toOwnerBookingResponse(db, booking)),
-    strandedCounterBookings: listUnfinishedCounterBookings(db, turf.id, now)
-      .filter(isStranded)
+    orphanedCounterBookings: listUnfinishedCounterBookings(db, turf.id, now)
+      .filter(isOrphaned)
       .map(toBlockResponse),
   };
 }

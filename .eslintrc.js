@@ -85,5 +85,18 @@ module.exports = {
       env: {node: true},
     },
     {files: ['test/**'], env: {jest: true}},
+    {
+      files: ['*.tsx'],
+      rules: {
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector:
+              ':matches(JSXFragment, JSXElement[openingElement.name.name!=/Text$/]) > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type=/Literal$/])',
+            message: 'React Native renders a string only inside a Text.',
+          },
+        ],
+      },
+    },
   ],
 };

@@ -1,7 +1,8 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {runAdmin} from '../support/admin';
 import {getBody} from '../support/apiClient';
 import {signInOwner} from '../support/serverActions';
-import {setUpServer} from '../support/serverFixture';
+import {setUpServer, setUpVenue} from '../support/serverFixture';
 import {pressButton} from './support/pressButton';
 import {renderApp} from './support/renderApp';
 
@@ -32,4 +33,19 @@ test('a turf pinned without a map survives a killed app and saves as a draft', a
   expect((await getBody(owner.get('/owner/turfs'))).items).toMatchObject([
     {name: 'Nutmeg Arena', city: 'Bengaluru', status: 'draft'},
   ]);
+});
+
+// A phone cannot render a string whose parent is not a Text, although a browser can.
+test("a suspended turf's editor renders no string outside a Text", async () => {
+  const {server, owner, turf} = await setUpVenue();
+  await runAdmin(server, 'turf', 'suspend', turf.id);
+  const path = `${EDITOR_PATH}?turfId=${turf.id}`;
+  await renderApp(server, {user: owner, role: 'owner', path});
+  await screen.findByText('Pitchlight suspended this turf');
+
+  const viewChildren = screen.root
+    .findAll(({type}) => String(type) === 'View')
+    .flatMap(view => view.children);
+
+  expect(viewChildren.filter(child => typeof child === 'string')).toEqual([]);
 });

@@ -62,7 +62,6 @@ export function OverviewPage({editor}: {editor: TurfEditor}): ReactElement {
       <ErrorSummary errors={form.errors} onStepPress={editor.steps.openStep} />
       {status === 'suspended' && (
         <>
-          {' '}
           <Notice
             tone="danger"
             icon={Forbidden2}

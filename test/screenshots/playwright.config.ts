@@ -5,10 +5,7 @@ export default defineConfig({
   ...config,
   testDir: '.',
   outputDir: '../../.cache/screenshot-results',
-  globalSetup: [
-    require.resolve('../e2e/support/buildWebApp'),
-    require.resolve('./support/startDemoServer'),
-  ],
+  globalSetup: require.resolve('./support/startDemoServer'),
   globalTeardown: require.resolve('./support/composeStrips'),
   timeout: 180_000,
   // Reanimated skips its animations, so a state is final as soon as it is laid out.

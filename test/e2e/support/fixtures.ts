@@ -1,4 +1,3 @@
-import {resolve} from 'node:path';
 import {
   test as base,
   expect,
@@ -19,8 +18,8 @@ import {
 import {createStoredSession} from '../../support/storedSession';
 import {collectConsoleProblems} from './consoleProblems';
 import {seedSession} from './seedSession';
+import {WEB_DIRECTORY} from './webDirectory';
 
-const WEB_DIRECTORY = resolve(__dirname, '../../../.cache/web-dev');
 /** About 1 km from the default turf. */
 const DEVICE_POSITION = {
   latitude: DEFAULT_TURF.lat + 0.009,

@@ -1,5 +1,6 @@
 import {createDevRouter} from '../../../dev/server/devRouter';
 import webpackConfig from '../../../dev/web/webpack.config';
+import {runWebpack} from '../../e2e/support/runWebpack';
 import {parseIstDateTime} from '../../../domain/rules/time';
 import {startTestServer} from '../../support/server';
 import {createStoredSession} from '../../support/storedSession';
@@ -10,6 +11,8 @@ import {seedScenes} from './seedScenes';
  * through the `/scenes` routes. Its clock is frozen on a Friday evening.
  */
 export default async function startDemoServer() {
+  // The development build, because it logs React's warnings.
+  await runWebpack(webpackConfig);
   const server = await startTestServer({
     webDirectory: webpackConfig.output.path,
     now: parseIstDateTime('2027-01-08', '17:10'),

@@ -33,7 +33,7 @@ test('a retried block succeeds', async () => {
   expect(await screen.findByText('Time blocked')).toBeOnTheScreen();
 });
 
-test('a retried weekly booking does not clash with its own weeks', async () => {
+test('a retried weekly booking does not conflict with its own weeks', async () => {
   await selectCalendarSlot();
   await pressButton('Add booking');
   fireEvent.changeText(await screen.findByLabelText('Customer name'), 'Imran');

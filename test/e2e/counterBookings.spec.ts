@@ -100,7 +100,7 @@ test('the typed name is kept when a player takes the slot first', async ({
   await expect(page.getByLabel('Customer name')).toHaveValue('Imran');
 });
 
-test('a weekly repeat shows a clash before saving and skips that week', async ({
+test('a weekly repeat shows a conflict before saving and skips that week', async ({
   openCalendar,
   owner,
   turf,

@@ -21,7 +21,7 @@ export function useUpdateCounterBooking(
   return useCalendarMutation(turfId, ownerCalendarService.updateCounterBooking);
 }
 
-interface WeeklyClashOptions {
+interface WeeklyConflictOptions {
   /** With the id of the request that will store it. */
   firstWeek: BlockTarget & {id: string};
   weekCount: number;
@@ -29,9 +29,9 @@ interface WeeklyClashOptions {
 }
 
 /** The taken weeks among the first `weekCount`. One request covers every possible `weekCount`. */
-export function useWeeklyClashes(
+export function useWeeklyConflicts(
   turfId: string,
-  {firstWeek, weekCount, isEnabled}: WeeklyClashOptions,
+  {firstWeek, weekCount, isEnabled}: WeeklyConflictOptions,
 ): UseQueryResult<Interval[]> {
   const body = {...firstWeek, weekCount: LIMITS.maxRepeatWeeks};
   return useQuery({

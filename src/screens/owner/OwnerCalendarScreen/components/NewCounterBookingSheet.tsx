@@ -12,12 +12,12 @@ import {toBlockTarget} from '../../../../utils/helpers/blocks';
 import {showToast} from '../../../../utils/helpers/toast';
 import {
   useCreateCounterBooking,
-  useWeeklyClashes,
+  useWeeklyConflicts,
 } from '../../../../utils/hooks/Owner/useCounterBookings';
 import {SportChips} from '../../../components/SportChips';
 import type {CounterDraft} from '../hooks/useCounterDraft';
 import type {SelectionSheetProps} from '../types';
-import {ClashNotice} from './ClashNotice';
+import {ConflictNotice} from './ConflictNotice';
 import {WeeklyRepeatFields} from './WeeklyRepeatFields';
 
 export function NewCounterBookingSheet({
@@ -38,12 +38,12 @@ export function NewCounterBookingSheet({
     () => ({id: createUuid(), ...toBlockTarget(selection)}),
     [selection],
   );
-  const clashes = useWeeklyClashes(turf.id, {
+  const conflicts = useWeeklyConflicts(turf.id, {
     firstWeek: target,
     weekCount,
     isEnabled: isWeekly,
   });
-  const clashCount = isWeekly ? (clashes.data?.length ?? 0) : 0;
+  const conflictCount = isWeekly ? (conflicts.data?.length ?? 0) : 0;
 
   const saveBooking = form.handleSubmit(fields =>
     createMutation.mutate(
@@ -54,7 +54,7 @@ export function NewCounterBookingSheet({
           ...target,
           sport,
           weekCount,
-          skipConflicts: clashCount > 0,
+          skipConflicts: conflictCount > 0,
         },
       },
       {
@@ -79,16 +79,18 @@ export function NewCounterBookingSheet({
       title={t('calendar.counter.newTitle')}
       footer={
         <>
-          {isWeekly && <ClashNotice clashes={clashes} />}
+          {isWeekly && <ConflictNotice conflicts={conflicts} />}
           <ErrorNotice error={createMutation.error} />
           <Button
             label={
               isWeekly
-                ? t('calendar.repeat.save', {count: weekCount - clashCount})
+                ? t('calendar.repeat.save', {count: weekCount - conflictCount})
                 : t('calendar.counter.save')
             }
             isLoading={createMutation.isPending}
-            isDisabled={isWeekly && (!clashes.data || clashCount === weekCount)}
+            isDisabled={
+              isWeekly && (!conflicts.data || conflictCount === weekCount)
+            }
             onPress={saveBooking}
           />
         </>

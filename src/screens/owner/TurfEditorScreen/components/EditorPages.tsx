@@ -4,7 +4,7 @@ import {ConflictSheet} from './ConflictSheet';
 import {OverviewPage} from './OverviewPage';
 import {PublishedSheet} from './PublishedSheet';
 import {StepPage} from './StepPage';
-import {StrandedSheet} from './StrandedSheet';
+import {OrphanedBookingsSheet} from './OrphanedBookingsSheet';
 
 export function EditorPages(options: TurfEditorOptions): ReactElement {
   const editor = useTurfEditor(options);
@@ -22,7 +22,7 @@ export function EditorPages(options: TurfEditorOptions): ReactElement {
         <OverviewPage editor={editor} />
       )}
       <ConflictSheet editor={editor} />
-      <StrandedSheet saver={editor.saver} />
+      <OrphanedBookingsSheet saver={editor.saver} />
       <PublishedSheet editor={editor} />
     </>
   );

@@ -17,7 +17,7 @@ import type {TurfForm, TurfStatus} from './useTurfForm';
 /** The result of a save that the owner must acknowledge. */
 export type SaveReport =
   | {type: 'published'}
-  | {type: 'stranded'; turf: UpdatedTurf}
+  | {type: 'orphaned'; turf: UpdatedTurf}
   | {type: 'conflict'; fieldNames: TurfFieldName[]; status: TurfStatus};
 
 export interface TurfSaver {
@@ -28,7 +28,7 @@ export interface TurfSaver {
     status: TurfStatus,
     options?: {overwritesConflicts: boolean},
   ): Promise<'saved' | 'invalid' | 'failed'>;
-  /** Reports `updatedTurf`: its stranded bookings, or else `message`. */
+  /** Reports `updatedTurf`: its orphaned bookings, or else `message`. */
   reportUpdate(updatedTurf: UpdatedTurf, message: string): void;
   dismissReport(): void;
 }
@@ -76,7 +76,7 @@ export function useSaveTurf(
         updatedTurf.orphanedCounterBookings.length >
       0
     ) {
-      setReport({type: 'stranded', turf: updatedTurf});
+      setReport({type: 'orphaned', turf: updatedTurf});
     } else if (
       updatedTurf.status === 'published' &&
       turf?.status !== 'published'

@@ -7,20 +7,20 @@ import type {Interval} from '../../../../../domain/rules/time';
 import {ErrorNotice} from '../../../../components/Notice/ErrorNotice';
 import {Notice} from '../../../../components/Notice/Notice';
 
-export function ClashNotice({
-  clashes,
+export function ConflictNotice({
+  conflicts,
 }: {
-  clashes: UseQueryResult<Interval[]>;
+  conflicts: UseQueryResult<Interval[]>;
 }): ReactElement {
   const {t} = useTranslation();
-  if (!clashes.data) {
-    return clashes.error ? (
-      <ErrorNotice error={clashes.error} onRetry={clashes.refetch} />
+  if (!conflicts.data) {
+    return conflicts.error ? (
+      <ErrorNotice error={conflicts.error} onRetry={conflicts.refetch} />
     ) : (
       <Notice message={t('calendar.repeat.checking')} />
     );
   }
-  if (clashes.data.length === 0) {
+  if (conflicts.data.length === 0) {
     return (
       <Notice
         tone="success"
@@ -32,8 +32,8 @@ export function ClashNotice({
   return (
     <Notice
       tone="warning"
-      title={t('calendar.repeat.clashes', {count: clashes.data.length})}
-      message={clashes.data
+      title={t('calendar.repeat.conflicts', {count: conflicts.data.length})}
+      message={conflicts.data
         .map(({start}) => formatIst(start, 'D MMM'))
         .join(', ')}
     />

@@ -11,14 +11,14 @@ import {isCounterBooking} from '../../../../utils/helpers/blocks';
 import type {TurfSaver} from '../hooks/useSaveTurf';
 
 /** Lists the upcoming bookings that the saved turf no longer provides for. */
-export function StrandedSheet({
+export function OrphanedBookingsSheet({
   saver: {report, dismissReport},
 }: {
   saver: TurfSaver;
 }): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const turf = report?.type === 'stranded' ? report.turf : null;
+  const turf = report?.type === 'orphaned' ? report.turf : null;
   const bookings = turf?.orphanedBookings ?? [];
   const counterBookings =
     turf?.orphanedCounterBookings.filter(isCounterBooking) ?? [];
@@ -35,16 +35,16 @@ export function StrandedSheet({
   return (
     <Sheet
       isOpen={turf !== null}
-      title={t('editor.stranded.title', {count})}
+      title={t('editor.orphaned.title', {count})}
       onClose={dismissReport}
       footer={
-        <Button label={t('editor.stranded.dismiss')} onPress={dismissReport} />
+        <Button label={t('editor.orphaned.dismiss')} onPress={dismissReport} />
       }>
       <AppText tone="soft">
         {t(
           turf?.status === 'published'
-            ? 'editor.stranded.edited'
-            : 'editor.stranded.unpublished',
+            ? 'editor.orphaned.edited'
+            : 'editor.orphaned.unpublished',
           {count},
         )}
       </AppText>

@@ -1,5 +1,5 @@
 import {pressButton} from '../e2e/support/buttons';
-import {openStep} from '../e2e/support/editor';
+import {openStep, pickTime} from '../e2e/support/editor';
 import {captureSheet, captureState} from './support/captureState';
 import {test} from './support/fixtures';
 
@@ -53,8 +53,9 @@ test('editor for a draft', async ({openScreen, scenes: {draft}}) => {
   await captureState(page, 'editor-draft');
   await captureSheet(page, 'Delete turf', 'delete-turf-sheet');
   await captureSheet(page, 'Publish', 'published-sheet');
-  await pressButton(page, 'Unpublish');
-  await pressButton(page.getByRole('dialog'), 'Unpublish');
+  await openStep(page, 'Hours');
+  await pickTime(page, 'Closes', '6:00 pm');
+  await pressButton(page, 'Save changes');
   await page.getByRole('button', {name: 'Got it'}).waitFor();
   await captureState(page, 'kept-bookings-sheet');
 });

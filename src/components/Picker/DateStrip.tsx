@@ -1,7 +1,7 @@
 import {memo, useCallback, useEffect, useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ScrollView} from 'react-native';
-import {addDays, parseDayStart} from '../../../domain/rules/time';
+import {addDays} from '../../../domain/rules/time';
 import {useToday} from '../../utils/hooks/Time/useToday';
 import {ChipRow} from '../Chip/ChipRow';
 import {Deferred} from '../State/Deferred';

@@ -33,7 +33,7 @@ function printInstructions(publicUrl: string): void {
 Pitchlight is running at ${publicUrl}/app/
 
   Player  ${player.phone}  ${player.name}
-  Owner   ${owner.phone}  ${owner.name}
+  Owner   ${owner.phone}  ${owner.name} (choose "Turf owner" in Profile)
 
 Any other mobile number makes a new account. Sign-in codes appear here and in the app.
 Ctrl-C stops everything. Delete .data to start again with fresh demo data.

@@ -23,6 +23,11 @@ export async function reserveNewTurfId(savedIds: string[]): Promise<string> {
   return turfId;
 }
 
+/** Call it once the turf is saved: after a restart, `savedIds` comes from a cache that may not list it yet. */
+export function releaseNewTurfId(): Promise<void> {
+  return userStorage.removeItem(NEW_TURF_ID_KEY);
+}
+
 export async function readTurfEdit(
   turfId: string,
 ): Promise<StoredTurfEdit | null> {

@@ -9,7 +9,7 @@ import {
   ownerTurfService,
   type PhotoUploadInput,
 } from '../../../services/ownerTurfService';
-import {deleteTurfEdit} from '../../../store/turfEdits';
+import {deleteTurfEdit, releaseNewTurfId} from '../../../store/turfEdits';
 import type {ParsedTurfForm} from '../../validation/turfForm';
 import {invalidateTurfQueries, storeOwnerTurf} from './ownerTurfCache';
 
@@ -37,7 +37,9 @@ export function useCreateTurf(
   return useTurfMutation(id, async body => {
     await ownerTurfService.createTurf({body: {id, ...body}});
     // A retry returns the turf of the first attempt, without what was typed since.
-    return ownerTurfService.updateTurf({params: {id}, body});
+    const turf = await ownerTurfService.updateTurf({params: {id}, body});
+    await releaseNewTurfId();
+    return turf;
   });
 }
 

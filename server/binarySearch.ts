@@ -1,5 +1,8 @@
 /** The first index below `length` for which `isMatch` holds, or `length`. It must hold for every later index too. */
-export function findFirstIndex(length: number, isMatch: (index: number) => boolean): number {
+export function findFirstIndex(
+  length: number,
+  isMatch: (index: number) => boolean,
+): number {
   let low = 0;
   let high = length;
   while (low < high) {

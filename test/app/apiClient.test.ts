@@ -2,7 +2,7 @@ import NetInfo, {type NetInfoState} from '@react-native-community/netinfo';
 import {onlineManager} from '@tanstack/react-query';
 import {waitFor} from '@testing-library/react-native';
 import type {RequestHandler} from 'express';
-import {DAY_MS, MINUTE_MS} from '../../domain/rules/time';
+import {DAY_MS} from '../../domain/rules/time';
 import {accountService} from '../../src/services/accountService';
 import {openLiveConnection, watchTurf} from '../../src/services/liveConnection';
 import {endSession} from '../../src/services/session/sessionLifecycle';
@@ -13,11 +13,13 @@ import {getBody} from '../support/apiClient';
 import type {TestServer} from '../support/server';
 import {buildRange, requestHold} from '../support/serverActions';
 import {setUpVenue} from '../support/serverFixture';
-import {createStoredSession} from '../support/storedSession';
+import {
+  ACCESS_TOKEN_EXPIRY_MS,
+  createStoredSession,
+} from '../support/storedSession';
 import {createFakeAdapters} from './support/fakeAdapters';
 import {setAirplaneMode} from './support/network';
 
-const ACCESS_TOKEN_EXPIRY_MS = 16 * MINUTE_MS;
 const cleanups: (() => void)[] = [];
 
 afterEach(() => cleanups.splice(0).forEach(cleanup => cleanup()));

@@ -1,8 +1,7 @@
 import type {Page} from '@playwright/test';
 import {MINUTE_MS} from '../../domain/rules/time';
+import {ACCESS_TOKEN_EXPIRY_MS} from '../support/storedSession';
 import {expect, test} from './support/fixtures';
-
-const ACCESS_TOKEN_EXPIRY_MS = 16 * MINUTE_MS;
 
 /** Resolves once the server has accepted the change. */
 async function toggleReminders(page: Page) {

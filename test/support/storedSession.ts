@@ -1,5 +1,9 @@
+import {MINUTE_MS} from '../../domain/rules/time';
 import {startSession} from '../../server/auth/sessions';
 import type {TestServer} from './server';
+
+/** Longer than an access token's lifetime. */
+export const ACCESS_TOKEN_EXPIRY_MS = 16 * MINUTE_MS;
 
 /**
  * Starts a session for `user` and returns it as the app keeps it in its secret store. The session

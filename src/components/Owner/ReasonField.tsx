@@ -34,7 +34,7 @@ export function ReasonField({control, hint}: ReasonFieldProps): ReactElement {
         hint={hint}
       />
       <ChipRow>
-        {PRESET_REASONS.map(key => t(`calendar.reason.quick.${key}`)).map(
+        {PRESET_REASONS.map(key => t(`calendar.reason.presets.${key}`)).map(
           reason => (
             <Chip
               key={reason}

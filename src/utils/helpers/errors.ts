@@ -12,12 +12,12 @@ const MESSAGE_VALUES = {
 /** Rounds up, so that a retry after the stated wait is accepted. */
 function formatRetryDelay(seconds: number): string {
   if (seconds < 60) {
-    return t('errors.wait.seconds', {count: seconds});
+    return t('errors.retryDelay.seconds', {count: seconds});
   }
   const minutes = Math.ceil(seconds / 60);
   return minutes < 60
-    ? t('errors.wait.minutes', {count: minutes})
-    : t('errors.wait.hours', {count: Math.ceil(minutes / 60)});
+    ? t('errors.retryDelay.minutes', {count: minutes})
+    : t('errors.retryDelay.hours', {count: Math.ceil(minutes / 60)});
 }
 
 /** The sentence that tells the user what went wrong. */

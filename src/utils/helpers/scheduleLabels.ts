@@ -17,11 +17,11 @@ export const MONDAY_FIRST_WEEKDAYS = WEEKDAYS.map(weekday =>
 
 function formatDayHours(hours: DayHours | null | undefined): string {
   if (!hours) {
-    return t('booking.facts.closed');
+    return t('booking.attributes.closed');
   }
   const {start, end} = parseClockRange(hours.open, hours.close);
   return start === 0 && end === DAY_MINUTES
-    ? t('booking.facts.allDay')
+    ? t('booking.attributes.allDay')
     : `${formatClock(hours.open)} – ${formatClock(hours.close)}`;
 }
 
@@ -40,7 +40,7 @@ export function formatOpeningHours(openingHours: OpeningHours): string[] {
   }
   return ranges.map(({firstDay, lastDay, hours}) => {
     const days = firstDay === lastDay ? firstDay : `${firstDay} – ${lastDay}`;
-    return `${ranges.length === 1 ? t('booking.facts.everyDay') : days}: ${hours}`;
+    return `${ranges.length === 1 ? t('booking.attributes.everyDay') : days}: ${hours}`;
   });
 }
 

@@ -39,14 +39,14 @@ export function buildInvitation(booking: Booking, split: Split): string {
 
 export function buildReminder(booking: Booking, split: Split): string {
   const balanceLines = listUnpaidShares(split.shares).map(share =>
-    t('organiser.split.messages.debt', {
+    t('organiser.split.messages.balanceLine', {
       name: share.name,
       amount: formatRupees(getShareBalance(share)),
     }),
   );
   return t('organiser.split.messages.reminder', {
     ...describeGame(booking, split),
-    debts: balanceLines.join('\n'),
+    balanceLines: balanceLines.join('\n'),
   });
 }
 

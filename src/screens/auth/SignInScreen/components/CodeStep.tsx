@@ -101,7 +101,7 @@ export function CodeStep({
         })}
         length={LIMITS.otpLength}
         value={code}
-        error={mayBeConsumed ? t('account.signIn.code.usedUp') : errorMessage}
+        error={mayBeConsumed ? t('account.signIn.code.consumed') : errorMessage}
         onChange={changeCode}
       />
       <View className="-mx-4 -my-2 flex-row flex-wrap justify-between">

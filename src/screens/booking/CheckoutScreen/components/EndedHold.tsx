@@ -20,7 +20,7 @@ const OUTCOME_GLYPHS = {
   expired: Timer1,
   released: Unlock,
   checking: Clock,
-  slotGone: EmptyWalletChange,
+  slotUnavailable: EmptyWalletChange,
   unconfirmed: EmptyWalletChange,
 };
 
@@ -35,7 +35,7 @@ function getOutcome({
 }: EndedHoldProps): keyof typeof OUTCOME_GLYPHS {
   if (booking.refunds.length > 0) {
     return booking.refunds.some(({reason}) => reason === 'slot_unavailable')
-      ? 'slotGone'
+      ? 'slotUnavailable'
       : 'unconfirmed';
   }
   if (booking.status === 'cancelled') {

@@ -32,7 +32,7 @@ export const TurfAttributes = memo(function TurfAttributesContent({
   );
   return (
     <View className="gap-3 pt-2">
-      <SectionTitle title={t('booking.facts.title')} />
+      <SectionTitle title={t('booking.attributes.title')} />
       <Card isPadded={false} className="px-4 py-2">
         {turf.facilities.length > 0 && (
           <View className="flex-row flex-wrap gap-1.5 py-2">
@@ -43,23 +43,23 @@ export const TurfAttributes = memo(function TurfAttributesContent({
         )}
         <ListRow
           icon={Tag}
-          title={t('booking.facts.prices')}
+          title={t('booking.attributes.prices')}
           description={priceLines.join('\n')}
         />
         <ListRow
           icon={Clock}
-          title={t('booking.facts.hours')}
+          title={t('booking.attributes.hours')}
           description={formatOpeningHours(turf.openingHours).join('\n')}
         />
         <ListRow
           icon={Grid2}
-          title={t('booking.facts.pitches', {count: turf.pitches.length})}
+          title={t('booking.attributes.pitches', {count: turf.pitches.length})}
           description={pitchLines.join('\n')}
         />
         <ListRow
           icon={ShieldTick}
-          title={t('booking.facts.cancellation')}
-          description={t('booking.facts.cancellationTerms', {
+          title={t('booking.attributes.cancellation')}
+          description={t('booking.attributes.cancellationTerms', {
             count: turf.cancelWindowHours,
           })}
         />

@@ -20,7 +20,9 @@ export function ReviewFields({
   const text = useWatch({control, name: 'text'}) ?? '';
   // The limit counts code points, as the server does.
   const length = [...text.trim()].length;
-  const ratingLabels = t('organiser.review.verdicts', {returnObjects: true});
+  const ratingLabels = t('organiser.review.ratingLabels', {
+    returnObjects: true,
+  });
 
   return (
     <>

@@ -29,7 +29,7 @@ export function ClosureConfirmSheet({
   onCreated,
 }: ClosureConfirmSheetProps): ReactElement {
   const {t} = useTranslation();
-  const form = useReasonForm(t('calendar.reason.quick.rain'));
+  const form = useReasonForm(t('calendar.reason.presets.rain'));
   const createMutation = useCreateClosure(turfId);
   const {start, end, pitchId} = closure.target;
   // One id per target, so that a retry after a lost response lists the same bookings.

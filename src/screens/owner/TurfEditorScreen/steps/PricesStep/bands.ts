@@ -63,7 +63,7 @@ export function formatWeekdays(weekdays: number[]): string {
     weekdays.includes(weekday),
   ).map(weekday => moment.weekdaysShort(weekday));
   if (names.length === allNames.length) {
-    return t('booking.facts.everyDay');
+    return t('booking.attributes.everyDay');
   }
   const isConsecutive = allNames.join().includes(names.join());
   return isConsecutive && names.length >= MIN_RANGE_DAY_COUNT

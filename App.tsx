@@ -2,7 +2,7 @@ import './global.css';
 import './src/constants/i18n';
 import type {ReactElement} from 'react';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
-import {CrashBoundary} from './src/components/State/CrashBoundary';
+import {CrashBoundary} from './src/navigation/CrashBoundary';
 import {ThemeProvider} from './src/components/Theme/ThemeProvider';
 import {ToastHost} from './src/components/Toast/ToastHost';
 import {AppNavigation} from './src/navigation/AppNavigation';

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {CrashBoundary} from '../components/State/CrashBoundary';
+import {CrashBoundary} from './CrashBoundary';
 
 /** A navigator's `screenLayout`: a screen that throws keeps its back button or the tab bar. */
 export function renderScreenLayout({

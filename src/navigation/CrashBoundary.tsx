@@ -3,10 +3,10 @@ import {useState, type ReactElement, type ReactNode} from 'react';
 import {ErrorBoundary, useErrorBoundary} from 'react-error-boundary';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {refetchAllQueries} from '../../services/cache/refetchQueries';
-import {useAdapters} from '../../utils/hooks/useAdapters';
-import {Screen} from '../Screen/Screen';
-import {EmptyState} from './EmptyState';
+import {refetchAllQueries} from '../services/cache/refetchQueries';
+import {useAdapters} from '../utils/hooks/useAdapters';
+import {Screen} from '../components/Screen/Screen';
+import {EmptyState} from '../components/State/EmptyState';
 
 interface CrashScreenProps {
   /** Set it inside a navigator, where the header's back button leaves the failed screen. */

@@ -43,6 +43,8 @@ body {
 :focus-visible {
   outline: 2px solid rgb(var(--color-violet));
   outline-offset: -2px;
+  /* Separates the ring from a lime or ink fill. */
+  box-shadow: inset 0 0 0 4px rgb(var(--color-ground));
 }
 
 /* A text field shows focus with its own border. */
@@ -50,4 +52,5 @@ input:focus-visible,
 textarea:focus-visible,
 [tabindex='-1']:focus-visible {
   outline: none;
+  box-shadow: none;
 }

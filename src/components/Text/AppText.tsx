@@ -1,4 +1,4 @@
-import {memo, type ReactElement, type ReactNode} from 'react';
+import {Children, memo, type ReactElement, type ReactNode} from 'react';
 import {Text, type TextProps} from 'react-native';
 
 const VARIANT_CLASSES = {
@@ -43,6 +43,9 @@ const TIME_SPACE_PATTERN = /(\d) (?=[ap]m\b)/g;
 
 /** Uses a non-breaking space in `7:00 pm`, so that a line never starts with `pm`. */
 function preventTimeBreaks(children: ReactNode): ReactNode {
+  if (Array.isArray(children)) {
+    return Children.map(children, preventTimeBreaks);
+  }
   return typeof children === 'string'
     ? children.replace(TIME_SPACE_PATTERN, '$1\u00A0')
     : children;

@@ -98,41 +98,53 @@ export const EntryCell = memo(function EntryCellContent({
   const isUnpaid = entry.kind === 'counter' && getAmountDue(entry.block) > 0;
   const isNarrow = columnWidth < NARROW_COLUMN_WIDTH;
   const captionCount = Math.ceil(height / MAX_CAPTION_SPACING);
+  const caption = (
+    <>
+      <View className="flex-row justify-between gap-1">
+        <AppText
+          variant={isNarrow ? 'small' : 'label'}
+          {...LINE_PROPS}
+          numberOfLines={height > 2 * ROW_HEIGHT ? 2 : 1}>
+          {title}
+        </AppText>
+        <Icon glyph={isWeekly ? Repeat : icon} size={16} color={tone} />
+      </View>
+      <AppText
+        variant="small"
+        tone={isUnpaid ? 'warning' : tone}
+        {...LINE_PROPS}>
+        {status}
+      </AppText>
+      {height > ROW_HEIGHT && (
+        <AppText
+          variant="small"
+          tone="soft"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          {time}
+        </AppText>
+      )}
+    </>
+  );
   return (
-    <Pressable
-      role="button"
-      aria-label={[title, status, time, pitchName].join(', ')}
-      disabled={entry.kind === 'hold'}
-      onPress={() => onPress(entry)}
-      className={`absolute inset-x-0.5 overflow-hidden rounded-xl border px-2 py-1 active:opacity-70 ${classes}`}
-      style={{top, height}}>
-      {Array.from({length: captionCount}, (_, index) => (
-        <View key={index} className="flex-1">
-          <View className="flex-row justify-between gap-1">
-            <AppText
-              variant={isNarrow ? 'small' : 'label'}
-              {...LINE_PROPS}
-              numberOfLines={height > 2 * ROW_HEIGHT ? 2 : 1}>
-              {title}
-            </AppText>
-            <Icon glyph={isWeekly ? Repeat : icon} size={16} color={tone} />
-          </View>
-          <AppText
-            variant="small"
-            tone={isUnpaid ? 'warning' : tone}
-            {...LINE_PROPS}>
-            {status}
-          </AppText>
-          {height > ROW_HEIGHT && (
-            <AppText
-              variant="small"
-              tone="soft"
-              maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-              {time}
-            </AppText>
-          )}
+    <>
+      <Pressable
+        role="button"
+        aria-label={[title, status, time, pitchName].join(', ')}
+        disabled={entry.kind === 'hold'}
+        onPress={() => onPress(entry)}
+        className={`absolute inset-x-0.5 overflow-hidden rounded-xl border px-2 py-1 active:opacity-70 ${classes}`}
+        style={{top, height}}>
+        {caption}
+      </Pressable>
+      {Array.from({length: captionCount - 1}, (_, index) => (
+        <View
+          key={index}
+          aria-hidden
+          className="pointer-events-none absolute inset-x-[11px]"
+          style={{top: top + ((index + 1) * height) / captionCount}}>
+          {caption}
         </View>
       ))}
-    </Pressable>
+    </>
   );
 });

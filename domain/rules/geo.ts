@@ -55,9 +55,8 @@ export function isInBounds(
   lng: number,
   {north, south, east, west}: Bounds,
 ): boolean {
-  return (
-    lat >= south &&
-    lat <= north &&
-    (west <= east ? lng >= west && lng <= east : lng >= west || lng <= east)
-  );
+  // Positive between the two longitudes. One comparison instead of two keeps a scan's branch predictable.
+  const edgeProduct = (lng - west) * (east - lng);
+  const isInLongitude = west <= east ? edgeProduct >= 0 : edgeProduct <= 0;
+  return isInLongitude && lat >= south && lat <= north;
 }

@@ -1,7 +1,7 @@
 import {getLastBookableDayStart} from '../../domain/rules/availability';
 import {DAY_MS, HOUR_MS} from '../../domain/rules/time';
 import type {TurfIndex} from '../turfs/turfIndex';
-import {createRunSearch, matchesFilter, type TurfFilter} from './filters';
+import {createRunSearch, type TurfFilter} from './filters';
 import {
   findRunAt,
   iterateSlotStarts,
@@ -80,32 +80,32 @@ export async function listAlternativeStarts(
   const getOffset = (start: number): number => Math.abs(start - requestedStart);
   let maxOffsetMs = MAX_ALTERNATIVE_OFFSET_MS;
 
-  await visitItemsInBatches(listCandidates(index, circle), ({entry}) => {
-    if (!matchesFilter(filter, entry)) {
-      return;
-    }
-    const search = createRunSearch(filter, entry);
-    const window = {
-      start: requestedStart - maxOffsetMs,
-      end: requestedStart + maxOffsetMs,
-    };
-    for (const start of iterateSlotStarts(search, window)) {
-      if (
-        getOffset(start) <= maxOffsetMs &&
-        start !== requestedStart &&
-        !starts.includes(start) &&
-        findRunAt(search, start)
-      ) {
-        starts.push(start);
-        starts.sort(
-          (first, second) =>
-            getOffset(first) - getOffset(second) || first - second,
-        );
-        const lastStart = starts[ALTERNATIVE_COUNT - 1];
-        maxOffsetMs =
-          lastStart === undefined ? maxOffsetMs : getOffset(lastStart);
+  await visitItemsInBatches(
+    listCandidates(index, filter, circle),
+    ({entry}) => {
+      const search = createRunSearch(filter, entry);
+      const window = {
+        start: requestedStart - maxOffsetMs,
+        end: requestedStart + maxOffsetMs,
+      };
+      for (const start of iterateSlotStarts(search, window)) {
+        if (
+          getOffset(start) <= maxOffsetMs &&
+          start !== requestedStart &&
+          !starts.includes(start) &&
+          findRunAt(search, start)
+        ) {
+          starts.push(start);
+          starts.sort(
+            (first, second) =>
+              getOffset(first) - getOffset(second) || first - second,
+          );
+          const lastStart = starts[ALTERNATIVE_COUNT - 1];
+          maxOffsetMs =
+            lastStart === undefined ? maxOffsetMs : getOffset(lastStart);
+        }
       }
-    }
-  });
+    },
+  );
   return starts.slice(0, ALTERNATIVE_COUNT);
 }

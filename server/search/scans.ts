@@ -8,6 +8,7 @@ import {
 } from '../../domain/rules/geo';
 import type {Point, SortedPointList} from '../turfs/sortedPointList';
 import type {IndexedTurf, TurfIndex} from '../turfs/turfIndex';
+import {matchesFilter, type TurfFilter} from './filters';
 
 const FIRST_RING_WIDTH_KM = 0.6;
 const SPARSE_RING_SIZE = 10;
@@ -16,6 +17,7 @@ const VISITS_PER_BATCH = 250;
 
 export type Circle = Pick<AreaFilters, 'lat' | 'lng' | 'radiusKm'>;
 
+/** A turf in the search area that passes every filter except availability. */
 export interface Candidate {
   entry: IndexedTurf;
   distanceKm: number;
@@ -36,9 +38,11 @@ export function listPointsInBounds(
 
 function toCandidates(
   points: Point<IndexedTurf>[],
+  filter: TurfFilter,
   circle: Circle,
 ): Candidate[] {
   return points
+    .filter(point => matchesFilter(filter, point.item))
     .map(point => ({
       entry: point.item,
       distanceKm: getDistanceKm(circle, point),
@@ -46,14 +50,19 @@ function toCandidates(
     .filter(({distanceKm}) => distanceKm <= circle.radiusKm);
 }
 
-export function listCandidates(index: TurfIndex, circle: Circle): Candidate[] {
+export function listCandidates(
+  index: TurfIndex,
+  filter: TurfFilter,
+  circle: Circle,
+): Candidate[] {
   const bounds = getCircleBounds(circle, circle.radiusKm);
-  return toCandidates(listPointsInBounds(index, bounds), circle);
+  return toCandidates(listPointsInBounds(index, bounds), filter, circle);
 }
 
 /** The turfs in `circle` beyond `fromKm`, nearest first, found ring by ring. */
 export function* iterateCandidatesByDistance(
   index: TurfIndex,
+  filter: TurfFilter,
   circle: Circle,
   fromKm: number,
 ): Generator<Candidate> {
@@ -67,7 +76,7 @@ export function* iterateCandidatesByDistance(
     const newPoints = listPointsInBounds(index, bounds, scannedBounds);
     // Turfs in the corners of the bounds are kept for a later ring.
     candidates = candidates
-      .concat(toCandidates(newPoints, circle))
+      .concat(toCandidates(newPoints, filter, circle))
       .filter(({distanceKm}) => distanceKm > innerKm);
     const ring = candidates.filter(({distanceKm}) => distanceKm <= outerKm);
     yield* ring.sort((first, second) => first.distanceKm - second.distanceKm);
@@ -82,13 +91,14 @@ export function* iterateCandidatesByDistance(
 /** The turfs in `circle` whose key in `list` is at least `minKey`, in key order. Keys must be integers. */
 export function* iterateCandidatesByKey(
   list: SortedPointList<IndexedTurf>,
+  filter: TurfFilter,
   circle: Circle,
   minKey: number,
 ): Generator<Candidate> {
   const bounds = getCircleBounds(circle, circle.radiusKm);
   let batch = list.listBatchAfter(bounds, minKey - 1, KEY_BATCH_SIZE);
   while (batch.length > 0) {
-    yield* toCandidates(batch, circle);
+    yield* toCandidates(batch, filter, circle);
     batch = list.listBatchAfter(
       bounds,
       list.getKey(batch.at(-1)!.item),

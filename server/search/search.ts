@@ -4,7 +4,7 @@ import {PAISE_PER_RUPEE} from '../../domain/rules/price';
 import {HOUR_MS} from '../../domain/rules/time';
 import {buildPage, parseCursor} from '../http/paging';
 import type {TurfIndex} from '../turfs/turfIndex';
-import {findOffer, matchesFilter, type TurfFilter} from './filters';
+import {findOffer, type TurfFilter} from './filters';
 import type {FreeRun} from './freeRuns';
 import {
   iterateCandidatesByDistance,
@@ -47,20 +47,30 @@ function planScan(
   if (query.sort === 'distance') {
     const fromKm = (cursorRank - 1) / METRES_PER_KM;
     return {
-      candidates: iterateCandidatesByDistance(index, query, fromKm),
+      candidates: iterateCandidatesByDistance(index, filter, query, fromKm),
       getMinRank: getDistanceMetres,
     };
   }
   if (query.sort === 'rating') {
     return {
-      candidates: iterateCandidatesByKey(index.byRatingRank, query, cursorRank),
+      candidates: iterateCandidatesByKey(
+        index.byRatingRank,
+        filter,
+        query,
+        cursorRank,
+      ),
       getMinRank: ({entry}) => entry.ratingRank,
     };
   }
   const hourCount =
     filter.dayStart === undefined ? 1 : filter.durationMs / HOUR_MS;
   return {
-    candidates: iterateCandidatesByKey(index.byLowestHourlyPrice, query, 0),
+    candidates: iterateCandidatesByKey(
+      index.byLowestHourlyPrice,
+      filter,
+      query,
+      0,
+    ),
     // One rupee lower, because an amount is rounded.
     getMinRank: ({entry}) =>
       entry.lowestHourlyPrice * hourCount - PAISE_PER_RUPEE,
@@ -85,7 +95,7 @@ export async function searchTurfs(
       return false;
     }
     const {entry, distanceKm} = candidate;
-    const offer = matchesFilter(filter, entry) && findOffer(filter, entry);
+    const offer = findOffer(filter, entry);
     if (!offer) {
       return true;
     }

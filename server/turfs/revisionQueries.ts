@@ -17,13 +17,15 @@ export function findTurfRevision(
   )?.revision;
 }
 
+/** Ordered by 2 km latitude band, then longitude, so that nearby turfs are allocated near each other in memory. */
 export function listTurfChanges(
   db: Database,
   afterRevision: number,
 ): TurfChange[] {
   return db.all(
-    `SELECT revision, turf_id AS turfId, (SELECT rowid FROM turfs WHERE id = turf_id) AS rowNumber
-     FROM turf_revisions WHERE revision > ? ORDER BY revision`,
+    `SELECT revision, turf_id AS turfId, turfs.rowid AS rowNumber
+     FROM turf_revisions LEFT JOIN turfs ON turfs.id = turf_id
+     WHERE revision > ? ORDER BY round(lat * 50), lng`,
     afterRevision,
   );
 }

@@ -133,8 +133,7 @@ export function getTurfIndex(db: Database): TurfIndex {
   );
   const index = indexByDatabase.get(db) ?? createEmptyIndex(db);
   const changes = listTurfChanges(db, index.revision);
-  const lastChange = changes.at(-1);
-  if (!lastChange) {
+  if (changes.length === 0) {
     return index;
   }
   const newEntries = db.read(() => loadEntries(db, changes));
@@ -151,7 +150,10 @@ export function getTurfIndex(db: Database): TurfIndex {
   }
   oldEntries.forEach(entry => index.byId.delete(entry.turf.id));
   newEntries.forEach(entry => index.byId.set(entry.turf.id, entry));
-  index.revision = lastChange.revision;
+  index.revision = changes.reduce(
+    (latest, {revision}) => Math.max(latest, revision),
+    0,
+  );
   return index;
 }
 

@@ -26,9 +26,12 @@ export function useGridScroll(
   return {
     ref,
     scrollEventThrottle: SCROLL_THROTTLE_MS,
-    onScroll: ({nativeEvent: {contentOffset}}) => {
-      scrollTimeRef.current =
-        getInstantAtOffset(rows, contentOffset.y) - dayStart;
+    onScroll: ({nativeEvent: {contentOffset, layoutMeasurement}}) => {
+      // A throttled event can arrive after the grid is removed, with no height and an offset of 0.
+      if (layoutMeasurement.height > 0) {
+        scrollTimeRef.current =
+          getInstantAtOffset(rows, contentOffset.y) - dayStart;
+      }
     },
     onContentSizeChange: () =>
       ref.current?.scrollTo({y: getScrollY(), animated: false}),

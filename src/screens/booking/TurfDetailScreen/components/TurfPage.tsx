@@ -107,9 +107,11 @@ export function TurfPage({
           selectionRef={scroll.selectionRef}
         />
       </View>
+      <Deferred>
+        <TurfAttributes facilities={card.facilities} turf={turf} />
+      </Deferred>
       {turf && (
         <Deferred>
-          <TurfAttributes turf={turf} />
           <LatestReviews turfId={turf.id} onBook={scroll.scrollToSection} />
           <SlotAlertSheet
             turf={turf}

@@ -2,6 +2,7 @@ import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Animated, StyleSheet, View} from 'react-native';
 import {HAS_NATIVE_DRIVER} from '../../constants/animation';
+import {useIsMotionReduced} from '../../utils/hooks/useIsMotionReduced';
 import {Card} from '../Card/Card';
 
 const PULSE = {
@@ -16,11 +17,16 @@ const OPACITY_RANGE = {inputRange: [0, 0.5, 1], outputRange: [1, 0.45, 1]};
 export function Skeleton({className}: {className: string}): ReactElement {
   const [phase] = useState(() => new Animated.Value(0));
   const opacity = phase.interpolate(OPACITY_RANGE);
+  const isMotionReduced = useIsMotionReduced();
   useEffect(() => {
+    if (isMotionReduced) {
+      phase.setValue(0);
+      return;
+    }
     const pulse = Animated.loop(Animated.timing(phase, PULSE));
     pulse.start();
     return () => pulse.stop();
-  }, [phase]);
+  }, [isMotionReduced, phase]);
   return (
     <View className={`overflow-hidden ${className}`}>
       <Animated.View style={[StyleSheet.absoluteFill, {opacity}]}>

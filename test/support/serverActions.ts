@@ -1,4 +1,5 @@
 // Common steps of a test, all made through the HTTP API.
+import type {Notification} from '../../domain/api/notifications';
 import {
   MINUTE_MS,
   WEEKDAYS,
@@ -161,6 +162,6 @@ export async function bookSlots(
 }
 
 /** Newest first. */
-export async function listInbox(user: ApiClient) {
-  return (await getBody(user.get('/notifications?limit=100'))).items as any[];
+export async function listInbox(user: ApiClient): Promise<Notification[]> {
+  return (await getBody(user.get('/notifications?limit=100'))).items;
 }

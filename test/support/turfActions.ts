@@ -1,3 +1,4 @@
+import type {TurfCard} from '../../domain/api/turfs';
 import {getBody, type ApiClient} from './apiClient';
 import {requestBlock} from './ownerActions';
 import type {TestServer} from './server';
@@ -34,8 +35,11 @@ export function requestSearch(
   );
 }
 
-export async function searchTurfs(user: ApiClient, query: Query = {}) {
-  return (await getBody(requestSearch(user, query))).items as any[];
+export async function searchTurfs(
+  user: ApiClient,
+  query: Query = {},
+): Promise<TurfCard[]> {
+  return (await getBody(requestSearch(user, query))).items;
 }
 
 export async function searchTurfNames(user: ApiClient, query: Query = {}) {

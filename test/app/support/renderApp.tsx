@@ -9,6 +9,7 @@ import type {TestServer} from '../../support/server';
 import {createStoredSession} from '../../support/storedSession';
 import {createFakeAdapters} from './fakeAdapters';
 import './network';
+import './queryTimers';
 
 beforeEach(async () => {
   // Responses and socket events from a real server arrive at times that `act` cannot enclose.

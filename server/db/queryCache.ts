@@ -7,7 +7,7 @@ interface PreparedQuery {
 }
 
 /** Building row objects in JavaScript takes half the time that the driver needs for it. */
-function prepareQuery(connection: Sqlite.Database, sql: string): PreparedQuery {
+function compileQuery(connection: Sqlite.Database, sql: string): PreparedQuery {
   const statement = connection.prepare<unknown[], unknown[]>(sql);
   const names = statement.reader
     ? statement
@@ -35,7 +35,7 @@ export function createQueryCache(
   return sql => {
     let query = queries.get(sql);
     if (!query) {
-      query = prepareQuery(connection, sql);
+      query = compileQuery(connection, sql);
       queries.set(sql, query);
     }
     return query;

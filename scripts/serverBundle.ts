@@ -18,6 +18,7 @@ export function buildServer(distDirectory: string): string[] {
     entryPoints: {
       main: 'server/main.ts',
       admin: 'server/cli/main.ts',
+      writerWorker: 'server/writer/writerWorker.ts',
       checkpointWorker: 'server/db/checkpointWorker.ts',
     },
     outdir: outputDirectory,

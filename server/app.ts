@@ -1,6 +1,5 @@
 import express, {type Express} from 'express';
 import type {ServerContext} from './context';
-import {handlers} from './handlers';
 import {ApiError} from './http/apiError';
 import {createApiRouter} from './http/apiRouter';
 import {createErrorHandler} from './http/errorHandler';
@@ -13,8 +12,9 @@ import {
 import {createWebAppRouter} from './http/webApp';
 import {createPageRouter} from './pages/router';
 import {createPhotoFileHandler} from './photos/files';
+import type {Writer} from './writer/writer';
 
-export function createApp(context: ServerContext): Express {
+export function createApp(context: ServerContext, writer: Writer): Express {
   const app = express();
   app.set('etag', false);
   app.set('x-powered-by', false);
@@ -22,7 +22,7 @@ export function createApp(context: ServerContext): Express {
   app.set('query parser', parseQueryString);
 
   app.use(createRequestLog(context), apiSecurityHeaders);
-  app.use(createApiRouter(context, handlers));
+  app.use(createApiRouter(context, writer));
   app.use(setPageSecurityHeaders);
   app.use('/photos', createPhotoFileHandler(context.photoDirectory));
   app.use('/app', createWebAppRouter(context.webDirectory));

@@ -1,6 +1,6 @@
 import {mkdirSync} from 'node:fs';
 import path from 'node:path';
-import pino from 'pino';
+import pino, {type DestinationStream} from 'pino';
 import {createTokenCodec} from './auth/tokens';
 import type {ServerContext} from './context';
 import {getDataPaths} from './dataDirectory';
@@ -9,11 +9,11 @@ import type {ServerSettings} from './settings';
 import {createHttpGateway} from './vendors/httpGateway';
 import {createHttpSmsSender} from './vendors/httpSms';
 
-const LOG_BUFFER_BYTES = 8192;
-const LOG_FLUSH_INTERVAL_MS = 200;
-
 /** Builds the real dependencies from `settings`. */
-export function createContext(settings: ServerSettings): ServerContext {
+export function createContext(
+  settings: ServerSettings,
+  logDestination: DestinationStream,
+): ServerContext {
   const {databaseFile, photoDirectory} = getDataPaths(settings.DATA_DIR);
   mkdirSync(photoDirectory, {recursive: true, mode: 0o700});
   return {
@@ -25,14 +25,7 @@ export function createContext(settings: ServerSettings): ServerContext {
       key: settings.GATEWAY_KEY,
       webhookSecret: settings.GATEWAY_WEBHOOK_SECRET,
     }),
-    logger: pino(
-      {base: undefined},
-      pino.destination({
-        sync: false,
-        minLength: LOG_BUFFER_BYTES,
-        periodicFlush: LOG_FLUSH_INTERVAL_MS,
-      }),
-    ),
+    logger: pino({base: undefined}, logDestination),
     publicUrl: settings.PUBLIC_URL,
     tokenCodec: createTokenCodec(settings.TOKEN_SECRET),
     trustProxy: settings.TRUST_PROXY,

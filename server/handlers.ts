@@ -1,10 +1,11 @@
-import type {Routes} from '../domain/api/routes';
+import type {RouteName, Routes} from '../domain/api/routes';
 import {accountHandlers} from './account/routes';
 import {authHandlers} from './auth/routes';
 import {bookingHandlers} from './bookings/routes';
 import {ownerCalendarHandlers} from './calendar/routes';
+import type {ServerContext} from './context';
 import {healthHandlers} from './health/routes';
-import type {Handlers} from './http/handler';
+import type {Handlers, ResponseBody} from './http/handler';
 import {notificationHandlers} from './notifications/routes';
 import {placeHandlers} from './places/routes';
 import {paymentHandlers} from './payments/routes';
@@ -17,7 +18,9 @@ import {reviewHandlers} from './reviews/routes';
 import {searchHandlers} from './search/routes';
 import {slotAlertHandlers} from './slotAlerts/routes';
 
-export const handlers: Handlers<Routes> = {
+type UntypedHandler = (context: ServerContext, request: object) => unknown;
+
+const handlers: Handlers<Routes> = {
   ...healthHandlers,
   ...accountHandlers,
   ...authHandlers,
@@ -35,3 +38,14 @@ export const handlers: Handlers<Routes> = {
   ...searchHandlers,
   ...slotAlertHandlers,
 };
+
+/** `request` must have passed the access rule and validation of the route. */
+export async function runHandler(
+  context: ServerContext,
+  routeName: RouteName,
+  request: object,
+): Promise<ResponseBody> {
+  const handler = handlers[routeName] as UntypedHandler;
+  const result = await handler(context, request);
+  return Buffer.isBuffer(result) ? result : (JSON.stringify(result) ?? '');
+}

@@ -2,11 +2,15 @@ import type http from 'node:http';
 import {createApp} from './app';
 import type {ServerContext} from './context';
 import {createHttpServer} from './http/httpServer';
-import {JOBS} from './jobs/jobs';
-import {createJobRunner, type JobRunner} from './jobs/runner';
+import {
+  combineJobRunners,
+  createJobRunner,
+  type JobRunner,
+} from './jobs/runner';
 import {createBroadcastJob} from './live/broadcast';
 import {createSocketServer} from './live/socketServer';
 import {loadAvailabilityIndex} from './reservations/availabilityIndex';
+import type {Writer} from './writer/writer';
 
 const IDLE_CLOSE_INTERVAL_MS = 20;
 
@@ -20,14 +24,16 @@ interface PitchlightServer {
 /** The caller makes `httpServer` listen and starts `jobRunner`. */
 export function createServer(
   context: ServerContext,
-  app = createApp(context),
+  writer: Writer,
+  app = createApp(context, writer),
 ): PitchlightServer {
   loadAvailabilityIndex(context);
   const httpServer = createHttpServer(app);
   const socketServer = createSocketServer(context, httpServer);
-  const jobRunner = createJobRunner(context, [
-    ...JOBS,
-    createBroadcastJob(context.db, socketServer),
+  const broadcastJob = createBroadcastJob(context.db, socketServer);
+  const jobRunner = combineJobRunners([
+    writer.jobRunner,
+    createJobRunner(context, [broadcastJob], writer.onCommit),
   ]);
 
   async function close(): Promise<void> {

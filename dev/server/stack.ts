@@ -9,6 +9,7 @@ import {createContext} from '../../server/createContext';
 import type {JobRunner} from '../../server/jobs/runner';
 import {createServer} from '../../server/server';
 import {parseSettings, serverSettingsSchema} from '../../server/settings';
+import {createWriter} from '../../server/writer/writer';
 import {startGateway, type Gateway} from '../../test/standIns/gateway';
 import {
   startSmsRelay,
@@ -70,14 +71,16 @@ export async function startStack({
     ...settings,
   });
   const context = {
-    ...createContext(serverSettings),
+    ...createContext(serverSettings, process.stdout),
     clock,
     logger: pino({level: 'warn'}),
     webDirectory: WEB_DIRECTORY,
   };
+  const writer = createWriter(context);
   const server = createServer(
     context,
-    express().use(createDevRouter(smsRelay), createApp(context)),
+    writer,
+    express().use(createDevRouter(smsRelay), createApp(context, writer)),
   );
   await once(server.httpServer.listen(port, serverSettings.HOST), 'listening');
 

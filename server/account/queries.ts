@@ -28,6 +28,16 @@ export function findUser(
   return db.get(`SELECT ${USER_COLUMNS} FROM users WHERE id = ?`, userId);
 }
 
+/** Whether the user exists and has no deletion request. */
+export function isActiveUser(db: Database, userId: string | null): boolean {
+  return (
+    db.get(
+      'SELECT 1 FROM users WHERE id = ? AND deletion_requested_at IS NULL',
+      userId,
+    ) !== undefined
+  );
+}
+
 /** The user as the API shows it, with the push token of this session. */
 export function getSessionUser(db: Database, sessionId: string): User {
   const row = db.get<UserRow & {pushToken: string | null}>(

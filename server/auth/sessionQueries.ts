@@ -2,7 +2,6 @@ import type {Database} from '../db/database';
 
 interface SessionRow {
   userId: string;
-  isOwner: number;
   usedGeneration: number;
 }
 
@@ -22,9 +21,7 @@ export function findLiveSession(
   now: number,
 ): SessionRow | undefined {
   return db.get(
-    `SELECT user_id AS userId, is_owner AS isOwner, used_generation AS usedGeneration
-     FROM sessions JOIN users ON users.id = user_id
-     WHERE sessions.id = ? AND expires_at > ?`,
+    'SELECT user_id AS userId, used_generation AS usedGeneration FROM sessions WHERE id = ? AND expires_at > ?',
     sessionId,
     now,
   );

@@ -81,5 +81,5 @@ export function authenticateCaller(
       'The access token is missing, invalid or expired',
     );
   }
-  return {id: session.userId, sessionId, isOwner: session.isOwner === 1};
+  return {id: session.userId, sessionId};
 }

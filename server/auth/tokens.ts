@@ -1,10 +1,16 @@
 import {createSigner, createVerifier} from 'fast-jwt';
+import {LRUMap} from 'mnemonist';
 import type {Tokens} from '../../domain/api/auth';
 import {MINUTE_MS, SECOND_MS} from '../../domain/rules/time';
 import {calculateHmac, isEqualInConstantTime} from './hmac';
 
 const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
 const VERIFIED_TOKEN_CACHE_SIZE = 10_000;
+
+interface AccessClaims {
+  sid: string;
+  exp: number;
+}
 
 interface RefreshClaims {
   sessionId: string;
@@ -29,8 +35,21 @@ export function createTokenCodec(secret: string): TokenCodec {
     key: secret,
     algorithms: ['HS256'],
     ignoreExpiration: true,
-    cache: VERIFIED_TOKEN_CACHE_SIZE,
   });
+  // The verifier's own cache hashes each token, which takes half as long as verifying it.
+  const claimsByToken = new LRUMap<string, AccessClaims>(
+    VERIFIED_TOKEN_CACHE_SIZE,
+  );
+
+  /** Throws when `token` is invalid. */
+  function getAccessClaims(token: string): AccessClaims {
+    let claims = claimsByToken.get(token);
+    if (!claims) {
+      claims = verifyJwt(token) as AccessClaims;
+      claimsByToken.set(token, claims);
+    }
+    return claims;
+  }
 
   // Deterministic, so that a retry after a lost response and a second browser tab get the same successor.
   function buildRefreshToken({sessionId, generation}: RefreshClaims): string {
@@ -54,7 +73,7 @@ export function createTokenCodec(secret: string): TokenCodec {
 
     verifyAccessToken(token, now) {
       try {
-        const claims: {sid: string; exp: number} = verifyJwt(token);
+        const claims = getAccessClaims(token);
         return claims.exp * SECOND_MS > now ? claims.sid : null;
       } catch {
         return null;

@@ -1,4 +1,5 @@
-import {randomInt, randomUUID} from 'node:crypto';
+import {randomInt} from 'node:crypto';
+import {uuidv7} from 'uuidv7';
 import type {RunRequest} from '../../domain/rules/availability';
 import {getHoldExpiry} from '../../domain/rules/booking';
 import {LIMITS} from '../../domain/rules/limits';
@@ -8,8 +9,14 @@ import {assertNoDeletionRequest} from '../deletion/access';
 import {ApiError} from '../http/apiError';
 import {listReservations} from '../reservations/queries';
 import {getBookableTurf} from '../turfs/access';
+import type {PublishedTurf} from '../turfs/publishedTurf';
 import {assertWithinHoldLimits} from './holdLimits';
-import {findBooking, isCodeTaken, type BookingRecord} from './queries';
+import {
+  findBooking,
+  isCodeTaken,
+  type BookingRecord,
+  type NewHold,
+} from './queries';
 import {isSameRun, quoteSchedule} from './quote';
 import {insertHold} from './writeQueries';
 
@@ -21,40 +28,46 @@ interface HoldRequest extends RunRequest {
   turfId: string;
 }
 
-function generateBookingCode(db: Database): string {
+export interface CreatedHold {
+  hold: NewHold;
+  turf: PublishedTurf;
+}
+
+function generateBookingCode(db: Database, turfId: string): string {
   let code = '';
   while (code.length < LIMITS.bookingCodeLength) {
     code += CODE_ALPHABET[randomInt(CODE_ALPHABET.length)];
   }
-  return isCodeTaken(db, code) ? generateBookingCode(db) : code;
+  return isCodeTaken(db, turfId, code) ? generateBookingCode(db, turfId) : code;
 }
 
-function assertSameHoldRequest(
-  booking: BookingRecord,
+/** The booking that an earlier request with the same `id` created. */
+export function findRetriedHold(
+  {db, clock}: DataContext,
   playerId: string,
   request: HoldRequest,
-): void {
-  if (booking.playerId !== playerId || !isSameRun(booking, request)) {
+): BookingRecord | undefined {
+  const booking = request.id
+    ? findBooking(db, request.id, clock.now())
+    : undefined;
+  if (
+    booking &&
+    (booking.playerId !== playerId || !isSameRun(booking, request))
+  ) {
     throw new ApiError(
       'id_conflict',
       `id ${booking.id} belongs to a different booking`,
     );
   }
+  return booking;
 }
 
-/** Returns the booking's id. */
 export function createHold(
   {db, clock}: DataContext,
   playerId: string,
   request: HoldRequest,
-): string {
+): CreatedHold {
   const now = clock.now();
-  const existingBooking = request.id && findBooking(db, request.id, now);
-  if (existingBooking) {
-    assertSameHoldRequest(existingBooking, playerId, request);
-    return existingBooking.id;
-  }
-
   const turf = getBookableTurf(db, playerId, request.turfId);
   assertNoDeletionRequest(db, playerId);
   const schedule = quoteSchedule(
@@ -65,10 +78,10 @@ export function createHold(
   );
   assertWithinHoldLimits(db, playerId, now);
 
-  const id = request.id ?? randomUUID();
-  insertHold(db, {
-    id,
-    code: generateBookingCode(db),
+  const hold: NewHold = {
+    // Ordered by time, so that the holds of one commit share a page of the primary key's index.
+    id: request.id ?? uuidv7(),
+    code: generateBookingCode(db, turf.id),
     turfId: turf.id,
     playerId,
     sport: request.sport,
@@ -77,6 +90,7 @@ export function createHold(
     reminderMinutes: LIMITS.defaultReminderMinutes,
     createdAt: now,
     ...schedule,
-  });
-  return id;
+  };
+  insertHold(db, hold);
+  return {hold, turf};
 }

@@ -152,9 +152,10 @@ export function listUnpaidHolds(
   db: Database,
   filter: {playerId: string; since: number; now: number},
 ): {createdAt: number; isLive: number}[] {
+  // A hold starts after it is created, so the condition on `start_at` only narrows the index range.
   return db.all(
     `SELECT created_at AS createdAt, status = 'held' AND hold_expires_at > :now AS isLive FROM bookings
-     WHERE player_id = :playerId AND created_at > :since AND confirmed_at IS NULL
+     WHERE player_id = :playerId AND start_at > :since AND created_at > :since AND confirmed_at IS NULL
        AND coalesce(cancelled_by, 'player') = 'player'
      UNION ALL
      SELECT created_at, status = 'pending' AND hold_expires_at > :now FROM booking_moves
@@ -164,6 +165,16 @@ export function listUnpaidHolds(
   );
 }
 
-export function isCodeTaken(db: Database, code: string): boolean {
-  return db.get('SELECT 1 FROM bookings WHERE code = ?', code) !== undefined;
+export function isCodeTaken(
+  db: Database,
+  turfId: string,
+  code: string,
+): boolean {
+  return (
+    db.get(
+      'SELECT 1 FROM bookings WHERE turf_id = ? AND code = ?',
+      turfId,
+      code,
+    ) !== undefined
+  );
 }

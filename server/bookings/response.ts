@@ -8,9 +8,14 @@ import {getCoverPhotoUrl} from '../photos/urls';
 import {listBookingRefunds} from '../refunds/queries';
 import {findBookingReview} from '../reviews/queries';
 import {toReviewResponse} from '../reviews/response';
+import {getSportLabel} from '../sports/queries';
 import {getBookedTurf} from '../turfs/queries';
 import {getBooking} from './access';
-import type {BookingRecord} from './queries';
+import type {CreatedHold} from './hold';
+import type {BookingRecord, NewHold} from './queries';
+
+type HeldField =
+  (keyof Booking & keyof NewHold) | 'gridDate' | 'cancellableUntil';
 
 function getTurfSummary(
   {db, publicUrl}: ServerContext,
@@ -44,6 +49,61 @@ function getReview({db}: ServerContext, bookingId: string): Booking['review'] {
   return review ? toReviewResponse(review) : null;
 }
 
+/** The fields that a booking has from the moment that it is held. */
+function toHeldFields(hold: NewHold): Pick<Booking, HeldField> {
+  return {
+    id: hold.id,
+    code: hold.code,
+    turfId: hold.turfId,
+    pitchId: hold.pitchId,
+    playerId: hold.playerId,
+    sport: hold.sport,
+    start: toIso(hold.start),
+    end: toIso(hold.end),
+    gridDate: toIstDate(hold.gridDay),
+    amount: hold.amount,
+    holdExpiresAt: toIso(hold.holdExpiresAt),
+    createdAt: toIso(hold.createdAt),
+    cancelWindowHours: hold.cancelWindowHours,
+    cancellableUntil: toIso(getCancellationDeadline(hold)),
+    reminderMinutes: hold.reminderMinutes,
+  };
+}
+
+/** Equals `toBookingResponse` of the new booking, without reading it back. */
+export function toHoldResponse(
+  {db, publicUrl}: ServerContext,
+  {hold, turf}: CreatedHold,
+): Booking {
+  const {id, name, address, city, lat, lng, contactPhone, status} = turf;
+  const coverPhotoUrl = getCoverPhotoUrl(publicUrl, turf.photoIds[0]);
+  return {
+    status: 'held',
+    sportLabel: getSportLabel(db, hold.sport),
+    pitchName: turf.pitches.find(pitch => pitch.id === hold.pitchId)!.name,
+    turf: {
+      id,
+      name,
+      address,
+      city,
+      lat,
+      lng,
+      contactPhone,
+      status,
+      coverPhotoUrl,
+    },
+    confirmedAt: null,
+    cancelledBy: null,
+    cancelReason: null,
+    paymentId: null,
+    payment: null,
+    refunds: [],
+    pendingMove: null,
+    review: null,
+    ...toHeldFields(hold),
+  };
+}
+
 export function toBookingResponse(
   context: ServerContext,
   booking: BookingRecord,
@@ -51,29 +111,14 @@ export function toBookingResponse(
   const {db} = context;
   const payment = findPaymentSummary(db, {bookingId: booking.id, moveId: null});
   return {
-    id: booking.id,
-    code: booking.code,
-    turfId: booking.turfId,
-    playerId: booking.playerId,
-    sport: booking.sport,
-    sportLabel: booking.sportLabel,
-    start: toIso(booking.start),
-    end: toIso(booking.end),
-    gridDate: toIstDate(booking.gridDay),
-    amount: booking.amount,
     status: booking.status,
-    holdExpiresAt: toIso(booking.holdExpiresAt),
-    paymentId: payment?.id ?? null,
+    sportLabel: booking.sportLabel,
+    pitchName: booking.pitchName,
+    turf: getTurfSummary(context, booking.turfId),
     confirmedAt: toIsoOrNull(booking.confirmedAt),
     cancelledBy: booking.cancelledBy,
     cancelReason: booking.cancelReason,
-    createdAt: toIso(booking.createdAt),
-    turf: getTurfSummary(context, booking.turfId),
-    pitchId: booking.pitchId,
-    pitchName: booking.pitchName,
-    cancelWindowHours: booking.cancelWindowHours,
-    cancellableUntil: toIso(getCancellationDeadline(booking)),
-    reminderMinutes: booking.reminderMinutes,
+    paymentId: payment?.id ?? null,
     payment,
     refunds: payment ? listBookingRefunds(db, booking.id) : [],
     pendingMove:
@@ -82,6 +127,7 @@ export function toBookingResponse(
         : null,
     review:
       booking.status === 'completed' ? getReview(context, booking.id) : null,
+    ...toHeldFields(booking),
   };
 }
 

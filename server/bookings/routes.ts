@@ -6,11 +6,15 @@ import {moveBooking} from '../moves/move';
 import {voidPendingMove} from '../moves/queries';
 import {getPlayerBooking} from './access';
 import {cancelBookingAsCaller} from './cancel';
-import {createHold} from './hold';
+import {createHold, findRetriedHold} from './hold';
 import {getBookingPage} from './list';
 import type {BookingRecord} from './queries';
 import {setReminder} from './reminders';
-import {getBookingResponse, toBookingResponse} from './response';
+import {
+  getBookingResponse,
+  toBookingResponse,
+  toHoldResponse,
+} from './response';
 
 async function changePlayerBooking(
   context: ServerContext,
@@ -26,9 +30,12 @@ async function changePlayerBooking(
 
 export const bookingHandlers: Handlers<typeof bookingRoutes> = {
   createHold: (context, {caller, body}) =>
-    context.db.write(() =>
-      getBookingResponse(context, createHold(context, caller.id, body)),
-    ),
+    context.db.write(() => {
+      const booking = findRetriedHold(context, caller.id, body);
+      return booking
+        ? toBookingResponse(context, booking)
+        : toHoldResponse(context, createHold(context, caller.id, body));
+    }),
 
   listBookings(context, {caller, query}) {
     const page = getBookingPage(context, caller.id, query);

@@ -1,4 +1,4 @@
-import {findUser} from '../account/queries';
+import {isActiveUser} from '../account/queries';
 import type {Database} from '../db/database';
 import {ApiError} from '../http/apiError';
 
@@ -6,7 +6,7 @@ export function assertNoDeletionRequest(
   db: Database,
   userId: string | null,
 ): void {
-  if (findUser(db, userId)?.deletionRequestedAt !== null) {
+  if (!isActiveUser(db, userId)) {
     throw new ApiError(
       'deletion_pending',
       'The account has a deletion request; withdraw it with DELETE /me/deletion-request',

@@ -6,7 +6,7 @@ import {createBodyTooLargeError} from './bodyLimit';
 
 type ThrownError = Error & {code?: string; status?: number};
 
-function toApiError(error: ThrownError): ApiError {
+export function toApiError(error: ThrownError): ApiError {
   if (error instanceof ApiError) {
     return error;
   }

@@ -1,4 +1,4 @@
-import type {Request} from 'express';
+import type {IncomingHttpHeaders} from 'node:http';
 import type {
   Route,
   RouteRequest,
@@ -10,13 +10,18 @@ import type {ServerContext} from '../context';
 export interface Caller {
   id: string;
   sessionId: string;
-  isOwner: boolean;
 }
 
-type HandlerRequest<R extends Route> = RouteRequest<R> & {
-  /** For routes with a `bodyFormat`, which read the body themselves. */
-  httpRequest: Request;
-} & (R['access'] extends 'public' ? unknown : {caller: Caller});
+/** The body of a route with a `bodyFormat`. For `multipart`, `bytes` is the uploaded file. */
+export interface RawBody {
+  bytes: Uint8Array;
+  headers: IncomingHttpHeaders;
+}
+
+/** Plain data, so that it can be sent to the writer thread. */
+type HandlerRequest<R extends Route> = RouteRequest<R> &
+  (R extends {bodyFormat: string} ? {body: RawBody} : unknown) &
+  (R['access'] extends 'public' ? unknown : {caller: Caller});
 
 /** A Buffer is a response body that is already serialised. */
 type HandlerResult<R extends Route> = RouteResponse<R> | Buffer;
@@ -28,3 +33,6 @@ export type Handlers<Table extends RouteTable> = {
     request: HandlerRequest<Table[Name]>,
   ) => HandlerResult<Table[Name]> | Promise<HandlerResult<Table[Name]>>;
 };
+
+/** A handler's serialised result. It is empty for a route without a response. */
+export type ResponseBody = string | Uint8Array;

@@ -12,6 +12,7 @@ export interface JobRunner {
 export function createJobRunner(
   context: ServerContext,
   jobs: Job[],
+  onCommit: (listener: () => void) => void,
 ): JobRunner {
   const activeRuns = new Map<Job, Promise<void>>();
   const timers: NodeJS.Timeout[] = [];
@@ -51,7 +52,7 @@ export function createJobRunner(
       for (const job of jobs) {
         timers.push(setInterval(runJob, job.intervalMs, job));
         if (job.runsAfterCommit) {
-          context.db.onCommit(() => runJob(job));
+          onCommit(() => runJob(job));
         }
       }
     },
@@ -60,6 +61,20 @@ export function createJobRunner(
       isStopped = true;
       timers.forEach(clearInterval);
       await Promise.all(activeRuns.values());
+    },
+  };
+}
+
+export function combineJobRunners(runners: JobRunner[]): JobRunner {
+  return {
+    async runDueJobs() {
+      for (const runner of runners) {
+        await runner.runDueJobs();
+      }
+    },
+    start: () => runners.forEach(runner => runner.start()),
+    async stop() {
+      await Promise.all(runners.map(runner => runner.stop()));
     },
   };
 }

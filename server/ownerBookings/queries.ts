@@ -5,11 +5,10 @@ import {
   type BookingRecord,
 } from '../bookings/queries';
 import type {Database} from '../db/database';
+import {FROM_LIVE_RESERVATIONS} from '../reservations/queries';
 
 /** A booking ends less than this long after the midnight of its grid day. */
 export const MAX_GRID_DAY_SPAN_MS = 3 * DAY_MS;
-
-const RESERVES_TIME = `(b.status IN ('confirmed', 'completed') OR b.status = 'held' AND b.hold_expires_at > :now)`;
 
 /** Live holds and confirmed or completed bookings that overlap the interval, in start order. */
 export function listOverlappingBookings(
@@ -21,8 +20,7 @@ export function listOverlappingBookings(
   return selectBookings(
     db,
     `${SELECT_BOOKINGS}
-     WHERE b.turf_id = :turfId AND b.grid_day > :start - ${MAX_GRID_DAY_SPAN_MS} AND b.grid_day < :end
-       AND b.start_at < :end AND b.end_at > :start AND ${RESERVES_TIME}
+     WHERE b.id IN (SELECT source_id ${FROM_LIVE_RESERVATIONS})
      ORDER BY b.start_at, pitches.sort_index`,
     {turfId, start, end, now},
   );

@@ -8,10 +8,10 @@ export const paymentHandlers: Handlers<typeof paymentRoutes> = {
   payBooking: (context, {caller, params}) =>
     getCheckoutOrder(context, caller.id, params.id),
 
-  async receivePaymentEvent(context, {httpRequest}) {
+  async receivePaymentEvent(context, {body}) {
     const event = context.gateway.parseWebhook(
-      httpRequest.body ?? Buffer.alloc(0),
-      httpRequest.headers,
+      Buffer.from(body.bytes),
+      body.headers,
     );
     if (event.kind === 'unverified') {
       throw new ApiError(

@@ -26,7 +26,7 @@ function throwUnsupportedPhoto(): never {
 }
 
 /** sharp writes no metadata unless asked to, which removes the camera's GPS position. */
-function encodeJpeg(image: Buffer, size: PhotoSize): Promise<Buffer> {
+function encodeJpeg(image: Uint8Array, size: PhotoSize): Promise<Buffer> {
   const edge = MAX_EDGE_PIXELS[size];
   return sharp(image, {autoOrient: true, failOn: 'error'})
     .resize(edge, edge, {fit: 'inside', withoutEnlargement: true})
@@ -38,7 +38,7 @@ function encodeJpeg(image: Buffer, size: PhotoSize): Promise<Buffer> {
 
 /** Validates the uploaded bytes and returns an upright JPEG for each size. */
 export async function convertPhoto(
-  upload: Buffer,
+  upload: Uint8Array,
 ): Promise<Record<PhotoSize, Buffer>> {
   if (upload.length === 0) {
     throwUnsupportedPhoto();

@@ -2,7 +2,7 @@ import type {Reservation} from '../../domain/rules/availability';
 import {DAY_MS, type Interval} from '../../domain/rules/time';
 import type {Database} from '../db/database';
 
-const FROM_LIVE_RESERVATIONS = `
+export const FROM_LIVE_RESERVATIONS = `
   FROM reservations
   WHERE turf_id = :turfId AND start_at > :start - ${DAY_MS} AND start_at < :end AND end_at > :start
     AND (expires_at IS NULL OR expires_at > :now)

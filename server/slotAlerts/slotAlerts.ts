@@ -16,8 +16,7 @@ import {processDueRows} from '../jobs/job';
 import {notifyUser} from '../notifications/notify';
 import {listReservations} from '../reservations/queries';
 import {getBookableTurf} from '../turfs/access';
-import type {PublishedTurf} from '../turfs/publishedTurf';
-import {findPublishedTurf} from '../turfs/turfIndex';
+import {findPublishedTurf, type PublishedTurf} from '../turfs/publishedTurf';
 import {
   deleteAlertRow,
   insertAlert,

@@ -14,6 +14,17 @@ export function listActiveSports(db: Database): Sport[] {
   return listAllSports(db).filter(sport => sport.active);
 }
 
+export function listRetiredSportCodes(db: Database): string[] {
+  return db
+    .allTuples<[string]>('SELECT code FROM sports WHERE NOT active')
+    .flat();
+}
+
+/** `code` must exist. */
+export function getSportLabel(db: Database, code: string): string {
+  return db.get<Sport>('SELECT label FROM sports WHERE code = ?', code)!.label;
+}
+
 export function upsertActiveSport(
   db: Database,
   code: string,

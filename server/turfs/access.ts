@@ -1,8 +1,7 @@
 import type {Database} from '../db/database';
 import {ApiError, createNotFoundError} from '../http/apiError';
-import type {PublishedTurf} from './publishedTurf';
+import {findPublishedTurf, type PublishedTurf} from './publishedTurf';
 import {findTurf, type TurfRecord} from './queries';
-import {findPublishedTurf} from './turfIndex';
 
 export function getPublishedTurf(db: Database, turfId: string): PublishedTurf {
   const turf = findPublishedTurf(db, turfId);

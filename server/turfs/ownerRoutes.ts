@@ -37,11 +37,11 @@ export const ownerTurfHandlers: Handlers<typeof ownerTurfRoutes> = {
     await deletePhotoFiles(photoDirectory, turf.photoIds);
   },
 
-  async uploadTurfPhoto(context, {caller, params, query, httpRequest}) {
+  async uploadTurfPhoto(context, {caller, params, query, body}) {
     const turf = await addTurfPhoto(
       context,
       {ownerId: caller.id, turfId: params.id, uploadId: query.uploadId},
-      httpRequest,
+      body.bytes,
     );
     return toTurfResponse(context.publicUrl, turf);
   },

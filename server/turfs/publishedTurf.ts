@@ -1,6 +1,7 @@
-import type {Sport} from '../../domain/api/catalog';
 import {restrictToSports} from '../../domain/rules/schedule';
-import type {TurfRecord} from './queries';
+import type {Database} from '../db/database';
+import {listRetiredSportCodes} from '../sports/queries';
+import {findTurf, type TurfRecord} from './queries';
 
 /** A turf as players can book it: without retired sports, and without pitches that host no sport. */
 export interface PublishedTurf extends TurfRecord {
@@ -8,23 +9,24 @@ export interface PublishedTurf extends TurfRecord {
   lng: number;
 }
 
-export function toPublishedTurf(
-  turf: TurfRecord,
-  activeSports: Sport[],
+function isPublished(turf: TurfRecord): turf is PublishedTurf {
+  return turf.status === 'published' && turf.lat !== null && turf.lng !== null;
+}
+
+export function findPublishedTurf(
+  db: Database,
+  turfId: string,
 ): PublishedTurf | undefined {
-  const {lat, lng} = turf;
-  if (turf.status !== 'published' || lat === null || lng === null) {
+  const turf = findTurf(db, turfId);
+  if (!turf || !isPublished(turf)) {
     return undefined;
   }
-  const sports = turf.sports.filter(sport =>
-    activeSports.some(({code}) => code === sport),
-  );
+  const retiredSports = listRetiredSportCodes(db);
+  const sports = turf.sports.filter(sport => !retiredSports.includes(sport));
   const {pitches, priceBands} = restrictToSports(turf, sports);
   const prices = Object.entries(turf.pricePerHourBySport);
   return {
     ...turf,
-    lat,
-    lng,
     sports,
     priceBands,
     pitches: pitches.filter(pitch => (pitch.sports ?? sports).length > 0),

@@ -7,16 +7,6 @@ export interface TurfChange {
   rowNumber: number | null;
 }
 
-export function findTurfRevision(
-  db: Database,
-  turfId: string,
-): number | undefined {
-  return db.get<{revision: number}>(
-    'SELECT revision FROM turf_revisions WHERE turf_id = ?',
-    turfId,
-  )?.revision;
-}
-
 /** Ordered by 2 km latitude band, then longitude, so that nearby turfs are allocated near each other in memory. */
 export function listTurfChanges(
   db: Database,

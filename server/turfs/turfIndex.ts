@@ -2,14 +2,8 @@
 import assert from 'node:assert';
 import type {Database} from '../db/database';
 import type {ReservationSnapshot} from '../reservations/snapshot';
-import {listActiveSports} from '../sports/queries';
-import {toPublishedTurf, type PublishedTurf} from './publishedTurf';
-import {findTurf} from './queries';
-import {
-  findTurfRevision,
-  listTurfChanges,
-  type TurfChange,
-} from './revisionQueries';
+import {findPublishedTurf, type PublishedTurf} from './publishedTurf';
+import {listTurfChanges, type TurfChange} from './revisionQueries';
 import {buildSearchText} from './searchText';
 import {SortedPointList} from './sortedPointList';
 
@@ -73,14 +67,6 @@ function createEmptyIndex(db: Database): TurfIndex {
   return index;
 }
 
-function loadPublishedTurf(
-  db: Database,
-  turfId: string,
-): PublishedTurf | undefined {
-  const turf = findTurf(db, turfId);
-  return turf && toPublishedTurf(turf, listActiveSports(db));
-}
-
 /** Returns a function that maps equal JSON values to one object. Many turfs share hours and bands. */
 function createInterner(): <Value>(value: Value) => Value {
   const valueByJson = new Map();
@@ -96,7 +82,7 @@ function createInterner(): <Value>(value: Value) => Value {
 function loadEntries(db: Database, changes: TurfChange[]): IndexedTurf[] {
   const internValue = createInterner();
   return changes.flatMap(({turfId, rowNumber}) => {
-    const turf = loadPublishedTurf(db, turfId);
+    const turf = findPublishedTurf(db, turfId);
     if (!turf || rowNumber === null) {
       return [];
     }
@@ -155,15 +141,4 @@ export function getTurfIndex(db: Database): TurfIndex {
     0,
   );
   return index;
-}
-
-/** Safe inside a write: a turf that is newer than the index is read from the database instead. */
-export function findPublishedTurf(
-  db: Database,
-  turfId: string,
-): PublishedTurf | undefined {
-  const index = indexByDatabase.get(db);
-  return index && (findTurfRevision(db, turfId) ?? 0) <= index.revision
-    ? index.byId.get(turfId)?.turf
-    : loadPublishedTurf(db, turfId);
 }

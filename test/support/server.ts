@@ -13,6 +13,7 @@ import {openDatabase} from '../../server/db/database';
 import {createServer} from '../../server/server';
 import {createHttpGateway} from '../../server/vendors/httpGateway';
 import {createHttpSmsSender} from '../../server/vendors/httpSms';
+import {createWriter} from '../../server/writer/writer';
 import {createApiClient} from './apiClient';
 import {DEFAULT_NOW, createMovableClock} from './clock';
 import {
@@ -79,9 +80,13 @@ export async function startTestServer({
   };
 
   const frontRouter = Router();
+  const writer = createWriter(context);
   const server = createServer(
     context,
-    express().disable('x-powered-by').use(frontRouter, createApp(context)),
+    writer,
+    express()
+      .disable('x-powered-by')
+      .use(frontRouter, createApp(context, writer)),
   );
   await once(server.httpServer.listen(0, '127.0.0.1'), 'listening');
   const url = `http://127.0.0.1:${(server.httpServer.address() as AddressInfo).port}`;

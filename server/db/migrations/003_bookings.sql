@@ -7,7 +7,7 @@ CREATE TABLE payouts (
 
 CREATE TABLE bookings (
   id TEXT PRIMARY KEY,
-  code TEXT NOT NULL UNIQUE CHECK (length(code) = 8),
+  code TEXT NOT NULL CHECK (length(code) = 8),
   turf_id TEXT NOT NULL,
   pitch_id TEXT NOT NULL,
   player_id TEXT REFERENCES users ON DELETE SET NULL,
@@ -33,14 +33,13 @@ CREATE TABLE bookings (
   CHECK (status NOT IN ('confirmed', 'completed') OR confirmed_at IS NOT NULL),
   CHECK (payout_id IS NULL OR status = 'completed')
 ) STRICT;
+-- A hold rewrites one random page of each of these two indexes, so every other index is partial.
 CREATE INDEX bookings_by_player ON bookings (player_id, start_at);
-CREATE INDEX bookings_by_turf ON bookings (turf_id, grid_day);
-CREATE INDEX bookings_unpaid ON bookings (player_id, created_at) WHERE confirmed_at IS NULL;
+CREATE UNIQUE INDEX bookings_by_turf ON bookings (turf_id, code);
 CREATE INDEX bookings_to_expire ON bookings (hold_expires_at) WHERE status = 'held';
 CREATE INDEX bookings_to_complete ON bookings (end_at) WHERE status = 'confirmed';
 CREATE INDEX bookings_to_remind ON bookings (remind_at) WHERE remind_at IS NOT NULL;
--- For an owner's dashboard and payouts. They are partial, so a hold writes to none of them, and
--- bookings_sold is a covering index for the totals.
+-- For an owner's dashboard and payouts. bookings_sold is a covering index for the totals.
 CREATE INDEX bookings_sold ON bookings (turf_id, grid_day, status, start_at, end_at, amount, payout_id)
   WHERE status IN ('confirmed', 'completed');
 CREATE INDEX bookings_payout_lines ON bookings (turf_id, start_at) WHERE confirmed_at IS NOT NULL;

@@ -1,0 +1,23 @@
+import type {RouteName} from '../../domain/api/routes';
+import type {ServerContext} from '../context';
+import {runHandler} from '../handlers';
+import type {ResponseBody} from '../http/handler';
+import {JOBS} from '../jobs/jobs';
+import {createJobRunner, type JobRunner} from '../jobs/runner';
+
+/** Everything in the server that writes to the database: the jobs, and every route whose method is not GET. */
+export interface Writer {
+  runHandler(routeName: RouteName, request: object): Promise<ResponseBody>;
+  jobRunner: JobRunner;
+  onCommit(listener: () => void): void;
+}
+
+/** A writer on the calling thread. */
+export function createWriter(context: ServerContext): Writer {
+  const {onCommit} = context.db;
+  return {
+    runHandler: (routeName, request) => runHandler(context, routeName, request),
+    jobRunner: createJobRunner(context, JOBS, onCommit),
+    onCommit,
+  };
+}

@@ -10,7 +10,7 @@ test('a skeleton stops pulsing when the system asks for reduced motion', async (
   const page = await openApp({user: player, path: `turfs/${turf.id}`});
   const block = page
     .getByRole('progressbar')
-    .locator('[style*="opacity"]')
+    .locator('[class*="animate-pulse"]')
     .first();
   await expect(block).not.toHaveCSS('opacity', '1');
 

@@ -13,8 +13,12 @@ const PULSE = {
 };
 const OPACITY_RANGE = {inputRange: [0, 0.5, 1], outputRange: [1, 0.45, 1]};
 
-/** A pulsing block. `className` sets its size and radius. */
-export function Skeleton({className}: {className: string}): ReactElement {
+interface SkeletonProps {
+  /** Size and radius. */
+  className: string;
+}
+
+function NativeDriverSkeleton({className}: SkeletonProps): ReactElement {
   const [phase] = useState(() => new Animated.Value(0));
   const opacity = phase.interpolate(OPACITY_RANGE);
   const isMotionReduced = useIsMotionReduced();
@@ -33,6 +37,15 @@ export function Skeleton({className}: {className: string}): ReactElement {
         <View className="flex-1 bg-line" />
       </Animated.View>
     </View>
+  );
+}
+
+/** A pulsing block. Without the native driver it uses CSS, because Animated would render every frame. */
+export function Skeleton({className}: SkeletonProps): ReactElement {
+  return HAS_NATIVE_DRIVER ? (
+    <NativeDriverSkeleton className={className} />
+  ) : (
+    <View className={`bg-line web:motion-safe:animate-pulse ${className}`} />
   );
 }
 

@@ -24,13 +24,34 @@ const colors = Object.fromEntries(
     .map(name => [name, `rgb(var(--color-${name}) / <alpha-value>)`]),
 );
 
+/** Even when unused, these add custom properties to every element, which slows style resolution. */
+const CUSTOM_PROPERTY_PLUGINS = [
+  'backdropFilter',
+  'backgroundOpacity',
+  'borderOpacity',
+  'borderSpacing',
+  'boxShadow',
+  'contain',
+  'filter',
+  'fontVariantNumeric',
+  'gradientColorStops',
+  'ringWidth',
+  'scrollSnapType',
+  'textOpacity',
+  'touchAction',
+  'transform',
+];
+
 /** @type {import('tailwindcss').Config} */
 module.exports = {
   content: ['./App.tsx', './src/**/*.{ts,tsx}', './dev/**/*.tsx'],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
-  // `font-bold` and the like select a font family instead.
-  corePlugins: {fontWeight: false},
+  corePlugins: {
+    // `font-bold` and the like select a font family instead.
+    fontWeight: false,
+    ...Object.fromEntries(CUSTOM_PROPERTY_PLUGINS.map(name => [name, false])),
+  },
   theme: {
     colors: {...colors, transparent: 'transparent'},
     extend: {

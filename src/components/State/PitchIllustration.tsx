@@ -81,8 +81,8 @@ export function PitchIllustration({
         </G>
       </Svg>
       <View
-        className="absolute left-[35%] top-[27%] h-[43%] w-[30%] -rotate-6 items-center justify-center bg-ink"
-        style={{borderRadius: 20 * scale}}>
+        className="absolute left-[35%] top-[27%] h-[43%] w-[30%] items-center justify-center bg-ink"
+        style={{borderRadius: 20 * scale, transform: [{rotate: '-6deg'}]}}>
         <Icon glyph={subject} size={30 * scale} color="onInk" />
       </View>
     </View>

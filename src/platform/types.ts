@@ -14,6 +14,7 @@ export interface PlatformAdapters {
   photoPicker: PhotoPicker;
   sharer: Sharer;
   PaymentSheet: ComponentType<PaymentSheetProps>;
+  RemoteImage: ComponentType<RemoteImageProps>;
 }
 
 /** Storage for the serialized tokens of the current session. */
@@ -107,6 +108,14 @@ export interface PaymentSheetProps {
   };
   /** Called when the user closes the page or the gateway navigates to `returnUrl`. Neither proves a payment. */
   onClose(): void;
+}
+
+/** An image that covers its parent. */
+export interface RemoteImageProps {
+  uri: string;
+  /** Omit it for an image that is decorative. */
+  label?: string;
+  onError?(): void;
 }
 
 export interface MapPin extends Coordinates {

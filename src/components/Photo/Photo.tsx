@@ -1,7 +1,8 @@
-import {useCallback, useState, type ReactElement} from 'react';
-import {Image, StyleSheet, View} from 'react-native';
+import {useState, type ReactElement, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {useTheme} from '../../utils/hooks/Theme/useTheme';
+import {useAdapters} from '../../utils/hooks/useAdapters';
 
 const PITCH_MARKINGS =
   'M30 20h100v60H30zM80 20v60M80 39a11 11 0 1 0 0 22 11 11 0 0 0 0-22zM30 35h15v30H30M130 35h-15v30h15';
@@ -15,6 +16,8 @@ interface PhotoProps {
   accessibilityLabel?: string;
   /** Size and radius, such as `h-40 rounded-2xl`. */
   className: string;
+  /** Drawn over the photo. */
+  children?: ReactNode;
 }
 
 export function Photo({
@@ -22,28 +25,21 @@ export function Photo({
   previewUri,
   accessibilityLabel,
   className,
+  children,
 }: PhotoProps): ReactElement {
+  const {RemoteImage} = useAdapters();
   const {colors} = useTheme();
   const [failedUri, setFailedUri] = useState<string | null>(null);
-  // A new `onError` identity makes react-native-web load the image again.
-  const handleError = useCallback(() => setFailedUri(uri), [uri]);
   return (
     <View className={`overflow-hidden bg-muted ${className}`}>
-      {!!previewUri && (
-        <Image
-          source={{uri: previewUri}}
-          resizeMode="cover"
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {!!previewUri && <RemoteImage uri={previewUri} />}
       {uri && uri !== failedUri ? (
-        <Image
-          source={{uri}}
-          accessible={!!accessibilityLabel}
-          aria-label={accessibilityLabel}
-          resizeMode="cover"
-          onError={handleError}
-          style={StyleSheet.absoluteFill}
+        <RemoteImage
+          // A recycled row would otherwise show its previous photo until this one loads.
+          key={uri}
+          uri={uri}
+          label={accessibilityLabel}
+          onError={() => setFailedUri(uri)}
         />
       ) : (
         <Svg
@@ -62,6 +58,7 @@ export function Photo({
           />
         </Svg>
       )}
+      {children}
     </View>
   );
 }

@@ -6,6 +6,7 @@ import {createMaps} from './maps';
 import {createNotifier} from './notifier';
 import {PaymentSheet} from './payment/PaymentSheet';
 import {photoPicker} from './photoPicker';
+import {RemoteImage} from './RemoteImage';
 import {secrets} from './secrets';
 import {sharer} from './sharer';
 
@@ -24,5 +25,6 @@ export function createNativeAdapters({
     photoPicker,
     sharer,
     PaymentSheet,
+    RemoteImage,
   };
 }

@@ -5,6 +5,7 @@ import {locator} from './locator';
 import {createMaps} from './maps';
 import {PaymentRedirect} from './PaymentRedirect';
 import {photoPicker} from './photoPicker';
+import {RemoteImage} from './RemoteImage';
 import {secrets} from './secrets';
 import {sharer} from './sharer';
 
@@ -20,5 +21,6 @@ export function createWebAdapters(): PlatformAdapters {
     photoPicker,
     sharer,
     PaymentSheet: PaymentRedirect,
+    RemoteImage,
   };
 }

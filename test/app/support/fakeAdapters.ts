@@ -1,4 +1,5 @@
 import type {Notification} from '../../../domain/api/notifications';
+import {RemoteImage} from '../../../src/platform/native/RemoteImage';
 import type {
   DeviceNotification,
   PlatformAdapters,
@@ -86,5 +87,6 @@ export function createFakeAdapters(apiUrl: string) {
       shareFile: jest.fn().mockResolvedValue(undefined),
     },
     PaymentSheet: jest.fn().mockReturnValue(null),
+    RemoteImage,
   } satisfies PlatformAdapters;
 }

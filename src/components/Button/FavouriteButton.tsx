@@ -1,20 +1,21 @@
 import Heart from 'iconsax-react-nativejs/dist/esm/Heart';
+import {t} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {IconButton} from './IconButton';
 
 interface FavouriteButtonProps {
   turfName: string;
   isFavourite: boolean;
   onPress(): void;
+  /** Layout classes only. */
+  className?: string;
 }
 
 export function FavouriteButton({
   turfName,
   isFavourite,
-  onPress,
+  ...buttonProps
 }: FavouriteButtonProps): ReactElement {
-  const {t} = useTranslation();
   return (
     <IconButton
       icon={Heart}
@@ -26,7 +27,7 @@ export function FavouriteButton({
       )}
       iconColor={isFavourite ? 'danger' : 'ink'}
       iconVariant={isFavourite ? 'Bold' : 'Linear'}
-      onPress={onPress}
+      {...buttonProps}
     />
   );
 }

@@ -23,6 +23,8 @@ interface IconButtonProps {
   iconVariant?: GlyphProps['variant'];
   badgeCount?: number;
   isDisabled?: boolean;
+  /** Layout classes only. */
+  className?: string;
 }
 
 export function IconButton({
@@ -34,6 +36,7 @@ export function IconButton({
   iconVariant,
   badgeCount = 0,
   isDisabled = false,
+  className = '',
 }: IconButtonProps): ReactElement {
   const {classes, color} = VARIANTS[variant];
   return (
@@ -42,7 +45,7 @@ export function IconButton({
       aria-label={label}
       disabled={isDisabled}
       onPress={() => onPress()}
-      className={`h-11 w-11 items-center justify-center rounded-full ${isDisabled ? 'opacity-40' : 'active:opacity-70'} ${classes}`}>
+      className={`h-11 w-11 items-center justify-center rounded-full ${isDisabled ? 'opacity-40' : 'active:opacity-70'} ${classes} ${className}`}>
       <Icon
         glyph={icon}
         size={22}

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Badge} from '../Badge/Badge';
 import {StarGlyph} from '../Icon/glyphs';
@@ -16,7 +16,6 @@ export function RatingSummary({
   average,
   count,
 }: RatingSummaryProps): ReactElement {
-  const {t} = useTranslation();
   if (count === 0) {
     return <Badge label={t('common.rating.new')} tone="violet" />;
   }

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import type {FreeTime} from '../../../domain/api/turfs';
 import {formatTime} from '../../../domain/rules/format';
@@ -19,7 +19,6 @@ export function FreeTimeChips({
   freeTimes,
   onSelect,
 }: FreeTimeChipsProps): ReactElement {
-  const {t} = useTranslation();
   const today = useToday();
   return (
     <View className="flex-row gap-2">

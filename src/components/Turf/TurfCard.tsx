@@ -51,11 +51,9 @@ export const TurfCard = memo(function TurfCardContent({
         role="link"
         onPress={() => onOpen(turf, turf.match)}
         className="rounded-2xl active:opacity-80">
-        <View>
-          <Photo
-            uri={turf.coverPhotoUrl}
-            className={`rounded-2xl ${isCompact ? 'h-24' : 'h-36'}`}
-          />
+        <Photo
+          uri={turf.coverPhotoUrl}
+          className={`rounded-2xl ${isCompact ? 'h-24' : 'h-36'}`}>
           <View className="absolute bottom-2 left-2 flex-row gap-2 rounded-full bg-night/70 px-2.5 py-1.5">
             {turf.sports.slice(0, MAX_SPORT_ICONS).map(code => (
               <Icon
@@ -66,7 +64,7 @@ export const TurfCard = memo(function TurfCardContent({
               />
             ))}
           </View>
-        </View>
+        </Photo>
         <View className="gap-0.5 px-2 pb-2 pt-3">
           <View className="flex-row items-center gap-3">
             <AppText variant="cardTitle" numberOfLines={1} className="flex-1">
@@ -94,21 +92,19 @@ export const TurfCard = memo(function TurfCardContent({
         />
       )}
       {onToggleCompare && (
-        <View className="absolute right-2 top-[106px]">
-          <CompareToggle
-            turfName={turf.name}
-            isSelected={isCompared}
-            onPress={() => onToggleCompare(turf)}
-          />
-        </View>
-      )}
-      <View className="absolute right-4 top-4">
-        <FavouriteButton
+        <CompareToggle
           turfName={turf.name}
-          isFavourite={isFavourite}
-          onPress={() => onToggleFavourite(turf)}
+          isSelected={isCompared}
+          onPress={() => onToggleCompare(turf)}
+          className="absolute right-2 top-[106px]"
         />
-      </View>
+      )}
+      <FavouriteButton
+        turfName={turf.name}
+        isFavourite={isFavourite}
+        onPress={() => onToggleFavourite(turf)}
+        className="absolute right-4 top-4"
+      />
     </Card>
   );
 });

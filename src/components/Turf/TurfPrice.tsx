@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {TurfCard} from '../../../domain/api/turfs';
 import {formatRupees} from '../../../domain/rules/format';
 import {getBasePrice} from '../../../domain/rules/price';
@@ -24,7 +24,6 @@ function listHourlyPrices({turf, sport}: TurfPriceProps): number[] {
 
 /** The price of the searched time, or else the hourly price. */
 export function TurfPrice({turf, sport}: TurfPriceProps): ReactElement {
-  const {t} = useTranslation();
   const {match, freeTimes = []} = turf;
   const amount = match?.amount ?? getBasePrice(turf, sport);
   const otherAmounts = match

@@ -1,4 +1,4 @@
-import {useId, type ReactElement} from 'react';
+import {memo, useId, type ReactElement} from 'react';
 import {View} from 'react-native';
 import Svg, {Defs, LinearGradient, Path, Stop} from 'react-native-svg';
 import {useTheme} from '../../utils/hooks/Theme/useTheme';
@@ -12,7 +12,11 @@ const BEAMS = [
 ];
 
 /** Two floodlight beams from the top edge of the parent. Render it before the content. */
-export function LightBeams({height}: {height: number}): ReactElement {
+export const LightBeams = memo(function LightBeamsContent({
+  height,
+}: {
+  height: number;
+}): ReactElement {
   const {colors, isDark} = useTheme();
   const gradientId = useId();
   return (
@@ -46,4 +50,4 @@ export function LightBeams({height}: {height: number}): ReactElement {
       </Svg>
     </View>
   );
-}
+});

@@ -1,4 +1,3 @@
-import {useIsFocused} from '@react-navigation/native';
 import Calendar from 'iconsax-react-nativejs/dist/esm/Calendar';
 import Cup from 'iconsax-react-nativejs/dist/esm/Cup';
 import NotificationBing from 'iconsax-react-nativejs/dist/esm/NotificationBing';
@@ -15,6 +14,7 @@ import {EmptyState} from '../../../components/State/EmptyState';
 import type {TabScreenProps} from '../../../models/navigation';
 import {flattenPages} from '../../../utils/helpers/paging';
 import {useBookings} from '../../../utils/hooks/Booking/useBookings';
+import {useDeferredFocus} from '../../../utils/hooks/useDeferredFocus';
 import {getPollInterval} from '../getPollInterval';
 import {BookAgainSheet} from './components/BookAgainSheet';
 import {BookingCard} from './components/BookingCard';
@@ -26,7 +26,7 @@ export function BookingsScreen({
   navigation,
 }: TabScreenProps<'Bookings'>): ReactElement {
   const {t} = useTranslation();
-  const isFocused = useIsFocused();
+  const isFocused = useDeferredFocus();
   const [scope, setScope] = useBookingScope();
   const [repeatedBooking, setRepeatedBooking] = useState<Booking | null>(null);
   const query = useBookings(scope, {

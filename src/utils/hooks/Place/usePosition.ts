@@ -1,4 +1,3 @@
-import {useIsFocused} from '@react-navigation/native';
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import type {Coordinates} from '../../../../domain/rules/geo';
 import {MINUTE_MS} from '../../../../domain/rules/time';
@@ -6,6 +5,7 @@ import type {LocationResult, Locator} from '../../../platform/types';
 import {queryKeys} from '../../../services/cache/queryKeys';
 import {usePlaceStore} from '../../../store/placeStore';
 import {useAdapters} from '../useAdapters';
+import {useDeferredFocus} from '../useDeferredFocus';
 
 /** About 100 m: the server receives no exact position, and GPS drift starts no new search. */
 const COORDINATE_DECIMALS = 3;
@@ -34,7 +34,7 @@ async function fetchPosition(locator: Locator): Promise<Coordinates> {
 /** The device's position. It is requested when the screen is focused and no place is chosen. */
 export function usePosition(): UseQueryResult<Coordinates, LocationError> {
   const {locator} = useAdapters();
-  const isFocused = useIsFocused();
+  const isFocused = useDeferredFocus();
   const hasSelectedPlace = usePlaceStore(state => state.selectedPlace !== null);
   return useQuery<Coordinates, LocationError>({
     queryKey: queryKeys.position,

@@ -1,4 +1,3 @@
-import {useIsFocused} from '@react-navigation/native';
 import {
   keepPreviousData,
   skipToken,
@@ -11,12 +10,13 @@ import {queryKeys} from '../../../services/cache/queryKeys';
 import {searchService} from '../../../services/searchService';
 import type {SearchFilters} from '../../../store/searchStore';
 import {toFilterQuery} from '../../helpers/searchQuery';
+import {useDeferredFocus} from '../useDeferredFocus';
 
 export function useTurfPins(
   bounds: Bounds | null,
   filters: SearchFilters,
 ): UseQueryResult<TurfPin[]> {
-  const isFocused = useIsFocused();
+  const isFocused = useDeferredFocus();
   const query = bounds && {...toFilterQuery(filters), ...bounds};
   return useQuery({
     queryKey: queryKeys.turfPins({...query}),

@@ -1,4 +1,3 @@
-import {useIsFocused} from '@react-navigation/native';
 import {
   skipToken,
   useInfiniteQuery,
@@ -13,6 +12,7 @@ import {queryKeys} from '../../../services/cache/queryKeys';
 import {searchService} from '../../../services/searchService';
 import {cursorPaging, flattenPages} from '../../helpers/paging';
 import {useOrigin} from '../Place/useOrigin';
+import {useDeferredFocus} from '../useDeferredFocus';
 
 export const FREE_TIMES_PER_CARD = 3;
 
@@ -26,7 +26,7 @@ export function useTurfSearch(
   searchQuery: SearchQuery,
 ): UseInfiniteQueryResult<TurfCard[]> {
   const origin = useOrigin();
-  const isFocused = useIsFocused();
+  const isFocused = useDeferredFocus();
   const query = origin && {...searchQuery, lat: origin.lat, lng: origin.lng};
   return useInfiniteQuery({
     queryKey: queryKeys.turfSearch({...query}),

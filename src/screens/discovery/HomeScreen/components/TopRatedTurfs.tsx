@@ -1,6 +1,7 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import type {TurfCard} from '../../../../../domain/api/turfs';
 import {Card} from '../../../../components/Card/Card';
 import {Photo} from '../../../../components/Photo/Photo';
 import {RatingSummary} from '../../../../components/Rating/RatingSummary';
@@ -10,6 +11,43 @@ import {TurfPrice} from '../../../../components/Turf/TurfPrice';
 import {formatTurfLocation} from '../../../../utils/helpers/turfLabels';
 import {useOpenTurf} from '../../../../utils/hooks/Turf/useOpenTurf';
 import {TurfSection, type TurfListProps} from './TurfSection';
+
+interface TopRatedCardProps {
+  turf: TurfCard;
+  sport: string | undefined;
+  onOpen(turf: TurfCard): void;
+}
+
+const TopRatedCard = memo(function TopRatedCardContent({
+  turf,
+  sport,
+  onOpen,
+}: TopRatedCardProps): ReactElement {
+  return (
+    <Card
+      isPadded={false}
+      className="flex-row items-center gap-3 p-2 pr-4"
+      onPress={() => onOpen(turf)}>
+      <Photo uri={turf.coverPhotoUrl} className="h-20 w-20 rounded-2xl" />
+      <View className="flex-1 gap-0.5">
+        <AppText variant="cardTitle" numberOfLines={1}>
+          {turf.name}
+        </AppText>
+        <View className="flex-row items-center gap-2">
+          <RatingSummary average={turf.ratingAvg} count={turf.ratingCount} />
+          <AppText
+            variant="small"
+            tone="soft"
+            numberOfLines={1}
+            className="flex-1">
+            {formatTurfLocation(turf)}
+          </AppText>
+        </View>
+        <TurfPrice turf={turf} sport={sport} />
+      </View>
+    </Card>
+  );
+});
 
 export function TopRatedTurfs({
   query,
@@ -27,35 +65,12 @@ export function TopRatedTurfs({
         {turfs => (
           <View className="gap-3">
             {turfs.map(turf => (
-              <Card
+              <TopRatedCard
                 key={turf.id}
-                isPadded={false}
-                className="flex-row items-center gap-3 p-2 pr-4"
-                onPress={() => openTurf(turf)}>
-                <Photo
-                  uri={turf.coverPhotoUrl}
-                  className="h-20 w-20 rounded-2xl"
-                />
-                <View className="flex-1 gap-0.5">
-                  <AppText variant="cardTitle" numberOfLines={1}>
-                    {turf.name}
-                  </AppText>
-                  <View className="flex-row items-center gap-2">
-                    <RatingSummary
-                      average={turf.ratingAvg}
-                      count={turf.ratingCount}
-                    />
-                    <AppText
-                      variant="small"
-                      tone="soft"
-                      numberOfLines={1}
-                      className="flex-1">
-                      {formatTurfLocation(turf)}
-                    </AppText>
-                  </View>
-                  <TurfPrice turf={turf} sport={sport} />
-                </View>
-              </Card>
+                turf={turf}
+                sport={sport}
+                onOpen={openTurf}
+              />
             ))}
           </View>
         )}

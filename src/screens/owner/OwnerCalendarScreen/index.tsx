@@ -1,5 +1,5 @@
 import Calendar from 'iconsax-react-nativejs/dist/esm/Calendar';
-import type {ReactElement} from 'react';
+import {useCallback, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {dateSchema} from '../../../../domain/api/fields';
 import {Screen} from '../../../components/Screen/Screen';
@@ -20,6 +20,10 @@ export function OwnerCalendarScreen({
     turfs.find(({id}) => id === params?.turfId) ??
     turfs.find(({status}) => status === 'published') ??
     turfs[0];
+  const selectTurf = useCallback(
+    (turfId: string) => navigation.setParams({turfId}),
+    [navigation],
+  );
 
   if (turf) {
     return (
@@ -28,7 +32,7 @@ export function OwnerCalendarScreen({
         turf={turf}
         turfs={turfs}
         requestedDate={dateSchema.safeParse(params?.date).data}
-        onTurfChange={turfId => navigation.setParams({turfId})}
+        onTurfChange={selectTurf}
         onDateChange={date => navigation.setParams({date})}
       />
     );

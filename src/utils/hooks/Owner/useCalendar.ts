@@ -1,4 +1,5 @@
 import {
+  keepPreviousData,
   useQuery,
   type UseQueryOptions,
   type UseQueryResult,
@@ -27,6 +28,8 @@ export function useCalendar(
   useLiveSlots(turfId);
   return useQuery({
     ...buildCalendarQueryOptions(turfId, date),
+    // Keeps the grid mounted while another day loads, so that its cells are reused.
+    placeholderData: keepPreviousData,
     staleTime: 0,
     refetchInterval: AVAILABILITY_REFRESH_MS,
   });

@@ -5,8 +5,9 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import type {OwnerCalendar} from '../../../../../domain/api/ownerCalendar';
+import {formatDay} from '../../../../../domain/rules/format';
 import type {PitchRun} from '../../../../../domain/rules/selection';
-import {parseDayStart, parseInterval} from '../../../../../domain/rules/time';
+import {parseDayStart} from '../../../../../domain/rules/time';
 import {useBottomPadding} from '../../../../components/Screen/useBottomPadding';
 import {useRefreshControl} from '../../../../components/Screen/useRefreshControl';
 import {useScreenWidth} from '../../../../components/Screen/useScreenWidth';
@@ -18,6 +19,7 @@ import {
   getColumnWidth,
   TIME_AXIS_WIDTH,
 } from '../utils/gridLayout';
+import {toGridRow} from '../utils/gridRows';
 import {NowMarker} from './NowMarker';
 import {PitchColumn} from './PitchColumn';
 import {PitchHeaders} from './PitchHeaders';
@@ -28,6 +30,8 @@ const INITIAL_COLUMN_COUNT = 4;
 
 interface CalendarGridProps {
   calendar: OwnerCalendar;
+  /** `calendar` still belongs to the previous date. */
+  isSwitching: boolean;
   entries: CalendarEntry[];
   now: number;
   selection: PitchRun | null;
@@ -41,16 +45,14 @@ interface CalendarGridProps {
 /** Time rows by pitch columns. The pitch names and the time axis stay in view while it scrolls. */
 export function CalendarGrid({
   calendar,
+  isSwitching,
   selection,
   scrollTimeRef,
   onRefresh,
   ...columnProps
 }: CalendarGridProps): ReactElement {
   const {now} = columnProps;
-  const rows = useMemo(
-    () => calendar.rows.map(row => ({...row, ...parseInterval(row)})),
-    [calendar.rows],
-  );
+  const rows = useMemo(() => calendar.rows.map(toGridRow), [calendar.rows]);
   const screenWidth = useScreenWidth();
   const columnWidth = getColumnWidth(
     screenWidth - TIME_AXIS_WIDTH - END_PADDING,
@@ -58,12 +60,8 @@ export function CalendarGrid({
   );
   const paddingBottom = useBottomPadding();
   const refreshControl = useRefreshControl(onRefresh);
-  const scrollProps = useGridScroll(
-    rows,
-    parseDayStart(calendar.date),
-    scrollTimeRef,
-    selection,
-  );
+  const dayStart = parseDayStart(calendar.date);
+  const scrollProps = useGridScroll(rows, dayStart, scrollTimeRef, selection);
   const scrollX = useSharedValue(0);
   const handleHorizontalScroll = useAnimatedScrollHandler(event => {
     scrollX.set(event.contentOffset.x);
@@ -80,7 +78,11 @@ export function CalendarGrid({
         {...scrollProps}
         refreshControl={refreshControl}
         contentContainerStyle={{paddingBottom}}>
-        <View className="mt-3 flex-row">
+        <View
+          role="group"
+          aria-label={formatDay(dayStart)}
+          aria-busy={isSwitching}
+          className={`mt-3 flex-row ${isSwitching ? 'pointer-events-none opacity-40' : ''}`}>
           <TimeAxis rows={rows} />
           <NowMarker rows={rows} now={now} />
           <Animated.FlatList

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import ArrowDown2 from 'iconsax-react-nativejs/dist/esm/ArrowDown2';
 import CloudDrizzle from 'iconsax-react-nativejs/dist/esm/CloudDrizzle';
 import Flag from 'iconsax-react-nativejs/dist/esm/Flag';
-import {useState, type ReactElement} from 'react';
+import {memo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -27,7 +27,7 @@ interface CalendarHeaderProps {
   onTurfChange(turfId: string): void;
 }
 
-export function CalendarHeader({
+export const CalendarHeader = memo(function CalendarHeaderContent({
   turf,
   turfs,
   date,
@@ -103,4 +103,4 @@ export function CalendarHeader({
       </Sheet>
     </View>
   );
-}
+});

@@ -1,5 +1,5 @@
 import Calendar from 'iconsax-react-nativejs/dist/esm/Calendar';
-import {useState, type ReactElement} from 'react';
+import {memo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import {formatIst} from '../../../../../domain/rules/format';
@@ -21,7 +21,7 @@ interface DateBarProps {
 }
 
 /** A strip of nearby days, and a month calendar for any other date. */
-export function DateBar({
+export const DateBar = memo(function DateBarContent({
   date,
   currentDate,
   onChange,
@@ -78,4 +78,4 @@ export function DateBar({
       </Sheet>
     </View>
   );
-}
+});

@@ -1,44 +1,44 @@
+import {t} from 'i18next';
 import {memo, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Pressable} from 'react-native';
-import type {CalendarRow} from '../../../../../domain/rules/calendar';
-import {formatTime, formatTimeRange} from '../../../../../domain/rules/format';
-import type {PitchRun} from '../../../../../domain/rules/selection';
 import {CheckGlyph} from '../../../../components/Icon/glyphs';
 import {Icon} from '../../../../components/Icon/Icon';
 import {AppText, COMPACT_FONT_SCALE} from '../../../../components/Text/AppText';
 
+/** No prop depends on the date, so a cell that is free on both days skips a change of date. */
 interface FreeSlotCellProps {
-  row: CalendarRow;
-  pitch: {id: string; name: string};
+  rowIndex: number;
+  startLabel: string;
+  accessibilityLabel: string;
   top: number;
   height: number;
+  isOpen: boolean;
   isPast: boolean;
   isSelected: boolean;
-  onPress(slot: PitchRun): void;
+  onPress(rowIndex: number): void;
 }
 
 /** A free slot. Past and closed slots stay selectable, so that a walk-in can be recorded afterwards. */
 export const FreeSlotCell = memo(function FreeSlotCellContent({
-  row,
-  pitch,
+  rowIndex,
+  startLabel,
+  accessibilityLabel,
   top,
   height,
+  isOpen,
   isPast,
   isSelected,
   onPress,
 }: FreeSlotCellProps): ReactElement {
-  const {t} = useTranslation();
-  const {start, end, isOpen} = row;
   const freeClasses =
     isPast || !isOpen ? 'border-line' : 'border-line bg-surface';
   return (
     <Pressable
       role="checkbox"
       aria-checked={isSelected}
-      aria-label={`${formatTimeRange(row)}, ${pitch.name}`}
+      aria-label={accessibilityLabel}
       accessibilityHint={isOpen ? undefined : t('calendar.grid.closed')}
-      onPress={() => onPress({start, end, pitchId: pitch.id})}
+      onPress={() => onPress(rowIndex)}
       className={`absolute inset-x-0.5 flex-row items-center justify-center gap-1 rounded-xl border active:opacity-60 ${isSelected ? 'border-lime bg-lime' : freeClasses}`}
       style={{top, height}}>
       {isSelected && <Icon glyph={CheckGlyph} size={14} color="onLime" />}
@@ -46,7 +46,7 @@ export const FreeSlotCell = memo(function FreeSlotCellContent({
         variant="small"
         tone={isSelected ? 'onLime' : 'soft'}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-        {isOpen || isSelected ? formatTime(start) : t('calendar.grid.closed')}
+        {isOpen || isSelected ? startLabel : t('calendar.grid.closed')}
       </AppText>
     </Pressable>
   );

@@ -1,17 +1,18 @@
 import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import type {OwnerCalendar} from '../../../../../domain/api/ownerCalendar';
-import type {CalendarRow} from '../../../../../domain/rules/calendar';
 import type {PitchRun} from '../../../../../domain/rules/selection';
 import {isOverlapping} from '../../../../../domain/rules/time';
 import {isRunOccupied, type CalendarEntry} from '../utils/entries';
 import {getCellFrame, ROW_HEIGHT} from '../utils/gridLayout';
+import type {GridRow} from '../utils/gridRows';
 import {EntryCell} from './EntryCell';
 import {FreeSlotCell} from './FreeSlotCell';
 
 interface PitchColumnProps {
   pitch: OwnerCalendar['pitches'][number];
-  rows: CalendarRow[];
+  rows: GridRow[];
   entries: CalendarEntry[];
   now: number;
   width: number;
@@ -43,12 +44,18 @@ export const PitchColumn = memo(function PitchColumnContent({
   const cells = [...pitchEntries, ...freeRows].sort(
     (first, second) => first.start - second.start,
   );
+  const pressRow = useLatestCallback((rowIndex: number) => {
+    const {start, end} = rows[rowIndex]!;
+    onSlotPress({start, end, pitchId: pitch.id});
+  });
+  // The keys are relative to the first row, so that a change of date reuses the cells.
+  const gridStart = rows[0]?.start ?? 0;
   return (
     <View style={{width, height: rows.length * ROW_HEIGHT}}>
       {cells.map(cell =>
         'kind' in cell ? (
           <EntryCell
-            key={cell.start}
+            key={cell.start - gridStart}
             {...getCellFrame(rows, cell)}
             entry={cell}
             pitchName={pitch.name}
@@ -57,13 +64,15 @@ export const PitchColumn = memo(function PitchColumnContent({
           />
         ) : (
           <FreeSlotCell
-            key={cell.start}
+            key={cell.start - gridStart}
             {...getCellFrame(rows, cell)}
-            row={cell}
-            pitch={pitch}
+            rowIndex={rows.indexOf(cell)}
+            startLabel={cell.startLabel}
+            accessibilityLabel={`${cell.rangeLabel}, ${pitch.name}`}
+            isOpen={cell.isOpen}
             isPast={cell.end <= now}
             isSelected={!!selection && isOverlapping(selection, cell)}
-            onPress={onSlotPress}
+            onPress={pressRow}
           />
         ),
       )}

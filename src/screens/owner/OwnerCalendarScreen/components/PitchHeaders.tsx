@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Animated, {
@@ -16,7 +16,7 @@ interface PitchHeadersProps {
   scrollX: SharedValue<number>;
 }
 
-export function PitchHeaders({
+export const PitchHeaders = memo(function PitchHeadersContent({
   pitches,
   columnWidth,
   scrollX,
@@ -49,4 +49,4 @@ export function PitchHeaders({
       </View>
     </View>
   );
-}
+});

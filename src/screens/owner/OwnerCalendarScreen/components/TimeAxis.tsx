@@ -9,6 +9,38 @@ import {
 import {AppText, COMPACT_FONT_SCALE} from '../../../../components/Text/AppText';
 import {ROW_HEIGHT, TIME_AXIS_WIDTH} from '../utils/gridLayout';
 
+interface TimeLabelProps {
+  time: string;
+  isWholeHour: boolean;
+  /** Set at midnight. */
+  weekday: string | null;
+}
+
+const TimeLabel = memo(function TimeLabelContent({
+  time,
+  isWholeHour,
+  weekday,
+}: TimeLabelProps): ReactElement {
+  return (
+    <View className="items-end pr-2 pt-px" style={{height: ROW_HEIGHT}}>
+      <AppText
+        variant="small"
+        tone={isWholeHour ? 'ink' : 'soft'}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+        {time}
+      </AppText>
+      {weekday !== null && (
+        <AppText
+          variant="small"
+          tone="violet"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          {weekday}
+        </AppText>
+      )}
+    </View>
+  );
+});
+
 /** Hidden from screen readers, because each cell's label has its time. */
 export const TimeAxis = memo(function TimeAxisContent({
   rows,
@@ -17,28 +49,17 @@ export const TimeAxis = memo(function TimeAxisContent({
 }): ReactElement {
   return (
     <View aria-hidden className="-mt-2.5" style={{width: TIME_AXIS_WIDTH}}>
-      {rows.map(({start}) => {
+      {rows.map(({start}, index) => {
         const isWholeHour = toIstClock(start).endsWith(':00');
         return (
-          <View
-            key={start}
-            className="items-end pr-2 pt-px"
-            style={{height: ROW_HEIGHT}}>
-            <AppText
-              variant="small"
-              tone={isWholeHour ? 'ink' : 'soft'}
-              maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-              {formatIst(start, isWholeHour ? 'h a' : 'h:mm')}
-            </AppText>
-            {start === getDayStart(start) && (
-              <AppText
-                variant="small"
-                tone="violet"
-                maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-                {formatIst(start, 'ddd')}
-              </AppText>
-            )}
-          </View>
+          <TimeLabel
+            key={index}
+            time={formatIst(start, isWholeHour ? 'h a' : 'h:mm')}
+            isWholeHour={isWholeHour}
+            weekday={
+              start === getDayStart(start) ? formatIst(start, 'ddd') : null
+            }
+          />
         );
       })}
     </View>

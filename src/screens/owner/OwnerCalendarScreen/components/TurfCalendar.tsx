@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useCallback, useMemo, useRef, useState, type ReactElement} from 'react';
 import {View} from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import type {OwnerTurf} from '../../../../../domain/api/ownerTurfs';
 import {getGridDayStart} from '../../../../../domain/rules/slots';
 import {MINUTE_MS, toIstDate} from '../../../../../domain/rules/time';
@@ -47,18 +48,22 @@ export function TurfCalendar({
   );
   const date = requestedDate ?? currentDate;
   const query = useCalendar(turf.id, date);
-  const calendar = query.data;
+  const {data: calendar, isPlaceholderData: isSwitching} = query;
+  const loadedCalendar = isSwitching ? undefined : calendar;
   const entries = useMemo(
     () => (calendar ? listEntries(calendar) : []),
     [calendar],
   );
   const {selection, pressSlot, clearSelection} = useCalendarSelection(
-    date,
+    loadedCalendar?.date,
     entries,
   );
   const [openBlockId, setOpenBlockId] = useState<string | null>(null);
   const openBlock = calendar?.blocks.find(({id}) => id === openBlockId);
 
+  const selectDate = useLatestCallback((value: string) =>
+    onDateChange(value === currentDate ? undefined : value),
+  );
   const openEntry = useCallback(
     (entry: CalendarEntry) => {
       if (entry.kind === 'online') {
@@ -79,22 +84,20 @@ export function TurfCalendar({
             turf={turf}
             turfs={turfs}
             date={date}
-            calendar={calendar}
+            calendar={loadedCalendar}
             onTurfChange={onTurfChange}
           />
           <DateBar
             date={date}
             currentDate={currentDate}
-            onChange={value =>
-              onDateChange(value === currentDate ? undefined : value)
-            }
+            onChange={selectDate}
           />
-          {calendar && <LastUpdateHint updatedAt={query.dataUpdatedAt} />}
-          {calendar?.rows.every(row => !row.isOpen) && (
+          {loadedCalendar && <LastUpdateHint updatedAt={query.dataUpdatedAt} />}
+          {loadedCalendar?.rows.every(row => !row.isOpen) && (
             <ClosedDayNotice turfId={turf.id} date={date} />
           )}
-          {calendar && (
-            <CancelledCustomers blocks={calendar.closedCounterBookings} />
+          {loadedCalendar && (
+            <CancelledCustomers blocks={loadedCalendar.closedCounterBookings} />
           )}
         </View>
       }
@@ -110,8 +113,8 @@ export function TurfCalendar({
       }>
       {calendar ? (
         <CalendarGrid
-          key={date}
           calendar={calendar}
+          isSwitching={isSwitching}
           entries={entries}
           now={now}
           selection={selection}

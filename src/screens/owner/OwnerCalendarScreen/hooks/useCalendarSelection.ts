@@ -1,4 +1,5 @@
-import {useCallback, useState} from 'react';
+import {useState} from 'react';
+import useLatestCallback from 'use-latest-callback';
 import type {PitchRun} from '../../../../../domain/rules/selection';
 import {toggleSlot} from '../utils/selection';
 
@@ -8,9 +9,9 @@ interface SelectionState {
   clearSelection(): void;
 }
 
-/** The selected slots. A change of `date` clears them. */
+/** The selected slots. A change of `date` clears them. There are none while it is undefined. */
 export function useCalendarSelection(
-  date: string,
+  date: string | undefined,
   entries: PitchRun[],
 ): SelectionState {
   const [selection, setSelection] = useState<PitchRun | null>(null);
@@ -19,10 +20,12 @@ export function useCalendarSelection(
     setSelectionDate(date);
     setSelection(null);
   }
-  const pressSlot = useCallback(
-    (slot: PitchRun) =>
-      setSelection(current => toggleSlot(current, slot, entries)),
-    [entries],
+  const pressSlot = useLatestCallback((slot: PitchRun) =>
+    setSelection(current => toggleSlot(current, slot, entries)),
   );
-  return {selection, pressSlot, clearSelection: () => setSelection(null)};
+  return {
+    selection: date ? selection : null,
+    pressSlot,
+    clearSelection: () => setSelection(null),
+  };
 }

@@ -1,4 +1,4 @@
-import {useRef, type RefObject} from 'react';
+import {useEffectEvent, useLayoutEffect, useRef, type RefObject} from 'react';
 import type {ScrollView, ScrollViewProps} from 'react-native';
 import type {Interval} from '../../../../../domain/rules/time';
 import {
@@ -23,6 +23,14 @@ export function useGridScroll(
   const ref = useRef<ScrollView>(null);
   const getScrollY = (): number =>
     getGridOffset(rows, dayStart + scrollTimeRef.current);
+  const restoreScroll = (): void =>
+    ref.current?.scrollTo({y: getScrollY(), animated: false});
+
+  // Another day can open at a different time without a change of the content's size.
+  const openingTime = (rows[0]?.start ?? dayStart) - dayStart;
+  const handleOpeningChange = useEffectEvent(restoreScroll);
+  useLayoutEffect(() => handleOpeningChange(), [openingTime]);
+
   return {
     ref,
     scrollEventThrottle: SCROLL_THROTTLE_MS,
@@ -33,8 +41,7 @@ export function useGridScroll(
           getInstantAtOffset(rows, contentOffset.y) - dayStart;
       }
     },
-    onContentSizeChange: () =>
-      ref.current?.scrollTo({y: getScrollY(), animated: false}),
+    onContentSizeChange: restoreScroll,
     onLayout: ({nativeEvent: {layout}}) => {
       const minScrollY = selection
         ? getGridOffset(rows, selection.end) + ROW_HEIGHT - layout.height

@@ -1,5 +1,6 @@
+import isEqual from 'fast-deep-equal';
 import Trash from 'iconsax-react-nativejs/dist/esm/Trash';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {Pitch} from '../../../../../../domain/rules/schedule';
@@ -16,16 +17,17 @@ interface PitchCardProps {
   /** Counts from 1. */
   number: number;
   turfSports: string[];
-  getError(name: keyof Pitch): string | undefined;
+  errors: Partial<Record<keyof Pitch, string>>;
   onChange(pitch: Pitch): void;
-  onRemove?(): void;
+  onRemove?(pitch: Pitch): void;
 }
 
-export function PitchCard({
+/** Compares its props by value, because the form copies every pitch on each key press. */
+export const PitchCard = memo(function PitchCardContent({
   pitch,
   number,
   turfSports,
-  getError,
+  errors,
   onChange,
   onRemove,
 }: PitchCardProps): ReactElement {
@@ -56,7 +58,7 @@ export function PitchCard({
                 variant="plain"
                 iconColor="danger"
                 label={t('editor.removeNamed', {name: title})}
-                onPress={onRemove}
+                onPress={() => onRemove(pitch)}
               />
             }
           />
@@ -68,7 +70,7 @@ export function PitchCard({
             label={t('editor.pitches.name')}
             aria-label={t('editor.pitches.nameOf', {number})}
             value={pitch.name}
-            error={getError('name')}
+            error={errors.name}
             autoCapitalize="words"
             autoComplete="off"
             onChangeText={name => onChange({...pitch, name})}
@@ -81,7 +83,7 @@ export function PitchCard({
             placeholder={t('editor.optional')}
             hint={t('editor.pitches.sizeHint')}
             value={pitch.size ?? ''}
-            error={getError('size')}
+            error={errors.size}
             autoCorrect={false}
             onChangeText={size => onChange({...pitch, size: size || null})}
           />
@@ -94,7 +96,7 @@ export function PitchCard({
           hint={
             pitchSports.length === 0 ? t('editor.pitches.noSports') : undefined
           }
-          error={getError('sports')}
+          error={errors.sports}
           options={turfSports.map(value => ({
             value,
             label: getSportLabel(value),
@@ -105,4 +107,4 @@ export function PitchCard({
       )}
     </Card>
   );
-}
+}, isEqual);

@@ -1,6 +1,7 @@
 import Add from 'iconsax-react-nativejs/dist/esm/Add';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 import {LIMITS} from '../../../../../../domain/rules/limits';
 import type {Pitch} from '../../../../../../domain/rules/schedule';
 import {Button} from '../../../../../components/Button/Button';
@@ -16,18 +17,18 @@ export function PitchesStep({form}: TurfEditor): ReactElement {
   const removal = useBandRemoval(form);
   const {pitches, priceBands, sports} = form.values;
 
-  function replacePitch(pitch: Pitch): void {
+  const replacePitch = useLatestCallback((pitch: Pitch) => {
     form.updateValues({
       pitches: pitches.map(other => (other.id === pitch.id ? pitch : other)),
     });
-  }
+  });
 
-  function removePitch({id, name}: Pitch): void {
+  const removePitch = useLatestCallback(({id, name}: Pitch) => {
     removal.requestRemoval(name, {
       pitches: pitches.filter(pitch => pitch.id !== id),
       priceBands: priceBands.filter(band => band.pitchId !== id),
     });
-  }
+  });
 
   return (
     <>
@@ -38,9 +39,13 @@ export function PitchesStep({form}: TurfEditor): ReactElement {
           pitch={pitch}
           number={index + 1}
           turfSports={sports}
-          getError={name => form.errors[`pitches.${index}.${name}`]}
+          errors={{
+            name: form.errors[`pitches.${index}.name`],
+            size: form.errors[`pitches.${index}.size`],
+            sports: form.errors[`pitches.${index}.sports`],
+          }}
           onChange={replacePitch}
-          onRemove={pitches.length > 1 ? () => removePitch(pitch) : undefined}
+          onRemove={pitches.length > 1 ? removePitch : undefined}
         />
       ))}
       {pitches.length < LIMITS.maxPitches && (

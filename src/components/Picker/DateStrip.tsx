@@ -4,7 +4,7 @@ import type {ScrollView} from 'react-native';
 import {addDays} from '../../../domain/rules/time';
 import {useToday} from '../../utils/hooks/Time/useToday';
 import {ChipRow} from '../Chip/ChipRow';
-import {Deferred} from '../State/Deferred';
+import {useDeferredItems} from '../State/useDeferredMount';
 import {DateStripDay} from './DateStripDay';
 
 /** A day's width plus the gap after it. */
@@ -35,6 +35,10 @@ export const DateStrip = memo(function DateStripContent({
     addDays(firstDate, index),
   );
   const selectedIndex = dates.findIndex(date => date === value);
+  const mountedDates = useDeferredItems(
+    dates,
+    selectedIndex + VISIBLE_DAY_COUNT,
+  );
   const leadingDayCount = isCompact ? 1 : 2;
 
   const scrollToSelection = useCallback(() => {
@@ -46,18 +50,15 @@ export const DateStrip = memo(function DateStripContent({
 
   return (
     <ChipRow ref={scrollRef} onContentSizeChange={scrollToSelection}>
-      {dates.map((date, index) => (
-        <Deferred
+      {mountedDates.map(date => (
+        <DateStripDay
           key={date}
-          isImmediate={index <= selectedIndex + VISIBLE_DAY_COUNT}>
-          <DateStripDay
-            date={date}
-            caption={date === today ? t('common.today') : undefined}
-            isSelected={date === value}
-            isCompact={isCompact}
-            onPress={onChange}
-          />
-        </Deferred>
+          date={date}
+          caption={date === today ? t('common.today') : undefined}
+          isSelected={date === value}
+          isCompact={isCompact}
+          onPress={onChange}
+        />
       ))}
     </ChipRow>
   );

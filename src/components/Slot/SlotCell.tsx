@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {memo, type ReactElement, type Ref} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import type {GridSlot} from '../../../domain/rules/availability';
 import {
@@ -33,7 +33,6 @@ export const SlotCell = memo(function SlotCellContent({
   isTakenPressable,
   viewRef,
 }: SlotCellProps): ReactElement {
-  const {t} = useTranslation();
   const {classes, timeTone, captionTone} = SLOT_APPEARANCES[state];
   const isFree = slot.status === 'free';
   const isSelected = state === 'selected';
@@ -41,6 +40,14 @@ export const SlotCell = memo(function SlotCellContent({
     (state === 'free' || isSelected) && slot.price !== undefined
       ? formatRupees(slot.price)
       : t(`booking.slots.states.${state}`);
+  const captionText = (
+    <AppText
+      variant="small"
+      tone={captionTone}
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+      {caption}
+    </AppText>
+  );
   return (
     <View
       ref={viewRef}
@@ -60,15 +67,14 @@ export const SlotCell = memo(function SlotCellContent({
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {formatTime(slot.start)}
         </AppText>
-        <View className="flex-row items-center gap-0.5">
-          {isSelected && <Icon glyph={CheckGlyph} size={12} color="onLime" />}
-          <AppText
-            variant="small"
-            tone={captionTone}
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-            {caption}
-          </AppText>
-        </View>
+        {isSelected ? (
+          <View className="flex-row items-center gap-0.5">
+            <Icon glyph={CheckGlyph} size={12} color="onLime" />
+            {captionText}
+          </View>
+        ) : (
+          captionText
+        )}
       </Pressable>
     </View>
   );

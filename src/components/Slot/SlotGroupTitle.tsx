@@ -2,8 +2,8 @@ import Moon from 'iconsax-react-nativejs/dist/esm/Moon';
 import LampOn from 'iconsax-react-nativejs/dist/esm/LampOn';
 import Sun1 from 'iconsax-react-nativejs/dist/esm/Sun1';
 import SunFog from 'iconsax-react-nativejs/dist/esm/SunFog';
+import {t} from 'i18next';
 import {memo, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {formatDay} from '../../../domain/rules/format';
 import {Badge} from '../Badge/Badge';
@@ -28,7 +28,6 @@ export const SlotGroupTitle = memo(function SlotGroupTitleContent({
   group,
   isDateShown,
 }: SlotGroupTitleProps): ReactElement {
-  const {t} = useTranslation();
   return (
     <View className="flex-row flex-wrap items-center gap-2">
       <Icon glyph={PERIOD_GLYPHS[group.period]} size={18} color="soft" />

@@ -7,12 +7,10 @@ import {
 } from '../../../../domain/rules/format';
 import {getDurationMinutes} from '../../../../domain/rules/time';
 import {Button, type ButtonProps} from '../../../components/Button/Button';
-import {Chip} from '../../../components/Chip/Chip';
-import {ChipRow} from '../../../components/Chip/ChipRow';
 import {AppText, COMPACT_FONT_SCALE} from '../../../components/Text/AppText';
 import {formatDuration} from '../../../utils/helpers/formatDuration';
-import {joinDetails} from '../../../utils/helpers/joinText';
 import type {QuotedRun, SlotPickerState} from '../hooks/useSlotPicker';
+import {PitchChips} from './PitchChips';
 
 interface SelectionBarProps {
   picker: SlotPickerState;
@@ -23,33 +21,6 @@ interface SelectionBarProps {
   disabledReason: string | null;
   /** For a screen on which the grid can be out of view. */
   onShowGrid?(): void;
-}
-
-function PitchChips({picker}: {picker: SlotPickerState}): ReactElement {
-  const {turf, pitchQuotes, quotedRun} = picker;
-  const hasOnePrice = pitchQuotes.every(
-    ({amount}) => amount === quotedRun?.amount,
-  );
-  return (
-    <ChipRow>
-      {pitchQuotes.map(({pitchId, amount}) => {
-        const pitch = turf?.pitches.find(({id}) => id === pitchId);
-        const labelParts = [
-          pitch?.name,
-          pitch?.size,
-          !hasOnePrice && formatRupees(amount),
-        ];
-        return (
-          <Chip
-            key={pitchId}
-            label={joinDetails(labelParts)}
-            isSelected={pitchId === quotedRun?.pitchId}
-            onPress={() => picker.selectPitch(pitchId)}
-          />
-        );
-      })}
-    </ChipRow>
-  );
 }
 
 function RunSummary({run}: {run: QuotedRun}): ReactElement {

@@ -1,7 +1,8 @@
 import CalendarRemove from 'iconsax-react-nativejs/dist/esm/CalendarRemove';
-import {useCallback, type ReactElement, type Ref} from 'react';
+import {type ReactElement, type Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import type {GridSlot} from '../../../../domain/rules/availability';
 import {formatDay} from '../../../../domain/rules/format';
 import {getGridInterval} from '../../../../domain/rules/slots';
@@ -56,10 +57,8 @@ export function SlotPicker({
 }: SlotPickerProps): ReactElement {
   const isOnline = useIsOnline();
   const {error, refetch, toggleSlot} = picker;
-  const handleSlotPress = useCallback(
-    (slot: GridSlot) =>
-      slot.status === 'free' ? toggleSlot(slot) : onTakenSlotPress?.(slot),
-    [toggleSlot, onTakenSlotPress],
+  const handleSlotPress = useLatestCallback((slot: GridSlot) =>
+    slot.status === 'free' ? toggleSlot(slot) : onTakenSlotPress?.(slot),
   );
 
   return (

@@ -62,7 +62,7 @@ export function useSlotPicker(
       ? toIstDate(getGridDayStart(turf, initialChoice.run.start))
       : undefined;
   const dates = useGridDates(turf, selectedDate ?? initialRunDate);
-  const slotsQuery = useSlots(turfId, turf, {date: dates.date, sport});
+  const slotsQuery = useSlots(turfId, {date: dates.date, sport});
   const slots = useMemo(
     () =>
       turf && slotsQuery.data && movedRun
@@ -85,21 +85,18 @@ export function useSlotPicker(
     setSelectedDate(newDate);
     setSelection({run: null});
   }, []);
-  const toggleSlot = useCallback(
-    (slot: GridSlot) => {
-      // Keeps the grid on its date when the default date changes at midnight.
-      setSelectedDate(dates.date);
-      setSelection(selection =>
-        selectSlot(
-          slots ?? [],
-          selection.run,
-          slot,
-          movedRun && movedRun.end - movedRun.start,
-        ),
-      );
-    },
-    [dates.date, slots, movedRun],
-  );
+  const toggleSlot = (slot: GridSlot): void => {
+    // Keeps the grid on its date when the default date changes at midnight.
+    setSelectedDate(dates.date);
+    setSelection(selection =>
+      selectSlot(
+        slots ?? [],
+        selection.run,
+        slot,
+        movedRun && movedRun.end - movedRun.start,
+      ),
+    );
+  };
 
   return {
     ...dates,
@@ -112,8 +109,7 @@ export function useSlotPicker(
     error: turf ? slotsQuery.error : turfQuery.error,
     pitchQuotes,
     quotedRun: run && quote ? {...run, ...quote} : null,
-    refetch: () =>
-      Promise.all([turfQuery.refetch(), turf && slotsQuery.refetch()]),
+    refetch: () => Promise.all([turfQuery.refetch(), slotsQuery.refetch()]),
     selectSport,
     selectDate,
     selectPitch: setPitchId,

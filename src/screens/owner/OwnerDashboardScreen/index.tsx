@@ -26,10 +26,8 @@ import {CounterBookingSheet} from '../CounterBookingSheet';
 import {OccupancyCard} from './components/OccupancyCard';
 import {TakingsCard} from './components/TakingsCard';
 import {TotalsCard} from './components/TotalsCard';
-import {TurfDayCard} from './components/TurfDayCard';
+import {TurfDayList} from './components/TurfDayList';
 import {OwnerOnboarding} from './components/OwnerOnboarding';
-
-const VISIBLE_TURF_COUNT = 2;
 
 function findCounterBooking(
   {turfs, toCollect}: Dashboard,
@@ -108,16 +106,10 @@ export function OwnerDashboardScreen({
                   />
                 }
               />
-              {dashboard.turfs.map((turf, index) => (
-                <Deferred
-                  key={turf.id}
-                  isImmediate={index < VISIBLE_TURF_COUNT}>
-                  <TurfDayCard
-                    turf={turf}
-                    onCounterBookingPress={setOpenBlockId}
-                  />
-                </Deferred>
-              ))}
+              <TurfDayList
+                turfs={dashboard.turfs}
+                onCounterBookingPress={setOpenBlockId}
+              />
               {hasActivity && (
                 <Deferred>
                   <TakingsCard takings={dashboard.takings} />

@@ -8,6 +8,7 @@ import type {GridSlot} from '../../../../../domain/rules/availability';
 import {isOverlapping, parseInterval} from '../../../../../domain/rules/time';
 import {Screen} from '../../../../components/Screen/Screen';
 import {Deferred} from '../../../../components/State/Deferred';
+import {useDeferredMount} from '../../../../components/State/useDeferredMount';
 import {SectionTitle} from '../../../../components/Text/SectionTitle';
 import {SlotPicker} from '../../components/SlotPicker';
 import {useSlotPicker, type SlotChoice} from '../../hooks/useSlotPicker';
@@ -46,26 +47,25 @@ export function TurfPage({
   const picker = useSlotPicker(card.id, initialChoice);
   const {turf, sport} = picker;
   const ownBookings = useOwnBookings(card.id);
+  // The first paint has only what the card knows.
+  const isPickerMounted = useDeferredMount();
   const scroll = useScrollToSelection(
-    initialChoice.run !== null && picker.slots !== undefined,
+    isPickerMounted && initialChoice.run !== null && picker.slots !== undefined,
   );
   const [alertStart, setAlertStart] = useState<number | null>(null);
   const closeAlertSheet = useCallback(() => setAlertStart(null), []);
 
-  const openTakenSlot = useCallback(
-    (slot: GridSlot) => {
-      const booking = findBookingAt(ownBookings, slot);
-      if (booking) {
-        navigation.navigate(
-          booking.status === 'held' ? 'Checkout' : 'BookingDetail',
-          {bookingId: booking.id},
-        );
-      } else {
-        setAlertStart(slot.start);
-      }
-    },
-    [navigation, ownBookings],
-  );
+  function openTakenSlot(slot: GridSlot): void {
+    const booking = findBookingAt(ownBookings, slot);
+    if (booking) {
+      navigation.navigate(
+        booking.status === 'held' ? 'Checkout' : 'BookingDetail',
+        {bookingId: booking.id},
+      );
+    } else {
+      setAlertStart(slot.start);
+    }
+  }
 
   return (
     <Screen
@@ -87,38 +87,42 @@ export function TurfPage({
         sport={sport}
         distanceKm={distanceKm}
       />
-      <View
-        ref={scroll.sectionRef}
-        onLayout={scroll.handleSectionLayout}
-        className="gap-3 pt-2">
-        <SectionTitle title={t('booking.turf.chooseTime')} />
-        <SportChips
-          sports={card.sports}
-          value={sport}
-          onChange={picker.selectSport}
-        />
-        <SlotPicker
-          picker={picker}
-          isOwnSlot={slot =>
-            slot.status !== 'free' &&
-            findBookingAt(ownBookings, slot) !== undefined
-          }
-          onTakenSlotPress={openTakenSlot}
-          selectionRef={scroll.selectionRef}
-        />
-      </View>
-      <Deferred>
-        <TurfAttributes facilities={card.facilities} turf={turf} />
-      </Deferred>
-      {turf && (
-        <Deferred>
-          <LatestReviews turfId={turf.id} onBook={scroll.scrollToSection} />
-          <SlotAlertSheet
-            turf={turf}
-            sport={sport}
-            start={alertStart}
-            onClose={closeAlertSheet}
+      {isPickerMounted && (
+        <View
+          ref={scroll.sectionRef}
+          onLayout={scroll.handleSectionLayout}
+          className="gap-3 pt-2">
+          <SectionTitle title={t('booking.turf.chooseTime')} />
+          <SportChips
+            sports={card.sports}
+            value={sport}
+            onChange={picker.selectSport}
           />
+          <SlotPicker
+            picker={picker}
+            isOwnSlot={slot =>
+              slot.status !== 'free' &&
+              findBookingAt(ownBookings, slot) !== undefined
+            }
+            onTakenSlotPress={openTakenSlot}
+            selectionRef={scroll.selectionRef}
+          />
+        </View>
+      )}
+      {isPickerMounted && (
+        <Deferred>
+          <TurfAttributes facilities={card.facilities} turf={turf} />
+          {turf && (
+            <>
+              <LatestReviews turfId={turf.id} onBook={scroll.scrollToSection} />
+              <SlotAlertSheet
+                turf={turf}
+                sport={sport}
+                start={alertStart}
+                onClose={closeAlertSheet}
+              />
+            </>
+          )}
         </Deferred>
       )}
     </Screen>

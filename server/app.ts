@@ -4,6 +4,7 @@ import {ApiError} from './http/apiError';
 import {createApiRouter} from './http/apiRouter';
 import {createErrorHandler} from './http/errorHandler';
 import {parseQueryString} from './http/queryString';
+import {createRequestBatcher} from './http/requestBatch';
 import {createRequestLog} from './http/requestLog';
 import {
   apiSecurityHeaders,
@@ -21,7 +22,11 @@ export function createApp(context: ServerContext, writer: Writer): Express {
   app.set('trust proxy', context.trustProxy);
   app.set('query parser', parseQueryString);
 
-  app.use(createRequestLog(context), apiSecurityHeaders);
+  app.use(
+    createRequestLog(context),
+    createRequestBatcher(),
+    apiSecurityHeaders,
+  );
   app.use(createApiRouter(context, writer));
   app.use(setPageSecurityHeaders);
   app.use('/photos', createPhotoFileHandler(context.photoDirectory));

@@ -1,3 +1,4 @@
+import {Readable} from 'node:stream';
 import type {RouteName, Routes} from '../domain/api/routes';
 import {accountHandlers} from './account/routes';
 import {authHandlers} from './auth/routes';
@@ -47,5 +48,6 @@ export async function runHandler(
 ): Promise<ResponseBody> {
   const handler = handlers[routeName] as UntypedHandler;
   const result = await handler(context, request);
-  return Buffer.isBuffer(result) ? result : (JSON.stringify(result) ?? '');
+  const isSerialised = Buffer.isBuffer(result) || result instanceof Readable;
+  return isSerialised ? result : (JSON.stringify(result) ?? '');
 }

@@ -9,7 +9,7 @@ import {
 } from './jobs/runner';
 import {createBroadcastJob} from './live/broadcast';
 import {createSocketServer} from './live/socketServer';
-import {loadAvailabilityIndex} from './reservations/availabilityIndex';
+import {loadAvailabilityIndex} from './turfIndex/availabilityIndex';
 import type {Writer} from './writer/writer';
 
 const IDLE_CLOSE_INTERVAL_MS = 20;

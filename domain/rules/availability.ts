@@ -44,6 +44,12 @@ export function getLastBookableDayStart(now: number): number {
   return getDayStart(now) + LIMITS.maxDaysAhead * DAY_MS;
 }
 
+/** No run that starts outside this interval can be held. */
+export function getBookableWindow(now: number): Interval {
+  // The last day's grid can run into the day after it.
+  return {start: now, end: getLastBookableDayStart(now) + 2 * DAY_MS};
+}
+
 export function isRunTooLong(run: Interval): boolean {
   return run.end - run.start > LIMITS.maxBookingMinutes * MINUTE_MS;
 }

@@ -31,6 +31,28 @@ export function getDistanceKm(from: Coordinates, to: Coordinates): number {
   );
 }
 
+/** The first of the `points` that are nearest to `origin`. */
+export function findNearestPoint<Point extends Coordinates>(
+  points: Point[],
+  origin: Coordinates,
+): Point | undefined {
+  let nearest: Point | undefined;
+  let minDistanceKm = Infinity;
+  for (const point of points) {
+    // A lower bound of the distance that needs no trigonometry.
+    const latDistanceKm =
+      Math.abs(point.lat - origin.lat) * RADIANS_PER_DEGREE * EARTH_RADIUS_KM;
+    if (
+      latDistanceKm < minDistanceKm &&
+      getDistanceKm(origin, point) < minDistanceKm
+    ) {
+      nearest = point;
+      minDistanceKm = getDistanceKm(origin, point);
+    }
+  }
+  return nearest;
+}
+
 /** Bounds that contain every point within `radiusKm` of `centre`. */
 export function getCircleBounds(centre: Coordinates, radiusKm: number): Bounds {
   const radiusRadians = radiusKm / EARTH_RADIUS_KM;
@@ -39,8 +61,8 @@ export function getCircleBounds(centre: Coordinates, radiusKm: number): Bounds {
     Math.asin(
       Math.sin(radiusRadians) / Math.cos(centre.lat * RADIANS_PER_DEGREE),
     ) / RADIANS_PER_DEGREE;
-  // False when the circle crosses the antimeridian, or contains a pole and `lngSpan` is NaN.
-  const hasLngRange = Math.abs(centre.lng) + lngSpan <= 180;
+  const hasPole = Math.abs(centre.lat) + latSpan >= 90;
+  const hasLngRange = !hasPole && Math.abs(centre.lng) + lngSpan <= 180;
   return {
     north: centre.lat + latSpan,
     south: centre.lat - latSpan,

@@ -98,6 +98,11 @@ function sumPriceMinutes(
   return total;
 }
 
+/** Converts a sum of hourly prices over minutes to paise, rounded to whole rupees. */
+export function convertPriceMinutes(priceMinutes: number): number {
+  return Math.round(priceMinutes / (60 * PAISE_PER_RUPEE)) * PAISE_PER_RUPEE;
+}
+
 /** The price in paise, summed over the minutes and rounded once to whole rupees. */
 export function calculatePrice(
   turf: PriceSettings,
@@ -111,7 +116,7 @@ export function calculatePrice(
   for (const segment of segments) {
     priceMinutes += sumPriceMinutes(basePrice, bands, segment);
   }
-  return Math.round(priceMinutes / (60 * PAISE_PER_RUPEE)) * PAISE_PER_RUPEE;
+  return convertPriceMinutes(priceMinutes);
 }
 
 /** The lowest-priced of `pitchIds`, the first on a tie, or null when the list is empty. */

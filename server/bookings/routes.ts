@@ -39,9 +39,7 @@ export const bookingHandlers: Handlers<typeof bookingRoutes> = {
 
   listBookings(context, {caller, query}) {
     const page = getBookingPage(context, caller.id, query);
-    return context.db.read(() =>
-      mapPage(page, booking => toBookingResponse(context, booking)),
-    );
+    return mapPage(page, booking => toBookingResponse(context, booking));
   },
 
   getBooking: (context, {caller, params}) =>

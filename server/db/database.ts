@@ -18,7 +18,7 @@ export interface Database {
   getNumber(sql: string, ...parameters: unknown[]): number;
   /** Returns the number of changed rows. Call it inside `write`. */
   run(sql: string, ...parameters: unknown[]): number;
-  /** Runs the synchronous `operation` on one snapshot, which is also faster than one per query. */
+  /** Runs `operation` on one snapshot, up to its first `await`. That is also faster than one per query. */
   read<Result>(operation: () => Result): Result;
   write: WriteQueue['write'];
   onCommit: WriteQueue['onCommit'];
@@ -42,8 +42,9 @@ export function openDatabase(filename: string): Database {
 
   const getQuery = createQueryCache(connection);
 
-  const runInTransaction = connection.transaction((operation: () => unknown) =>
-    operation(),
+  // The driver rejects a promise as the result of a transaction, so the result is wrapped.
+  const runInTransaction = connection.transaction(
+    (operation: () => unknown) => ({result: operation()}),
   );
 
   return {
@@ -64,7 +65,7 @@ export function openDatabase(filename: string): Database {
     run: (sql, ...parameters) =>
       getQuery(sql).statement.run(...parameters).changes,
     read: <Result>(operation: () => Result) =>
-      runInTransaction(operation) as Result,
+      runInTransaction(operation).result as Result,
     ...createWriteQueue(connection),
   };
 }

@@ -1,24 +1,26 @@
 import type {favouriteRoutes} from '../../domain/api/favourites';
 import type {Handlers} from '../http/handler';
 import {buildPage, mapPage, parseCursor} from '../http/paging';
+import {getIndexedTurf, getTurfIndex} from '../turfIndex/turfIndex';
 import {getPublishedTurf} from '../turfs/access';
 import {toTurfCardResponse} from '../turfs/response';
 import {deleteFavourite, insertFavourite, listFavourites} from './queries';
 
 export const favouriteHandlers: Handlers<typeof favouriteRoutes> = {
-  listFavourites: ({db, publicUrl}, {caller, query: {cursor, limit}}) =>
-    db.read(() => {
-      const [beforeRowNumber] = parseCursor(cursor, [Number.MAX_SAFE_INTEGER]);
-      const rows = listFavourites(db, {
-        playerId: caller.id,
-        beforeRowNumber,
-        limit,
-      });
-      return mapPage(
-        buildPage(rows, limit, row => [row.rowNumber]),
-        row => toTurfCardResponse(publicUrl, getPublishedTurf(db, row.turfId)),
-      );
-    }),
+  listFavourites({db, publicUrl}, {caller, query: {cursor, limit}}) {
+    const [beforeRowNumber] = parseCursor(cursor, [Number.MAX_SAFE_INTEGER]);
+    const rows = listFavourites(db, {
+      playerId: caller.id,
+      beforeRowNumber,
+      limit,
+    });
+    const index = getTurfIndex(db);
+    return mapPage(
+      buildPage(rows, limit, row => [row.rowNumber]),
+      row =>
+        toTurfCardResponse(publicUrl, getIndexedTurf(index, row.turfId).turf),
+    );
+  },
 
   addFavourite: ({db, clock}, {caller, params}) =>
     db.write(() => {

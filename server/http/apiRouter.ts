@@ -54,7 +54,7 @@ export function createApiRouter(
       listBodyParsers(context, route),
       createResponder(route, request =>
         route.method === 'get'
-          ? runHandler(context, name, request)
+          ? context.db.read(() => runHandler(context, name, request))
           : writer.runHandler(name, request),
       ),
     );

@@ -39,16 +39,20 @@ export function toApiError(error: ThrownError): ApiError {
 }
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
-  return (error: ThrownError, _request, response, next) => {
-    if (response.headersSent) {
-      return next(error);
-    }
+  // Express recognises an error handler by its four parameters.
+  return (error: ThrownError, _request, response, _next) => {
     const {status, code, message, details} = toApiError(error);
-    if (code === 'internal_error') {
+    const isClientDisconnect = error.code === 'ERR_STREAM_PREMATURE_CLOSE';
+    if (code === 'internal_error' && !isClientDisconnect) {
       logger.error({
         requestId: response.getHeader('X-Request-Id'),
         stack: error.stack,
       });
+    }
+    if (response.headersSent) {
+      // A broken connection keeps the client from taking a partial body for a complete one.
+      response.destroy();
+      return;
     }
     if (details.retryAfterSeconds) {
       response.setHeader('Retry-After', details.retryAfterSeconds);

@@ -1,4 +1,5 @@
 import type {IncomingHttpHeaders} from 'node:http';
+import type {Readable} from 'node:stream';
 import type {
   Route,
   RouteRequest,
@@ -23,8 +24,8 @@ type HandlerRequest<R extends Route> = RouteRequest<R> &
   (R extends {bodyFormat: string} ? {body: RawBody} : unknown) &
   (R['access'] extends 'public' ? unknown : {caller: Caller});
 
-/** A Buffer is a response body that is already serialised. */
-type HandlerResult<R extends Route> = RouteResponse<R> | Buffer;
+/** A Buffer or a Readable is a response body that is already serialised. */
+type HandlerResult<R extends Route> = RouteResponse<R> | Buffer | Readable;
 
 /** One handler for each route of `Table`. */
 export type Handlers<Table extends RouteTable> = {
@@ -35,4 +36,4 @@ export type Handlers<Table extends RouteTable> = {
 };
 
 /** A handler's serialised result. It is empty for a route without a response. */
-export type ResponseBody = string | Uint8Array;
+export type ResponseBody = string | Buffer | Readable;

@@ -1,13 +1,33 @@
-import type {Request, RequestHandler, Response} from 'express';
+import {Readable} from 'node:stream';
+import {pipeline} from 'node:stream/promises';
+import type {Request, RequestHandler} from 'express';
 import type {Route} from '../../domain/api/route';
+import {ApiError} from './apiError';
+import {getDeclaredBodyBytes} from './bodyLimit';
 import type {Caller, ResponseBody} from './handler';
 import {parseRequestPart} from './validation';
 
-function parseBody(route: Route, {body, headers}: Request): unknown {
-  if (route.bodyFormat) {
-    return {bytes: body ?? new Uint8Array(), headers};
+/** The JSON parser skips a body of another type, or one whose connection has closed. That is not an empty body. */
+function getJsonBody(request: Request): unknown {
+  if (request.body !== undefined) {
+    return request.body;
   }
-  return route.body && parseRequestPart('body', route.body, body ?? {});
+  if (getDeclaredBodyBytes(request) > 0 || request.is('json')) {
+    throw new ApiError(
+      'invalid_request',
+      'The body was not read; its Content-Type must be application/json',
+    );
+  }
+  return {};
+}
+
+function parseBody(route: Route, request: Request): unknown {
+  if (route.bodyFormat) {
+    return {bytes: request.body ?? new Uint8Array(), headers: request.headers};
+  }
+  return (
+    route.body && parseRequestPart('body', route.body, getJsonBody(request))
+  );
 }
 
 function parseRequest(route: Route, request: Request, caller?: Caller): object {
@@ -20,30 +40,29 @@ function parseRequest(route: Route, request: Request, caller?: Caller): object {
   };
 }
 
-/** Unlike `response.send`, does not parse and rebuild the content type for each response. */
-function sendBody(route: Route, response: Response, body: ResponseBody): void {
-  response.setHeader('Cache-Control', 'no-store');
-  if (!route.response) {
-    response.status(204).end();
-    return;
-  }
-  response
-    .writeHead(route.status ?? 200, {
-      'Content-Type': route.responseType
-        ? `${route.responseType}; charset=utf-8`
-        : 'application/json; charset=utf-8',
-      'Content-Length': Buffer.byteLength(body),
-    })
-    .end(body);
-}
-
 /** The last middleware of `route`: validates the request and sends the result of `runHandler`. */
 export function createResponder(
   route: Route,
   runHandler: (request: object) => Promise<ResponseBody>,
 ): RequestHandler {
+  const contentType = `${route.responseType ?? 'application/json'}; charset=utf-8`;
   return async (request, response) => {
-    const handlerRequest = parseRequest(route, request, response.locals.caller);
-    sendBody(route, response, await runHandler(handlerRequest));
+    const body = await runHandler(
+      parseRequest(route, request, response.locals.caller),
+    );
+    response.setHeader('Cache-Control', 'no-store');
+    if (!route.response) {
+      response.status(204).end();
+    } else if (body instanceof Readable) {
+      await pipeline(body, response.setHeader('Content-Type', contentType));
+    } else {
+      // Unlike `response.send`, this does not parse and rebuild the content type for each response.
+      response
+        .writeHead(route.status ?? 200, {
+          'Content-Type': contentType,
+          'Content-Length': Buffer.byteLength(body),
+        })
+        .end(body);
+    }
   };
 }

@@ -27,17 +27,16 @@ export function listLiveEvents(
   );
 }
 
-/** Turfs whose reservations changed after `afterSequence`. */
-export function listChangedTurfIds(
+/** The intervals in which reservations changed after `afterSequence`. */
+export function listChangedIntervals(
   db: Database,
   afterSequence: number,
-): string[] {
-  return db
-    .allTuples<[string]>(
-      'SELECT DISTINCT turf_id FROM live_events WHERE sequence > ? AND turf_id IS NOT NULL',
-      afterSequence,
-    )
-    .flat();
+): (Interval & {turfId: string})[] {
+  return db.all(
+    `SELECT turf_id AS turfId, start_at AS start, end_at AS end
+     FROM live_events WHERE sequence > ? AND turf_id IS NOT NULL`,
+    afterSequence,
+  );
 }
 
 export function hasLiveEvent(db: Database, sequence: number): boolean {

@@ -7,7 +7,7 @@ import type {ServerContext} from '../context';
 import {createRateLimiter} from '../http/rateLimit';
 import {SPLIT_PATH} from '../splits/urls';
 import {buildCalendarFile} from './calendarFile';
-import {findSharedGame} from './sharedGame';
+import {findSharedGame, type SharedGame} from './sharedGame';
 import {buildSplitView} from './splitView';
 
 const TEMPLATE_BY_PATH = {
@@ -23,6 +23,9 @@ const templates = new Eta({
 });
 
 function createSplitRouter(context: ServerContext): Router {
+  const readGame = (token: string): SharedGame | undefined =>
+    context.db.read(() => findSharedGame(context, token));
+
   const router = Router();
   router.use(
     createRateLimiter({
@@ -39,7 +42,7 @@ function createSplitRouter(context: ServerContext): Router {
   );
 
   router.get('/:token', async (request, response, next) => {
-    const game = findSharedGame(context, request.params.token);
+    const game = readGame(request.params.token);
     if (!game) {
       return next();
     }
@@ -47,7 +50,7 @@ function createSplitRouter(context: ServerContext): Router {
   });
 
   router.get('/:token/game.ics', (request, response, next) => {
-    const game = findSharedGame(context, request.params.token);
+    const game = readGame(request.params.token);
     if (!game) {
       return next();
     }

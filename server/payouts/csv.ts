@@ -49,23 +49,20 @@ const COLUMNS: Record<string, (line: PayoutLine) => string | number | null> = {
   'Paid out (IST)': ({payout}) => payout && formatIstDateTime(payout.paidAt),
 };
 
-/** Yields between pages, so that a long export does not delay other requests. */
-export async function buildPayoutsCsv(
+/** The file in chunks. It pauses after each one, so that a long export does not delay other requests. */
+export async function* iteratePayoutsCsv(
   db: Database,
   filter: PayoutFilter,
-): Promise<Buffer> {
-  const chunks = [
-    Buffer.from(stringify([Object.keys(COLUMNS)], {...CSV_OPTIONS, bom: true})),
-  ];
+): AsyncGenerator<string> {
+  yield stringify([Object.keys(COLUMNS)], {...CSV_OPTIONS, bom: true});
   let cursor: string | undefined;
   do {
     const page = getPayoutPage(db, filter, {cursor, limit: PAGE_SIZE});
     const rows = page.items.map(line =>
       Object.values(COLUMNS).map(getCell => getCell(line)),
     );
-    chunks.push(Buffer.from(stringify(rows, CSV_OPTIONS)));
+    yield stringify(rows, CSV_OPTIONS);
     cursor = page.nextCursor ?? undefined;
     await yieldToEventLoop();
   } while (cursor);
-  return Buffer.concat(chunks);
 }

@@ -23,8 +23,6 @@ export interface PayoutLineRecord
   paidOutAt: number | null;
 }
 
-export type PayoutTotals = Record<'due' | 'upcoming' | 'paid', number>;
-
 /** For a booking `b` that was confirmed. One that has ended is due whether or not the job has completed it. */
 export const PAYOUT_STATUS = `
   CASE WHEN b.payout_id IS NOT NULL THEN 'paid'
@@ -32,18 +30,12 @@ export const PAYOUT_STATUS = `
        WHEN b.status = 'confirmed' AND b.end_at > :now THEN 'upcoming'
        ELSE 'due' END`;
 
-export function sumPayouts(
-  db: Database,
-  turfId: string,
-  filter: PayoutFilter,
-): PayoutTotals {
-  return db.get(
-    `SELECT total(amount) FILTER (WHERE payout_id IS NULL AND ${PAYOUT_STATUS} = 'due') AS due,
-            total(amount) FILTER (WHERE payout_id IS NULL AND ${PAYOUT_STATUS} = 'upcoming') AS upcoming,
-            total(amount) FILTER (WHERE payout_id IS NOT NULL) AS paid
-     ${FROM_SALES.online} AND turf_id = :turfId AND ${IS_IN_RANGE}`,
-    {...filter, turfId},
-  ) as PayoutTotals;
+export function sumUpcomingPayouts(db: Database, filter: PayoutFilter): number {
+  const firstDay = Math.max(filter.firstDay, filter.now - MAX_GRID_DAY_SPAN_MS);
+  return db.getNumber(
+    `SELECT total(amount) ${FROM_SALES.online} AND ${IS_IN_RANGE} AND ${PAYOUT_STATUS} = 'upcoming'`,
+    {...filter, firstDay},
+  );
 }
 
 /** Latest first. Only applied attempts count, because an unapplied one is refunded in full. */

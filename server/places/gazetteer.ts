@@ -1,5 +1,9 @@
 import type {Place} from '../../domain/api/catalog';
-import {getDistanceKm, type Coordinates} from '../../domain/rules/geo';
+import {
+  findNearestPoint,
+  getDistanceKm,
+  type Coordinates,
+} from '../../domain/rules/geo';
 import {isOverlapping} from '../../domain/rules/time';
 import {
   listNeighbourhoods,
@@ -122,12 +126,7 @@ function createGazetteer(): Gazetteer {
         : towns.slice(0, MAJOR_CITIES.length);
       return results.map(toPlace);
     },
-    findNearestPlace(point) {
-      const distancesKm = labelPlaces.map(place => getDistanceKm(point, place));
-      return toPlace(
-        labelPlaces[distancesKm.indexOf(Math.min(...distancesKm))]!,
-      );
-    },
+    findNearestPlace: point => toPlace(findNearestPoint(labelPlaces, point)!),
   };
 }
 

@@ -1,23 +1,27 @@
-import {getDistanceKm, type Coordinates} from '../../domain/rules/geo';
+import type {Coordinates} from '../../domain/rules/geo';
 import type {Database} from '../db/database';
 import {ApiError} from '../http/apiError';
-import {getTurfIndex} from '../turfs/turfIndex';
+import {iterateCandidatesByDistance} from '../search/scans';
+import {getTurfIndex} from '../turfIndex/turfIndex';
+
+const MAX_DISTANCE_KM = 20_100;
 
 export function getNearestTurfPosition(
   db: Database,
-  origin: Coordinates,
+  {lat, lng}: Coordinates,
 ): Coordinates {
-  let nearest: Coordinates | undefined;
-  let minDistanceKm = Infinity;
-  for (const entry of getTurfIndex(db).byId.values()) {
-    const distanceKm = getDistanceKm(origin, entry);
-    if (distanceKm < minDistanceKm) {
-      nearest = entry;
-      minDistanceKm = distanceKm;
-    }
-  }
+  const index = getTurfIndex(db);
+  const [nearest] = iterateCandidatesByDistance(
+    index,
+    index.attributes.allRows,
+    {
+      lat,
+      lng,
+      radiusKm: MAX_DISTANCE_KM,
+    },
+  );
   if (!nearest) {
     throw new ApiError('not_found', 'No turf is published');
   }
-  return nearest;
+  return nearest.entry;
 }

@@ -11,11 +11,11 @@ import {listDayBookings} from '../ownerBookings/queries';
 import {toOwnerBookingResponse} from '../ownerBookings/response';
 import {getCoverPhotoUrl} from '../photos/urls';
 import {listOwnedTurfs, type TurfRecord} from '../turfs/queries';
+import {listDailyTakings} from './dailySalesQueries';
 import {
   hasSales,
   listBookedTimes,
   listOldestUnpaidBookings,
-  sumTakingsByDay,
   sumUnpaidBalances,
   sumUpcomingSales,
   type ReportFilter,
@@ -83,14 +83,14 @@ function listTakings(
   scope: DashboardScope,
 ): Dashboard['takings'] {
   const filter = buildRecentFilter(scope, TAKINGS_DAY_COUNT);
-  const onlineByDay = sumTakingsByDay(db, 'online', filter);
-  const counterByDay = sumTakingsByDay(db, 'counter', filter);
+  const takings = listDailyTakings(db, filter);
   return Array.from({length: TAKINGS_DAY_COUNT}, (_, dayIndex) => {
     const dayStart = filter.firstDay + dayIndex * DAY_MS;
+    const day = takings.find(({gridDay}) => gridDay === dayStart);
     return {
       date: toIstDate(dayStart),
-      online: onlineByDay.get(dayStart) ?? 0,
-      counter: counterByDay.get(dayStart) ?? 0,
+      online: day?.online ?? 0,
+      counter: day?.counter ?? 0,
     };
   });
 }

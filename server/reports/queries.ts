@@ -1,5 +1,3 @@
-import type {ownerReportRoutes} from '../../domain/api/ownerReports';
-import type {RouteResponse} from '../../domain/api/route';
 import type {BookedTime} from '../../domain/rules/occupancy';
 import {MINUTE_MS, WEEK_MS} from '../../domain/rules/time';
 import {buildBlocksQuery, type BlockRecord} from '../blocks/queries';
@@ -20,10 +18,6 @@ interface Totals {
 
 type SalesChannel = keyof typeof FROM_SALES;
 
-export type CounterTotals = RouteResponse<
-  typeof ownerReportRoutes.listPayouts
->['counter'];
-
 export const IS_OWNED =
   'turf_id IN (SELECT id FROM turfs WHERE owner_id = :ownerId)';
 export const IS_IN_RANGE = 'grid_day BETWEEN :firstDay AND :lastDay';
@@ -33,8 +27,6 @@ export const FROM_SALES = {
   online: `FROM bookings b WHERE status IN ('confirmed', 'completed') AND ${IS_OWNED}`,
   counter: `FROM blocks WHERE customer_name IS NOT NULL AND cancelled_at IS NULL AND ${IS_OWNED}`,
 };
-
-const TAKINGS_COLUMNS = {online: 'amount', counter: 'paid_amount'};
 
 const FROM_UNPAID_BOOKINGS = `
   FROM json_each(?) AS today CROSS JOIN blocks ON turf_id = today.key AND grid_day <= today.value
@@ -50,20 +42,6 @@ export function sumUpcomingSales(
        AND grid_day > :now - ${MAX_GRID_DAY_SPAN_MS} AND end_at > :now`,
     filter,
   ) as Totals;
-}
-
-/** Maps each grid day with sales to the money received for it. */
-export function sumTakingsByDay(
-  db: Database,
-  channel: SalesChannel,
-  filter: ReportFilter,
-): Map<number, number> {
-  const rows = db.all<{gridDay: number; amount: number}>(
-    `SELECT grid_day AS gridDay, sum(${TAKINGS_COLUMNS[channel]}) AS amount ${FROM_SALES[channel]}
-       AND ${IS_IN_RANGE} GROUP BY grid_day`,
-    filter,
-  );
-  return new Map(rows.map(({gridDay, amount}) => [gridDay, amount]));
 }
 
 /** Counts the sales that share a weekday and a time of day. */
@@ -103,20 +81,6 @@ export function listOldestUnpaidBookings(
     JSON.stringify(todayByTurfId),
     limit,
   );
-}
-
-export function sumCounterPayments(
-  db: Database,
-  turfId: string,
-  filter: ReportFilter,
-): CounterTotals {
-  return db.get(
-    `SELECT total(iif(paid_method = 'cash', paid_amount - other_method_amount, other_method_amount)) AS cash,
-            total(iif(paid_method = 'upi', paid_amount - other_method_amount, other_method_amount)) AS upi,
-            total(amount - paid_amount) AS unpaid
-     ${FROM_SALES.counter} AND turf_id = :turfId AND ${IS_IN_RANGE}`,
-    {...filter, turfId},
-  ) as CounterTotals;
 }
 
 export function hasSales(

@@ -1,8 +1,9 @@
+import {Readable} from 'node:stream';
 import type {ownerReportRoutes} from '../../domain/api/ownerReports';
 import {parseDayStart} from '../../domain/rules/time';
 import {createFieldsError} from '../http/apiError';
 import type {Handlers} from '../http/handler';
-import {buildPayoutsCsv} from '../payouts/csv';
+import {iteratePayoutsCsv} from '../payouts/csv';
 import {getPayoutPage} from '../payouts/lines';
 import type {PayoutFilter} from '../payouts/queries';
 import {calculatePayoutTotals} from '../payouts/totals';
@@ -24,12 +25,12 @@ function buildPayoutFilter(
 export const ownerReportHandlers: Handlers<typeof ownerReportRoutes> = {
   getDashboard: (context, {caller}) => buildDashboard(context, caller.id),
 
-  async listPayouts({db, clock}, {caller, query}) {
+  listPayouts({db, clock}, {caller, query}) {
     const filter = buildPayoutFilter(caller.id, query, clock.now());
-    const totals = await calculatePayoutTotals(db, filter);
+    const totals = calculatePayoutTotals(db, filter);
     return {...totals, ...getPayoutPage(db, filter, query)};
   },
 
   exportPayouts: ({db, clock}, {caller, query}) =>
-    buildPayoutsCsv(db, buildPayoutFilter(caller.id, query, clock.now())),
+    Readable.from(iteratePayoutsCsv(db, buildPayoutFilter(caller.id, query, clock.now()))),
 };

@@ -1,17 +1,21 @@
 import type {SearchFilters} from '../../domain/api/search';
+import {getBookableWindow} from '../../domain/rules/availability';
 import {getBasePrice} from '../../domain/rules/price';
 import {getGridInterval} from '../../domain/rules/slots';
 import {
   DAY_MS,
   MINUTE_MS,
   getDayStart,
+  isOverlapping,
   parseClockMinutes,
   parseDayStart,
 } from '../../domain/rules/time';
 import type {DataContext} from '../context';
-import type {Database} from '../db/database';
-import {createTextMatcher} from '../turfs/searchText';
-import type {IndexedTurf} from '../turfs/turfIndex';
+import {getAvailabilityIndex} from '../turfIndex/availabilityIndex';
+import type {RowSet} from '../turfIndex/bitmapIndex';
+import type {IndexedTurf} from '../turfIndex/indexedTurf';
+import {createTextMatcher, listRequiredPrefixes} from '../turfIndex/searchText';
+import type {TurfIndex} from '../turfIndex/turfIndex';
 import {
   findFirstRun,
   findRunAt,
@@ -24,10 +28,11 @@ export interface TurfFilter extends Pick<
   SearchFilters,
   'sport' | 'facilities'
 > {
-  db: Database;
+  index: TurfIndex;
   now: number;
   callerId: string;
   matchesText?: (searchText: string) => boolean;
+  wordPrefixes: string[];
   durationMs: number;
   /** Set when the request names a date or a start time. */
   dayStart?: number;
@@ -48,27 +53,56 @@ export function parseFilters(
   const now = clock.now();
   const dayStart = date ? parseDayStart(date) : getDayStart(now);
   return {
-    db,
+    index: getAvailabilityIndex(db),
     now,
     callerId,
     sport,
     facilities,
     matchesText: q ? createTextMatcher(q) : undefined,
+    wordPrefixes: q ? listRequiredPrefixes(q) : [],
     durationMs: duration * MINUTE_MS,
     dayStart: date || start ? dayStart : undefined,
     start: start ? dayStart + parseClockMinutes(start) * MINUTE_MS : undefined,
   };
 }
 
+function isTimeBookable({dayStart, start, now}: TurfFilter): boolean {
+  if (dayStart === undefined) {
+    return true;
+  }
+  const starts = {start: start ?? dayStart, end: start ?? dayStart + DAY_MS};
+  return isOverlapping(starts, getBookableWindow(now));
+}
+
+/** Every turf for which `findOffer` can succeed, and some for which it cannot. */
+export function selectCandidateRows(filter: TurfFilter): RowSet {
+  const {index, sport, start, durationMs} = filter;
+  const run =
+    start === undefined ? undefined : {start, end: start + durationMs};
+  const rows = index.attributes.selectRows({
+    sports: sport ? [sport] : [],
+    facilities: filter.facilities ?? [],
+    wordPrefixes: filter.wordPrefixes,
+    slotBoundaries: run ? [run.start, run.end] : [],
+  });
+  if (run) {
+    index.fullyBooked.excludeFrom(rows, run);
+  }
+  if (!isTimeBookable(filter)) {
+    rows.clear();
+  }
+  return rows;
+}
+
 /** Applies every filter that does not depend on availability. */
-export function matchesFilter(
+function matchesFilter(
   filter: TurfFilter,
-  {turf, searchText, sports}: IndexedTurf,
+  {turf, searchText}: IndexedTurf,
 ): boolean {
   const {matchesText, sport, facilities} = filter;
   return (
     (!matchesText || matchesText(searchText)) &&
-    (sport ? sports.includes(sport) : sports.length > 0) &&
+    (sport ? turf.sports.includes(sport) : turf.sports.length > 0) &&
     (!facilities ||
       facilities.every(facility => turf.facilities.includes(facility))) &&
     // Owners cannot book their own turfs.
@@ -81,9 +115,9 @@ export function createRunSearch(
   entry: IndexedTurf,
   sport = filter.sport,
 ): RunSearch {
-  const {db, now, durationMs} = filter;
+  const {index, now, durationMs} = filter;
   return {
-    db,
+    index,
     now,
     entry,
     sports: sport ? [sport] : entry.turf.sports,
@@ -104,11 +138,14 @@ function findRunOnDay(
   );
 }
 
-/** Returns undefined when the requested time is not free. */
+/** Returns undefined unless the turf matches every filter and is free at the requested time. */
 export function findOffer(
   filter: TurfFilter,
   entry: IndexedTurf,
 ): Offer | undefined {
+  if (!matchesFilter(filter, entry)) {
+    return undefined;
+  }
   if (filter.dayStart === undefined) {
     return {amount: getBasePrice(entry.turf, filter.sport)};
   }

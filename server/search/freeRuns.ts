@@ -7,9 +7,9 @@ import {
   getDayStart,
   type Interval,
 } from '../../domain/rules/time';
-import type {Database} from '../db/database';
-import type {IndexedTurf} from '../turfs/turfIndex';
-import {listEntryReservations} from '../reservations/availabilityIndex';
+import {listEntryReservations} from '../turfIndex/availabilityIndex';
+import type {IndexedTurf} from '../turfIndex/indexedTurf';
+import type {TurfIndex} from '../turfIndex/turfIndex';
 
 /** Before work, after work and late evening. The last two are on the next day. */
 const POPULAR_START_HOURS = [6, 18, 20, 24 + 6, 24 + 18];
@@ -17,7 +17,7 @@ const SUGGESTION_HORIZON_MS = 7 * DAY_MS;
 
 /** A search of one turf for runs of `durationMs` in any of `sports`. */
 export interface RunSearch {
-  db: Database;
+  index: TurfIndex;
   now: number;
   entry: IndexedTurf;
   sports: string[];
@@ -33,11 +33,11 @@ export interface FreeRun extends Interval {
 
 /** The run at `start` in the cheapest sport that can be held. */
 export function findRunAt(
-  {db, entry, sports, pitchId, durationMs, now}: RunSearch,
+  {index, entry, sports, pitchId, durationMs, now}: RunSearch,
   start: number,
 ): FreeRun | undefined {
   const end = start + durationMs;
-  const reservations = listEntryReservations(db, entry, {start, end}, now);
+  const reservations = listEntryReservations(index, entry, {start, end}, now);
   let cheapest: FreeRun | undefined;
   for (const sport of sports) {
     const quote = quoteRun(

@@ -1,18 +1,13 @@
-import {getLastBookableDayStart} from '../../domain/rules/availability';
-import {DAY_MS, HOUR_MS} from '../../domain/rules/time';
-import type {TurfIndex} from '../turfs/turfIndex';
-import {createRunSearch, type TurfFilter} from './filters';
+import {getBookableWindow} from '../../domain/rules/availability';
+import {HOUR_MS} from '../../domain/rules/time';
 import {
   findRunAt,
   iterateSlotStarts,
   type FreeRun,
   type RunSearch,
 } from './freeRuns';
-import {listCandidates, visitItemsInBatches, type Circle} from './scans';
 
 const NEAREST_RUN_COUNT = 6;
-const ALTERNATIVE_COUNT = 4;
-const MAX_ALTERNATIVE_OFFSET_MS = 2 * DAY_MS;
 const FIRST_NEAREST_SPAN_MS = 3 * HOUR_MS;
 const SPAN_GROWTH_FACTOR = 4;
 
@@ -46,8 +41,7 @@ export function listNearestRuns(
   search: RunSearch,
   requestedStart: number,
 ): FreeRun[] {
-  // The last day's grid can run into the day after it.
-  const latestStart = getLastBookableDayStart(search.now) + 2 * DAY_MS;
+  const latestStart = getBookableWindow(search.now).end;
   const targetStart = Math.min(
     Math.max(requestedStart, search.now),
     latestStart,
@@ -67,45 +61,4 @@ export function listNearestRuns(
     }
   }
   return runs;
-}
-
-/** Other start times at which some turf in `circle` is free, nearest first to `requestedStart`. */
-export async function listAlternativeStarts(
-  index: TurfIndex,
-  filter: TurfFilter,
-  circle: Circle,
-  requestedStart: number,
-): Promise<number[]> {
-  const starts: number[] = [];
-  const getOffset = (start: number): number => Math.abs(start - requestedStart);
-  let maxOffsetMs = MAX_ALTERNATIVE_OFFSET_MS;
-
-  await visitItemsInBatches(
-    listCandidates(index, filter, circle),
-    ({entry}) => {
-      const search = createRunSearch(filter, entry);
-      const window = {
-        start: requestedStart - maxOffsetMs,
-        end: requestedStart + maxOffsetMs,
-      };
-      for (const start of iterateSlotStarts(search, window)) {
-        if (
-          getOffset(start) <= maxOffsetMs &&
-          start !== requestedStart &&
-          !starts.includes(start) &&
-          findRunAt(search, start)
-        ) {
-          starts.push(start);
-          starts.sort(
-            (first, second) =>
-              getOffset(first) - getOffset(second) || first - second,
-          );
-          const lastStart = starts[ALTERNATIVE_COUNT - 1];
-          maxOffsetMs =
-            lastStart === undefined ? maxOffsetMs : getOffset(lastStart);
-        }
-      }
-    },
-  );
-  return starts.slice(0, ALTERNATIVE_COUNT);
 }

@@ -1,22 +1,25 @@
-import type {TurfPin} from '../../domain/api/search';
 import type {Bounds} from '../../domain/rules/geo';
-import type {TurfIndex} from '../turfs/turfIndex';
-import {findOffer, matchesFilter, type TurfFilter} from './filters';
+import type {IndexedTurf} from '../turfIndex/indexedTurf';
+import {findOffer, selectCandidateRows, type TurfFilter} from './filters';
 import {listPointsInBounds, visitItemsInBatches} from './scans';
 
+export interface Pin {
+  entry: IndexedTurf;
+  amount: number;
+}
+
 export async function listPins(
-  index: TurfIndex,
   filter: TurfFilter,
   bounds: Bounds,
-): Promise<TurfPin[]> {
-  const pins: TurfPin[] = [];
+): Promise<Pin[]> {
+  const rows = selectCandidateRows(filter);
+  const pins: Pin[] = [];
   await visitItemsInBatches(
-    listPointsInBounds(index, bounds),
+    listPointsInBounds(filter.index, {rows, bounds}),
     ({item: entry}) => {
-      const offer = matchesFilter(filter, entry) && findOffer(filter, entry);
+      const offer = findOffer(filter, entry);
       if (offer) {
-        const {id, name, lat, lng} = entry.turf;
-        pins.push({id, name, lat, lng, amount: offer.amount});
+        pins.push({entry, amount: offer.amount});
       }
     },
   );

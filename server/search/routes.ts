@@ -2,14 +2,12 @@ import type {searchRoutes} from '../../domain/api/search';
 import type {turfRoutes} from '../../domain/api/turfs';
 import {parseIstDateTime, toIstClock, toIstDate} from '../../domain/rules/time';
 import type {Handlers} from '../http/handler';
-import {
-  getAvailabilityEntry,
-  getAvailabilityIndex,
-} from '../reservations/availabilityIndex';
+import {getIndexedTurf} from '../turfIndex/turfIndex';
+import {listAlternativeStarts} from './alternativeTimes';
 import {createRunSearch, parseFilters} from './filters';
-import {listAlternativeStarts, listNearestRuns} from './nearestTimes';
+import {listNearestRuns} from './nearestTimes';
 import {listPins} from './pins';
-import {serialiseCardPage, toFreeTimeResponse} from './response';
+import {serialiseCardPage, serialisePins, toFreeTimeResponse} from './response';
 import {searchTurfs} from './search';
 
 type SearchRoutes = typeof searchRoutes &
@@ -18,11 +16,7 @@ type SearchRoutes = typeof searchRoutes &
 export const searchHandlers: Handlers<SearchRoutes> = {
   async searchTurfs(context, {caller, query}) {
     const filter = parseFilters(context, caller.id, query);
-    const page = await searchTurfs(
-      getAvailabilityIndex(context.db),
-      filter,
-      query,
-    );
+    const page = await searchTurfs(filter, query);
     return serialiseCardPage(
       context.publicUrl,
       filter,
@@ -33,17 +27,11 @@ export const searchHandlers: Handlers<SearchRoutes> = {
 
   async listTurfPins(context, {caller, query}) {
     const filter = parseFilters(context, caller.id, query);
-    const items = await listPins(
-      getAvailabilityIndex(context.db),
-      filter,
-      query,
-    );
-    return {items, nextCursor: null};
+    return serialisePins(await listPins(filter, query));
   },
 
   async listAlternativeTimes(context, {caller, query}) {
     const starts = await listAlternativeStarts(
-      getAvailabilityIndex(context.db),
       parseFilters(context, caller.id, query),
       query,
       parseIstDateTime(query.date, query.start),
@@ -56,8 +44,8 @@ export const searchHandlers: Handlers<SearchRoutes> = {
   },
 
   listFreeTimes(context, {caller, params, query}) {
-    const entry = getAvailabilityEntry(context.db, params.id);
     const filter = parseFilters(context, caller.id, query);
+    const entry = getIndexedTurf(filter.index, params.id);
     const search = {...createRunSearch(filter, entry), pitchId: query.pitchId};
     const runs = listNearestRuns(search, query.near ?? filter.now);
     return {items: runs.map(toFreeTimeResponse), nextCursor: null};

@@ -6,9 +6,14 @@ import {
   getDistanceKm,
   type Bounds,
 } from '../../domain/rules/geo';
-import type {Point, SortedPointList} from '../turfs/sortedPointList';
-import type {IndexedTurf, TurfIndex} from '../turfs/turfIndex';
-import {matchesFilter, type TurfFilter} from './filters';
+import type {RowSet} from '../turfIndex/bitmapIndex';
+import type {IndexedTurf} from '../turfIndex/indexedTurf';
+import type {
+  Point,
+  ScanFilter,
+  SortedPointList,
+} from '../turfIndex/sortedPointList';
+import type {TurfIndex} from '../turfIndex/turfIndex';
 
 const FIRST_RING_WIDTH_KM = 0.6;
 const SPARSE_RING_SIZE = 10;
@@ -17,54 +22,41 @@ const VISITS_PER_BATCH = 250;
 
 export type Circle = Pick<AreaFilters, 'lat' | 'lng' | 'radiusKm'>;
 
-/** A turf in the search area that passes every filter except availability. */
+/** A turf in the search area that may match the search. */
 export interface Candidate {
   entry: IndexedTurf;
   distanceKm: number;
+  /** The turf's key in the list that was scanned. */
+  key: number;
 }
 
 export function listPointsInBounds(
   index: TurfIndex,
-  bounds: Bounds,
-  excludedBounds?: Bounds,
+  filter: ScanFilter,
 ): Point<IndexedTurf>[] {
-  return index.byLatitude.listKeyRange(
-    bounds,
-    bounds.south,
-    bounds.north,
-    excludedBounds,
-  );
+  const {south, north} = filter.bounds;
+  return index.byLatitude.listKeyRange(filter, south, north);
 }
 
 function toCandidates(
   points: Point<IndexedTurf>[],
-  filter: TurfFilter,
   circle: Circle,
 ): Candidate[] {
   return points
-    .filter(point => matchesFilter(filter, point.item))
     .map(point => ({
       entry: point.item,
+      key: point.key,
       distanceKm: getDistanceKm(circle, point),
     }))
     .filter(({distanceKm}) => distanceKm <= circle.radiusKm);
 }
 
-export function listCandidates(
-  index: TurfIndex,
-  filter: TurfFilter,
-  circle: Circle,
-): Candidate[] {
-  const bounds = getCircleBounds(circle, circle.radiusKm);
-  return toCandidates(listPointsInBounds(index, bounds), filter, circle);
-}
-
-/** The turfs in `circle` beyond `fromKm`, nearest first, found ring by ring. */
+/** The turfs of `rows` in `circle` at `fromKm` or farther, nearest first, found ring by ring. */
 export function* iterateCandidatesByDistance(
   index: TurfIndex,
-  filter: TurfFilter,
+  rows: RowSet,
   circle: Circle,
-  fromKm: number,
+  fromKm = 0,
 ): Generator<Candidate> {
   let candidates: Candidate[] = [];
   let scannedBounds: Bounds | undefined;
@@ -73,13 +65,20 @@ export function* iterateCandidatesByDistance(
   while (innerKm < circle.radiusKm) {
     const outerKm = Math.min(innerKm + widthKm, circle.radiusKm);
     const bounds = getCircleBounds(circle, outerKm);
-    const newPoints = listPointsInBounds(index, bounds, scannedBounds);
-    // Turfs in the corners of the bounds are kept for a later ring.
-    candidates = candidates
-      .concat(toCandidates(newPoints, filter, circle))
-      .filter(({distanceKm}) => distanceKm > innerKm);
+    const newPoints = listPointsInBounds(index, {
+      rows,
+      bounds,
+      excludedBounds: scannedBounds,
+    });
+    candidates = candidates.concat(
+      toCandidates(newPoints, circle).filter(
+        ({distanceKm}) => distanceKm >= fromKm,
+      ),
+    );
     const ring = candidates.filter(({distanceKm}) => distanceKm <= outerKm);
     yield* ring.sort((first, second) => first.distanceKm - second.distanceKm);
+    // Turfs in the corners of the bounds are kept for a later ring.
+    candidates = candidates.filter(({distanceKm}) => distanceKm > outerKm);
     scannedBounds = bounds;
     innerKm = outerKm;
     if (ring.length < SPARSE_RING_SIZE) {
@@ -88,22 +87,21 @@ export function* iterateCandidatesByDistance(
   }
 }
 
-/** The turfs in `circle` whose key in `list` is at least `minKey`, in key order. Keys must be integers. */
+/** The turfs of `rows` in `circle` whose key in `list` is at least `minKey`, by key and then distance. Keys must be integers. */
 export function* iterateCandidatesByKey(
   list: SortedPointList<IndexedTurf>,
-  filter: TurfFilter,
+  rows: RowSet,
   circle: Circle,
   minKey: number,
 ): Generator<Candidate> {
-  const bounds = getCircleBounds(circle, circle.radiusKm);
-  let batch = list.listBatchAfter(bounds, minKey - 1, KEY_BATCH_SIZE);
+  const filter = {rows, bounds: getCircleBounds(circle, circle.radiusKm)};
+  let batch = list.listBatchAfter(filter, minKey - 1, KEY_BATCH_SIZE);
   while (batch.length > 0) {
-    yield* toCandidates(batch, filter, circle);
-    batch = list.listBatchAfter(
-      bounds,
-      list.getKey(batch.at(-1)!.item),
-      KEY_BATCH_SIZE,
+    yield* toCandidates(batch, circle).sort(
+      (first, second) =>
+        first.key - second.key || first.distanceKm - second.distanceKm,
     );
+    batch = list.listBatchAfter(filter, batch.at(-1)!.key, KEY_BATCH_SIZE);
   }
 }
 

@@ -1,10 +1,9 @@
 import type {Page} from '../../domain/api/fields';
 import type {SearchQuery} from '../../domain/api/search';
-import {PAISE_PER_RUPEE} from '../../domain/rules/price';
-import {HOUR_MS} from '../../domain/rules/time';
+import {convertPriceMinutes} from '../../domain/rules/price';
+import {MINUTE_MS} from '../../domain/rules/time';
 import {buildPage, parseCursor} from '../http/paging';
-import type {TurfIndex} from '../turfs/turfIndex';
-import {findOffer, type TurfFilter} from './filters';
+import {findOffer, selectCandidateRows, type TurfFilter} from './filters';
 import type {FreeRun} from './freeRuns';
 import {
   iterateCandidatesByDistance,
@@ -18,7 +17,7 @@ const METRES_PER_KM = 1000;
 /** Unique per turf, and also the page cursor. `rank` is the value that `sort` names. */
 type SortKey = [rank: number, distanceMetres: number, rowNumber: number];
 
-export interface SearchResult extends Candidate {
+export interface SearchResult extends Pick<Candidate, 'entry' | 'distanceKm'> {
   run?: FreeRun;
   sortKey: SortKey;
 }
@@ -39,15 +38,16 @@ function getDistanceMetres({distanceKm}: Candidate): number {
 }
 
 function planScan(
-  index: TurfIndex,
   filter: TurfFilter,
   query: SearchQuery,
   [cursorRank]: SortKey,
 ): Scan {
+  const {index} = filter;
+  const rows = selectCandidateRows(filter);
   if (query.sort === 'distance') {
     const fromKm = (cursorRank - 1) / METRES_PER_KM;
     return {
-      candidates: iterateCandidatesByDistance(index, filter, query, fromKm),
+      candidates: iterateCandidatesByDistance(index, rows, query, fromKm),
       getMinRank: getDistanceMetres,
     };
   }
@@ -55,53 +55,52 @@ function planScan(
     return {
       candidates: iterateCandidatesByKey(
         index.byRatingRank,
-        filter,
+        rows,
         query,
         cursorRank,
       ),
-      getMinRank: ({entry}) => entry.ratingRank,
+      getMinRank: ({key}) => key,
     };
   }
-  const hourCount =
-    filter.dayStart === undefined ? 1 : filter.durationMs / HOUR_MS;
+  const list = index.byLowestHourlyPrice.findList(filter.sport);
   return {
-    candidates: iterateCandidatesByKey(
-      index.byLowestHourlyPrice,
-      filter,
-      query,
-      0,
-    ),
-    // One rupee lower, because an amount is rounded.
-    getMinRank: ({entry}) =>
-      entry.lowestHourlyPrice * hourCount - PAISE_PER_RUPEE,
+    candidates: list ? iterateCandidatesByKey(list, rows, query, 0) : [],
+    getMinRank: ({key}) =>
+      filter.dayStart === undefined
+        ? key
+        : convertPriceMinutes((key * filter.durationMs) / MINUTE_MS),
   };
 }
 
 /** Checks availability in sort order, and stops once no later turf can enter the page. */
 export async function searchTurfs(
-  index: TurfIndex,
   filter: TurfFilter,
   query: SearchQuery,
 ): Promise<Page<SearchResult>> {
   const cursorKey = parseCursor<SortKey>(query.cursor, [0, 0, 0]);
   const isSortedByPrice = query.sort === 'price';
   const results: SearchResult[] = [];
-  const {candidates, getMinRank} = planScan(index, filter, query, cursorKey);
+  const {candidates, getMinRank} = planScan(filter, query, cursorKey);
 
   await visitItemsInBatches(candidates, candidate => {
-    const minRank = getMinRank(candidate);
-    const maxRank = results[query.limit]?.sortKey[0] ?? Infinity;
-    if (minRank > maxRank) {
-      return false;
-    }
     const {entry, distanceKm} = candidate;
+    const minRank = getMinRank(candidate);
+    const distanceMetres = getDistanceMetres(candidate);
+    const lastKey = results[query.limit]?.sortKey;
+    if (
+      lastKey &&
+      compareKeys([minRank, distanceMetres, entry.rowNumber], lastKey) > 0
+    ) {
+      // A later turf of the same rank can still be nearer.
+      return minRank === lastKey[0];
+    }
     const offer = findOffer(filter, entry);
     if (!offer) {
       return true;
     }
     const sortKey: SortKey = [
       isSortedByPrice ? offer.amount : minRank,
-      getDistanceMetres(candidate),
+      distanceMetres,
       entry.rowNumber,
     ];
     if (compareKeys(sortKey, cursorKey) > 0) {

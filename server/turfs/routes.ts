@@ -6,11 +6,11 @@ import {parseDayStart, toIso} from '../../domain/rules/time';
 import type {Handlers} from '../http/handler';
 import {slicePage} from '../http/paging';
 import {
-  getAvailabilityEntry,
+  getAvailabilityIndex,
   listEntryReservations,
-} from '../reservations/availabilityIndex';
+} from '../turfIndex/availabilityIndex';
 import {listActiveSports} from '../sports/queries';
-import {getPublishedTurf} from './access';
+import {getIndexedTurf, getTurfIndex} from '../turfIndex/turfIndex';
 import {toTurfResponse} from './response';
 
 type TurfRoutes = Omit<typeof turfRoutes, 'listFreeTimes'> &
@@ -20,17 +20,18 @@ export const turfHandlers: Handlers<TurfRoutes> = {
   listSports: ({db}, {query}) => slicePage(listActiveSports(db), query),
 
   getTurf({db, publicUrl}, {params}) {
-    const turf = getPublishedTurf(db, params.id);
+    const {turf} = getIndexedTurf(getTurfIndex(db), params.id);
     return {...toTurfResponse(publicUrl, turf), lat: turf.lat, lng: turf.lng};
   },
 
   getSlots({db, clock}, {params, query: {date, sport}}) {
     const now = clock.now();
-    const entry = getAvailabilityEntry(db, params.id);
+    const index = getAvailabilityIndex(db);
+    const entry = getIndexedTurf(index, params.id);
     const dayStart = parseDayStart(date);
     const grid = getGridInterval(entry.turf, dayStart);
     const reservations = grid
-      ? listEntryReservations(db, entry, grid, now)
+      ? listEntryReservations(index, entry, grid, now)
       : [];
     const slots = buildSlotGrid(
       entry.turf,

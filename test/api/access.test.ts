@@ -161,8 +161,9 @@ async function sendRequestsForRoute({
   const responses = await sendRequestsAs(
     SINGLE_CALLER_ROUTES.includes(name) ? allowed.slice(0, 1) : allowed,
   );
+  const writeCount = countWrites() - initialWriteCount;
   await server.close();
-  return {fixture, rejections, rejectionWriteCount, responses};
+  return {fixture, rejections, rejectionWriteCount, writeCount, responses};
 }
 
 /** What must not be in a response to `callerName`. The owner hosts the player and the counter customer. */
@@ -219,6 +220,12 @@ describe.each(CASES)('$name', routeCase => {
   test('writes nothing for a rejected caller', () => {
     expect(result.rejectionWriteCount).toBe(0);
   });
+
+  if (route.method === 'get') {
+    test('writes nothing, because a GET runs on the read-only connection', () => {
+      expect(result.writeCount).toBe(0);
+    });
+  }
 
   test('responds to its audience with the declared status and schema', () => {
     for (const {status, body} of result.responses) {

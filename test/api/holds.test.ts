@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {DAY_MS, MINUTE_MS, toIso} from '../../domain/rules/time';
 import {getBody, getOutcome} from '../support/apiClient';
 import {DEFAULT_NOW, FRIDAY, SATURDAY, toIstInstant} from '../support/clock';
+import {uploadPhoto} from '../support/photoActions';
 import {
   buildRange,
   reloadBooking,
@@ -21,6 +22,15 @@ test('of 20 concurrent holds on one slot, one succeeds', async () => {
     players.map(player => getOutcome(requestHold(player, turf, EVENING))),
   );
   expect(outcomes.sort()).toEqual(['201', ...Array(19).fill('409 slot_taken')]);
+});
+
+test('a new hold is returned exactly as a later read returns it', async () => {
+  const {owner, turf, player} = await setUpVenue({
+    contactPhone: '+919876543210',
+  });
+  await getBody(uploadPhoto(owner, turf));
+  const hold = await getBody(requestHold(player, turf, EVENING));
+  expect(hold).toEqual(await reloadBooking(player, hold));
 });
 
 test('an overlapping run is rejected', async () => {

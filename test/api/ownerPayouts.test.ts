@@ -235,6 +235,14 @@ describe('the CSV export', () => {
     expect((await listCsvRows(owner))[0]).toContain(`,"'23456E78",`);
   });
 
+  test('breaks the connection when a query fails after the header row', async () => {
+    const {server, owner} = await setUpVenue();
+    server.db.run('ALTER TABLE payouts RENAME TO missing_payouts');
+
+    await expect(owner.get('/owner/payouts.csv')).rejects.toThrow();
+    expect(server.logLines.join('')).toContain('no such table: payouts');
+  });
+
   test('contains every line when there is more than one page', async () => {
     const {server, owner, turf, player} = await setUpVenue();
     const bookingCount = 101;

@@ -1,6 +1,6 @@
 import {getBody, getOutcome} from '../support/apiClient';
 import {signInUser} from '../support/serverActions';
-import {setUpServer} from '../support/serverFixture';
+import {setUpServer, setUpVenue} from '../support/serverFixture';
 
 const KORAMANGALA = {
   name: 'Koramangala',
@@ -40,6 +40,17 @@ test('returns the place nearest to a position', async () => {
   const player = await setUpPlayer();
   expect(
     await getBody(player.get('/places/nearest?lat=12.9371&lng=77.6269')),
+  ).toEqual(KORAMANGALA);
+});
+
+test.each([
+  ['another state', 'lat=28.61&lng=77.21'],
+  ['the other side of the Earth', 'lat=-12.9&lng=-102.4'],
+  ['a pole', 'lat=90&lng=0'],
+])('returns the place of the nearest turf from %s', async (_name, position) => {
+  const {player} = await setUpVenue();
+  expect(
+    await getBody(player.get(`/places/nearest-with-turfs?${position}`)),
   ).toEqual(KORAMANGALA);
 });
 

@@ -25,6 +25,17 @@ export function assertGridIsCurrent(
   }
 }
 
+export function assertSearchPredictedHold(
+  isListed: boolean,
+  holdOutcome: string,
+) {
+  assert.notEqual(
+    holdOutcome,
+    isListed ? '409 slot_taken' : '201',
+    `Search ${isListed ? 'listed' : 'omitted'} a run whose hold returned ${holdOutcome}`,
+  );
+}
+
 /** For each booking, the total of its orders that had a signed success for their exact amount. */
 function sumSignedAmounts({server, orders, deliveredEvents}: ModelState) {
   const amountByBookingId = new Map<string, number>();
@@ -59,6 +70,27 @@ function assertConfirmedByWebhook(state: ModelState) {
   }
 }
 
+/** Each sale, with its amounts subtracted, must cancel the row of its turf and day. */
+function assertDailySalesAreCurrent({server}: ModelState) {
+  const wrongDays = server.db.all(
+    `SELECT turf_id, grid_day FROM (
+       SELECT turf_id, grid_day, online_amount AS online, paid_out_amount AS paid_out,
+              counter_cash_amount + counter_upi_amount AS collected, counter_unpaid_amount AS unpaid
+       FROM daily_sales
+       UNION ALL
+       SELECT turf_id, grid_day, -amount, iif(payout_id IS NULL, 0, -amount), 0, 0
+       FROM bookings WHERE status IN ('confirmed', 'completed')
+       UNION ALL
+       SELECT turf_id, grid_day, 0, 0, -paid_amount, paid_amount - amount FROM blocks WHERE cancelled_at IS NULL)
+     GROUP BY turf_id, grid_day HAVING sum(online) OR sum(paid_out) OR sum(collected) OR sum(unpaid)`,
+  );
+  assert.equal(
+    wrongDays.length,
+    0,
+    `daily_sales is wrong for ${JSON.stringify(wrongDays)}`,
+  );
+}
+
 /** A 500 and a failed job step both log a stack. */
 function assertNoLoggedError({server}: ModelState) {
   const errorLine = server.logLines
@@ -71,4 +103,5 @@ export function assertInvariants(state: ModelState) {
   assertNoLoggedError(state);
   assertNoOverlap(state.server.db, state.server.clock.now());
   assertConfirmedByWebhook(state);
+  assertDailySalesAreCurrent(state);
 }

@@ -1,10 +1,18 @@
 import fc from 'fast-check';
-import {addDays, toIstDate} from '../../domain/rules/time';
+import {
+  addDays,
+  getDurationMinutes,
+  parseInterval,
+  toIstClock,
+  toIstDate,
+  type Interval,
+} from '../../domain/rules/time';
 import {findBooking} from '../../server/bookings/queries';
 import {getOutcome} from '../support/apiClient';
-import {requestHold} from '../support/serverActions';
+import {requestHold, type TestUser} from '../support/serverActions';
+import {searchTurfs} from '../support/turfActions';
 import {sendEvent} from './gatewaySteps';
-import {assertGridIsCurrent} from './invariants';
+import {assertGridIsCurrent, assertSearchPredictedHold} from './invariants';
 import {getPlayer, getVenue, type ModelBooking, type ModelState} from './state';
 import {
   anyOwnerIndex,
@@ -85,6 +93,19 @@ async function recordOrder(
   }
 }
 
+async function isListedBySearch(
+  player: TestUser,
+  turf: {id: string},
+  run: Interval,
+) {
+  const cards = await searchTurfs(player, {
+    date: toIstDate(run.start),
+    start: toIstClock(run.start),
+    duration: getDurationMinutes(run),
+  });
+  return cards.some(({id}) => id === turf.id);
+}
+
 async function holdRun(
   state: ModelState,
   {
@@ -93,11 +114,14 @@ async function holdRun(
     run,
   }: {playerIndex: number; ownerIndex: number; run: Run},
 ) {
-  const request = requestHold(
-    await getPlayer(state, playerIndex),
-    (await getVenue(state, ownerIndex)).turf,
-    buildRunFields(state, ownerIndex, run),
-  );
+  const player = await getPlayer(state, playerIndex);
+  const {turf} = await getVenue(state, ownerIndex);
+  const fields = buildRunFields(state, ownerIndex, run);
+  const isListed = await isListedBySearch(player, turf, parseInterval(fields));
+  const request = requestHold(player, turf, fields);
+  if (!fields.pitchId) {
+    assertSearchPredictedHold(isListed, await getOutcome(request));
+  }
   const {status, body} = await request;
   if (status === 201) {
     state.bookings.push({id: body.id, playerIndex, ownerIndex});

@@ -1,7 +1,7 @@
 import {
   buildSearchText,
   createTextMatcher,
-} from '../../server/turfs/searchText';
+} from '../../server/turfIndex/searchText';
 
 function isMatch(query: string, text: string) {
   return createTextMatcher(query)(buildSearchText(text));

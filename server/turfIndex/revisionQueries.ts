@@ -7,6 +7,10 @@ export interface TurfChange {
   rowNumber: number | null;
 }
 
+export function getLastRevision(db: Database): number {
+  return db.getNumber('SELECT coalesce(max(revision), 0) FROM turf_revisions');
+}
+
 /** Ordered by 2 km latitude band, then longitude, so that nearby turfs are allocated near each other in memory. */
 export function listTurfChanges(
   db: Database,

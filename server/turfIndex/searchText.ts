@@ -24,6 +24,11 @@ export function buildSearchText(text: string): string {
   return ['', ...new Set(words)].join(' ');
 }
 
+/** Prefixes that a search text has whenever it matches `query`. */
+export function listRequiredPrefixes(query: string): string[] {
+  return splitTerms(query).map(words => words[0]!);
+}
+
 /** Returns a test of whether each word of `query` is a prefix of some word of a search text. */
 export function createTextMatcher(
   query: string,

@@ -1,0 +1,73 @@
+import {TypedFastBitSet} from 'typedfastbitset';
+import {getCircleBounds} from '../../domain/rules/geo';
+import {DAY_MS, MINUTE_MS} from '../../domain/rules/time';
+import type {RowSet} from '../turfIndex/bitmapIndex';
+import {findOffer, selectCandidateRows, type TurfFilter} from './filters';
+import {
+  iterateCandidatesByDistance,
+  listPointsInBounds,
+  visitItemsInBatches,
+  type Circle,
+} from './scans';
+
+const ALTERNATIVE_COUNT = 4;
+const MAX_OFFSET_MS = 2 * DAY_MS;
+
+/** The turfs around `circle` that may match `filter` at some time. */
+function selectAreaRows(filter: TurfFilter, circle: Circle): RowSet {
+  const rows = selectCandidateRows({
+    ...filter,
+    dayStart: undefined,
+    start: undefined,
+  });
+  const bounds = getCircleBounds(circle, circle.radiusKm);
+  const points = listPointsInBounds(filter.index, {rows, bounds});
+  return new TypedFastBitSet(points.map(point => point.rowNumber));
+}
+
+async function hasMatch(
+  filter: TurfFilter,
+  circle: Circle,
+  areaRows: RowSet,
+): Promise<boolean> {
+  const rows = selectCandidateRows(filter).intersection(areaRows);
+  let isMatchFound = false;
+  if (!rows.isEmpty()) {
+    await visitItemsInBatches(
+      iterateCandidatesByDistance(filter.index, rows, circle),
+      ({entry}) => {
+        isMatchFound = findOffer(filter, entry) !== undefined;
+        return !isMatchFound;
+      },
+    );
+  }
+  return isMatchFound;
+}
+
+/** Other start times at which the search has a match, nearest first and the earlier one on a tie. */
+export async function listAlternativeStarts(
+  filter: TurfFilter,
+  circle: Circle,
+  requestedStart: number,
+): Promise<number[]> {
+  const areaRows = selectAreaRows(filter, circle);
+  const starts: number[] = [];
+  for (
+    let offsetMs = MINUTE_MS;
+    offsetMs <= MAX_OFFSET_MS && starts.length < ALTERNATIVE_COUNT;
+    offsetMs += MINUTE_MS
+  ) {
+    for (const start of [
+      requestedStart - offsetMs,
+      requestedStart + offsetMs,
+    ]) {
+      if (
+        filter.index.attributes.hasSlotBoundary(areaRows, start) &&
+        (await hasMatch({...filter, start}, circle, areaRows))
+      ) {
+        starts.push(start);
+      }
+    }
+  }
+  return starts.slice(0, ALTERNATIVE_COUNT);
+}

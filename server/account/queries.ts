@@ -28,6 +28,13 @@ export function findUser(
   return db.get(`SELECT ${USER_COLUMNS} FROM users WHERE id = ?`, userId);
 }
 
+export function findContact(
+  db: Database,
+  userId: string | null,
+): Pick<UserRow, 'name' | 'phone'> | undefined {
+  return db.get('SELECT name, phone FROM users WHERE id = ?', userId);
+}
+
 /** Whether the user exists and has no deletion request. */
 export function isActiveUser(db: Database, userId: string | null): boolean {
   return (

@@ -14,8 +14,29 @@ import {getBooking} from './access';
 import type {CreatedHold} from './hold';
 import type {BookingRecord, NewHold} from './queries';
 
-type HeldField =
-  (keyof Booking & keyof NewHold) | 'gridDate' | 'cancellableUntil';
+type GameFields = Pick<
+  Booking,
+  | 'id'
+  | 'code'
+  | 'turfId'
+  | 'pitchId'
+  | 'sport'
+  | 'start'
+  | 'end'
+  | 'gridDate'
+  | 'amount'
+>;
+
+type HeldFields = GameFields &
+  Pick<
+    Booking,
+    | 'playerId'
+    | 'holdExpiresAt'
+    | 'createdAt'
+    | 'cancelWindowHours'
+    | 'cancellableUntil'
+    | 'reminderMinutes'
+  >;
 
 function getTurfSummary(
   {db, publicUrl}: ServerContext,
@@ -49,24 +70,31 @@ function getReview({db}: ServerContext, bookingId: string): Booking['review'] {
   return review ? toReviewResponse(review) : null;
 }
 
-/** The fields that a booking has from the moment that it is held. */
-function toHeldFields(hold: NewHold): Pick<Booking, HeldField> {
+/** The fields that both the player and the turf's owner see. */
+export function toGameFields(booking: NewHold): GameFields {
   return {
-    id: hold.id,
-    code: hold.code,
-    turfId: hold.turfId,
-    pitchId: hold.pitchId,
+    id: booking.id,
+    code: booking.code,
+    turfId: booking.turfId,
+    pitchId: booking.pitchId,
+    sport: booking.sport,
+    start: toIso(booking.start),
+    end: toIso(booking.end),
+    gridDate: toIstDate(booking.gridDay),
+    amount: booking.amount,
+  };
+}
+
+/** The fields that a booking has from the moment that it is held. */
+function toHeldFields(hold: NewHold): HeldFields {
+  return {
     playerId: hold.playerId,
-    sport: hold.sport,
-    start: toIso(hold.start),
-    end: toIso(hold.end),
-    gridDate: toIstDate(hold.gridDay),
-    amount: hold.amount,
     holdExpiresAt: toIso(hold.holdExpiresAt),
     createdAt: toIso(hold.createdAt),
     cancelWindowHours: hold.cancelWindowHours,
     cancellableUntil: toIso(getCancellationDeadline(hold)),
     reminderMinutes: hold.reminderMinutes,
+    ...toGameFields(hold),
   };
 }
 

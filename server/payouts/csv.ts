@@ -7,7 +7,7 @@ import type {Database} from '../db/database';
 import {getPayoutPage} from './lines';
 import type {PayoutFilter} from './queries';
 
-const PAGE_SIZE = 100;
+const PAGE_SIZE = 50;
 
 // `quoted_string` keeps a name in one cell in spreadsheets that also split at semicolons.
 const CSV_OPTIONS: Options = {

@@ -1,11 +1,9 @@
-import {TypedFastBitSet} from 'typedfastbitset';
 import {getCircleBounds} from '../../domain/rules/geo';
 import {DAY_MS, MINUTE_MS} from '../../domain/rules/time';
 import type {RowSet} from '../turfIndex/bitmapIndex';
 import {findOffer, selectCandidateRows, type TurfFilter} from './filters';
 import {
   iterateCandidatesByDistance,
-  listPointsInBounds,
   visitItemsInBatches,
   type Circle,
 } from './scans';
@@ -21,8 +19,11 @@ function selectAreaRows(filter: TurfFilter, circle: Circle): RowSet {
     start: undefined,
   });
   const bounds = getCircleBounds(circle, circle.radiusKm);
-  const points = listPointsInBounds(filter.index, {rows, bounds});
-  return new TypedFastBitSet(points.map(point => point.rowNumber));
+  return filter.index.byLatitude.selectKeyRange(
+    {rows, bounds},
+    bounds.south,
+    bounds.north,
+  );
 }
 
 async function hasMatch(

@@ -16,7 +16,8 @@ import type {
 import type {TurfIndex} from '../turfIndex/turfIndex';
 
 const FIRST_RING_WIDTH_KM = 0.6;
-const SPARSE_RING_SIZE = 10;
+const TARGET_RING_SIZE = 10;
+const MAX_RING_GROWTH = 4;
 const KEY_BATCH_SIZE = 32;
 const VISITS_PER_BATCH = 250;
 
@@ -81,8 +82,11 @@ export function* iterateCandidatesByDistance(
     candidates = candidates.filter(({distanceKm}) => distanceKm > outerKm);
     scannedBounds = bounds;
     innerKm = outerKm;
-    if (ring.length < SPARSE_RING_SIZE) {
-      widthKm *= 2;
+    if (ring.length < TARGET_RING_SIZE) {
+      widthKm *= Math.min(
+        MAX_RING_GROWTH,
+        TARGET_RING_SIZE / (ring.length + 1),
+      );
     }
   }
 }

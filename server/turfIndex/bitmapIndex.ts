@@ -3,13 +3,15 @@ import {TypedFastBitSet} from 'typedfastbitset';
 /** A set of turfs, with one bit for each `rowNumber`. */
 export type RowSet = TypedFastBitSet;
 
+const NO_ROWS: RowSet = new TypedFastBitSet();
+
 /** The rows that have each key. */
 export class BitmapIndex<Key> {
   private readonly rowsByKey = new Map<Key, RowSet>();
 
   /** The caller must not modify the result. */
   getRows(key: Key): RowSet {
-    return this.rowsByKey.get(key) ?? new TypedFastBitSet();
+    return this.rowsByKey.get(key) ?? NO_ROWS;
   }
 
   listKeys(): Key[] {

@@ -1,3 +1,4 @@
+import {TypedFastBitSet} from 'typedfastbitset';
 import {
   isInBounds,
   type Bounds,
@@ -9,7 +10,6 @@ import type {RowSet} from './bitmapIndex';
 export interface Point<Item> extends Coordinates {
   item: Item;
   key: number;
-  rowNumber: number;
 }
 
 /** The items that a scan returns. */
@@ -67,12 +67,16 @@ export class SortedPointList<Item extends Coordinates & {rowNumber: number}> {
     minKey: number,
     maxKey: number,
   ): Point<Item>[] {
-    return this.scanRange(
-      filter,
-      this.countKeysBelow(minKey),
-      this.countKeysUpTo(maxKey),
-      Infinity,
-    );
+    return this.toPoints(this.scanKeyRange(filter, minKey, maxKey));
+  }
+
+  /** The same items as `listKeyRange`, as a set. */
+  selectKeyRange(filter: ScanFilter, minKey: number, maxKey: number): RowSet {
+    const rows = new TypedFastBitSet();
+    for (const index of this.scanKeyRange(filter, minKey, maxKey)) {
+      rows.add(this.rowNumbers[index]!);
+    }
+    return rows;
   }
 
   /** The next `itemCount` items with a key above `key`, and any that tie with the last. */
@@ -81,24 +85,31 @@ export class SortedPointList<Item extends Coordinates & {rowNumber: number}> {
     key: number,
     itemCount: number,
   ): Point<Item>[] {
-    return this.scanRange(
-      filter,
-      this.countKeysUpTo(key),
-      this.keys.length,
-      itemCount,
+    const startIndex = this.countKeysUpTo(key);
+    return this.toPoints(
+      this.scanIndexRange(filter, startIndex, this.keys.length, itemCount),
     );
   }
 
-  private scanRange(
+  private scanKeyRange(
+    filter: ScanFilter,
+    minKey: number,
+    maxKey: number,
+  ): number[] {
+    const startIndex = this.countKeysBelow(minKey);
+    return this.scanIndexRange(filter, startIndex, this.countKeysUpTo(maxKey));
+  }
+
+  private scanIndexRange(
     {rows, bounds, excludedBounds}: ScanFilter,
     startIndex: number,
     endIndex: number,
-    itemCount: number,
-  ): Point<Item>[] {
-    const {items, keys, lats, lngs, rowNumbers} = this;
-    const matches: Point<Item>[] = [];
+    itemCount = Infinity,
+  ): number[] {
+    const {keys, lats, lngs, rowNumbers} = this;
+    const indexes: number[] = [];
     for (let index = startIndex; index < endIndex; index++) {
-      if (matches.length >= itemCount && keys[index] !== keys[index - 1]) {
+      if (indexes.length >= itemCount && keys[index] !== keys[index - 1]) {
         break;
       }
       const lat = lats[index]!;
@@ -108,16 +119,19 @@ export class SortedPointList<Item extends Coordinates & {rowNumber: number}> {
         rows.has(rowNumbers[index]!) &&
         !(excludedBounds && isInBounds(lat, lng, excludedBounds))
       ) {
-        matches.push({
-          item: items[index]!,
-          key: keys[index]!,
-          rowNumber: rowNumbers[index]!,
-          lat,
-          lng,
-        });
+        indexes.push(index);
       }
     }
-    return matches;
+    return indexes;
+  }
+
+  private toPoints(indexes: number[]): Point<Item>[] {
+    return indexes.map(index => ({
+      item: this.items[index]!,
+      key: this.keys[index]!,
+      lat: this.lats[index]!,
+      lng: this.lngs[index]!,
+    }));
   }
 
   private countKeysBelow(key: number): number {

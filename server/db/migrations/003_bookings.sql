@@ -34,7 +34,7 @@ CREATE TABLE bookings (
   CHECK (payout_id IS NULL OR status = 'completed')
 ) STRICT;
 -- A hold rewrites one random page of each of these two indexes, so every other index is partial.
-CREATE INDEX bookings_by_player ON bookings (player_id, start_at);
+CREATE INDEX bookings_by_player ON bookings (player_id, start_at, confirmed_at);
 CREATE UNIQUE INDEX bookings_by_turf ON bookings (turf_id, code);
 CREATE INDEX bookings_to_expire ON bookings (hold_expires_at) WHERE status = 'held';
 CREATE INDEX bookings_to_complete ON bookings (end_at) WHERE status = 'confirmed';

@@ -57,8 +57,9 @@ export function insertReview(
   review: ReviewChange & Pick<Review, 'turfId' | 'playerId' | 'bookingId'>,
 ): void {
   db.run(
-    `INSERT INTO reviews (id, turf_id, player_id, booking_id, stars, text, created_at)
-     VALUES (:id, :turfId, :playerId, :bookingId, :stars, nullif(:text, ''), :now)`,
+    `INSERT INTO reviews (id, turf_id, player_id, booking_id, stars, text, created_at, is_hidden)
+     VALUES (:id, :turfId, :playerId, :bookingId, :stars, nullif(:text, ''), :now,
+             :bookingId IN (SELECT booking_id FROM deleted_hidden_reviews))`,
     review,
   );
 }

@@ -142,6 +142,16 @@ test('keeps a hidden review out of the list and the rating, even after an edit',
   expect((await getRating()).ratingCount).toBe(0);
 });
 
+test('keeps a hidden review hidden when its author deletes it and posts again', async () => {
+  const {server, player, postReview, listReviews} =
+    await setUpCompletedBookings();
+  const {id} = await getBody(postReview());
+  server.db.run('UPDATE reviews SET is_hidden = 1');
+  await getBody(player.delete(`/reviews/${id}`));
+  await getBody(postReview());
+  expect((await listReviews()).items).toEqual([]);
+});
+
 test('keeps the text when an edit changes only the stars', async () => {
   const {player, secondBooking, postReview} = await setUpCompletedBookings();
   const {id} = await getBody(postReview({text: 'Good lights.'}));

@@ -10,6 +10,7 @@ import {
 import {createBroadcastJob} from './live/broadcast';
 import {createSocketServer} from './live/socketServer';
 import {loadAvailabilityIndex} from './turfIndex/availabilityIndex';
+import {INDEX_REFRESH_JOB} from './turfIndex/refreshJob';
 import type {Writer} from './writer/writer';
 
 const IDLE_CLOSE_INTERVAL_MS = 20;
@@ -33,7 +34,11 @@ export function createServer(
   const broadcastJob = createBroadcastJob(context.db, socketServer);
   const jobRunner = combineJobRunners([
     writer.jobRunner,
-    createJobRunner(context, [broadcastJob], writer.onCommit),
+    createJobRunner(
+      context,
+      [broadcastJob, INDEX_REFRESH_JOB],
+      writer.onCommit,
+    ),
   ]);
 
   async function close(): Promise<void> {

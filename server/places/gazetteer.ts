@@ -1,18 +1,10 @@
 import type {Place} from '../../domain/api/catalog';
-import {
-  findNearestPoint,
-  getDistanceKm,
-  type Coordinates,
-} from '../../domain/rules/geo';
+import {getDistanceKm} from '../../domain/rules/geo';
 import {isOverlapping} from '../../domain/rules/time';
-import {
-  listNeighbourhoods,
-  MAJOR_CITIES,
-  type ListedPlace,
-} from './majorCities';
+import {MAJOR_CITIES, type ListedPlace} from './majorCities';
 import {createNameMatcher, type Match} from './nameIndex';
 import {listPhrases} from './phrases';
-import {listTowns} from './towns';
+import {MAIN_TOWN_BY_NAME, PLACES, TOWNS, toPlace} from './placeList';
 
 const SCORE_PER_POPULATION_DIGIT = 0.2;
 const MIN_RANKED_POPULATION = 5000;
@@ -24,7 +16,6 @@ const CITY_REGION_KM = 40;
 interface Gazetteer {
   /** Returns the places that `query` names, best first. A blank query lists the major cities. */
   searchPlaces(query: string): Place[];
-  findNearestPlace(point: Coordinates): Place;
 }
 
 function getPopulationScore({population}: ListedPlace): number {
@@ -64,29 +55,11 @@ function getRegionSign(place: ListedPlace, addressCity: ListedPlace): number {
 }
 
 function createGazetteer(): Gazetteer {
-  const towns = listTowns();
-  const places = [...towns, ...listNeighbourhoods()];
-  const mainTownByName = new Map(
-    towns.toReversed().map(town => [town.name, town]),
-  );
   const stateByName = new Map(
-    towns.map(({state}) => [state, {name: state, aliases: []}]),
+    TOWNS.map(({state}) => [state, {name: state, aliases: []}]),
   );
-  const matchPlaces = createNameMatcher(places);
+  const matchPlaces = createNameMatcher(PLACES);
   const matchStates = createNameMatcher([...stateByName.values()]);
-  // A census village inside a city is a poor label for a position; its neighbourhood is better.
-  const labelPlaces = places.filter(
-    place => place.population > 0 || place.city === place.name,
-  );
-
-  /** Adds the state to a town that shares its name with a better-known one. */
-  function toPlace({name, city, state, lat, lng}: ListedPlace): Place {
-    if (name === city && mainTownByName.get(name)?.state !== state) {
-      const qualifiedName = `${name} (${state})`;
-      return {name: qualifiedName, city: qualifiedName, lat, lng};
-    }
-    return {name, city, lat, lng};
-  }
 
   function rankPlaces(query: string): ListedPlace[] {
     const phrases = listPhrases(query);
@@ -95,7 +68,7 @@ function createGazetteer(): Gazetteer {
     const addressCity = findAddressCity(placeMatches);
     const results = [...placeMatches]
       .map(([place, match]) => {
-        const city = mainTownByName.get(place.city);
+        const city = MAIN_TOWN_BY_NAME.get(place.city);
         const state = stateByName.get(place.state);
         const cityScore = getContextScore(
           match,
@@ -123,10 +96,9 @@ function createGazetteer(): Gazetteer {
     searchPlaces(query) {
       const results = query.trim()
         ? rankPlaces(query)
-        : towns.slice(0, MAJOR_CITIES.length);
+        : TOWNS.slice(0, MAJOR_CITIES.length);
       return results.map(toPlace);
     },
-    findNearestPlace: point => toPlace(findNearestPoint(labelPlaces, point)!),
   };
 }
 

@@ -19,7 +19,7 @@ function selectAreaRows(filter: TurfFilter, circle: Circle): RowSet {
     start: undefined,
   });
   const bounds = getCircleBounds(circle, circle.radiusKm);
-  return filter.index.byLatitude.selectKeyRange(
+  return filter.index.byLatitude.selectRowsInKeyRange(
     {rows, bounds},
     bounds.south,
     bounds.north,

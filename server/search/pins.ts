@@ -1,27 +1,56 @@
+import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
+import type {TurfPin} from '../../domain/api/search';
 import type {Bounds} from '../../domain/rules/geo';
 import type {IndexedTurf} from '../turfIndex/indexedTurf';
+import type {PublishedTurf} from '../turfs/publishedTurf';
 import {findOffer, selectCandidateRows, type TurfFilter} from './filters';
-import {listPointsInBounds, visitItemsInBatches} from './scans';
+import {serialiseOpenObject} from './response';
+import {VISITS_PER_BATCH} from './scans';
 
-export interface Pin {
-  entry: IndexedTurf;
-  amount: number;
+function toPinFields({
+  id,
+  name,
+  lat,
+  lng,
+}: PublishedTurf): Omit<TurfPin, 'amount'> {
+  return {id, name, lat, lng};
 }
 
-export async function listPins(
+/** The JSON of each of `entries` that matches. All but its amount is serialised once per turf. */
+function serialisePins(filter: TurfFilter, entries: IndexedTurf[]): string[] {
+  const pins: string[] = [];
+  for (const entry of entries) {
+    const offer = findOffer(filter, entry);
+    if (offer) {
+      entry.pinJson ??= serialiseOpenObject(toPinFields(entry.turf));
+      pins.push(`${entry.pinJson},"amount":${offer.amount}}`);
+    }
+  }
+  return pins;
+}
+
+/** One page of every pin in `bounds`, in chunks, because a city has thousands. */
+export async function* iteratePinPageJson(
   filter: TurfFilter,
   bounds: Bounds,
-): Promise<Pin[]> {
-  const rows = selectCandidateRows(filter);
-  const pins: Pin[] = [];
-  await visitItemsInBatches(
-    listPointsInBounds(filter.index, {rows, bounds}),
-    ({item: entry}) => {
-      const offer = findOffer(filter, entry);
-      if (offer) {
-        pins.push({entry, amount: offer.amount});
-      }
-    },
+): AsyncGenerator<string> {
+  const entries = filter.index.byLatitude.listItemsInKeyRange(
+    {rows: selectCandidateRows(filter), bounds},
+    bounds.south,
+    bounds.north,
   );
-  return pins;
+  let separator = '';
+  yield '{"items":[';
+  for (let index = 0; index < entries.length; index += VISITS_PER_BATCH) {
+    const pins = serialisePins(
+      filter,
+      entries.slice(index, index + VISITS_PER_BATCH),
+    );
+    if (pins.length > 0) {
+      yield separator + pins.join(',');
+      separator = ',';
+    }
+    await yieldToEventLoop();
+  }
+  yield '],"nextCursor":null}';
 }

@@ -1,13 +1,9 @@
 import type {Page} from '../../domain/api/fields';
-import type {TurfPin} from '../../domain/api/search';
 import type {FreeTime, TurfCard} from '../../domain/api/turfs';
 import {toIso, toIstDate} from '../../domain/rules/time';
-import {mapPage} from '../http/paging';
-import type {PublishedTurf} from '../turfs/publishedTurf';
 import {toTurfCardResponse} from '../turfs/response';
 import {createRunSearch, type TurfFilter} from './filters';
 import {listSuggestedRuns, type FreeRun} from './freeRuns';
-import type {Pin} from './pins';
 import type {SearchResult} from './search';
 
 export function toFreeTimeResponse({
@@ -24,15 +20,6 @@ export function toFreeTimeResponse({
     gridDate: toIstDate(dayStart),
     amount,
   };
-}
-
-function toPinFields({
-  id,
-  name,
-  lat,
-  lng,
-}: PublishedTurf): Omit<TurfPin, 'amount'> {
-  return {id, name, lat, lng};
 }
 
 /** A card's times are all for one sport: the one searched for, or else the turf's first. */
@@ -52,24 +39,18 @@ function listCardTimes(
 }
 
 /** The JSON of `fields` without its closing brace, so that more fields can be appended. */
-function serialiseOpenObject(fields: object): string {
+export function serialiseOpenObject(fields: object): string {
   return JSON.stringify(fields).slice(0, -1);
 }
 
-function serialisePage({items, nextCursor}: Page<string>): Buffer {
-  return Buffer.from(
-    `{"items":[${items.join(',')}],"nextCursor":${JSON.stringify(nextCursor)}}`,
-  );
-}
-
-/** The fields of a card that no search changes are serialised once per turf. */
+/** The JSON of a page of turf cards. The fields that no search changes are serialised once per turf. */
 export function serialiseCardPage(
   publicUrl: string,
   filter: TurfFilter,
-  page: Page<SearchResult>,
+  {items, nextCursor}: Page<SearchResult>,
   freeTimeCount: number,
 ): Buffer {
-  const cardPage = mapPage(page, result => {
+  const cards = items.map(result => {
     const {entry, distanceKm, run} = result;
     entry.cardJson ??= serialiseOpenObject(
       toTurfCardResponse(publicUrl, entry.turf),
@@ -81,14 +62,7 @@ export function serialiseCardPage(
     };
     return `${entry.cardJson},${JSON.stringify(searchFields).slice(1)}`;
   });
-  return serialisePage(cardPage);
-}
-
-/** Like a card, each pin is serialised once except for its amount. */
-export function serialisePins(pins: Pin[]): Buffer {
-  const items = pins.map(({entry, amount}) => {
-    entry.pinJson ??= serialiseOpenObject(toPinFields(entry.turf));
-    return `${entry.pinJson},"amount":${amount}}`;
-  });
-  return serialisePage({items, nextCursor: null});
+  return Buffer.from(
+    `{"items":[${cards.join(',')}],"nextCursor":${JSON.stringify(nextCursor)}}`,
+  );
 }

@@ -1,3 +1,4 @@
+import {Readable} from 'node:stream';
 import type {searchRoutes} from '../../domain/api/search';
 import type {turfRoutes} from '../../domain/api/turfs';
 import {parseIstDateTime, toIstClock, toIstDate} from '../../domain/rules/time';
@@ -6,8 +7,8 @@ import {getIndexedTurf} from '../turfIndex/turfIndex';
 import {listAlternativeStarts} from './alternativeTimes';
 import {createRunSearch, parseFilters} from './filters';
 import {listNearestRuns} from './nearestTimes';
-import {listPins} from './pins';
-import {serialiseCardPage, serialisePins, toFreeTimeResponse} from './response';
+import {iteratePinPageJson} from './pins';
+import {serialiseCardPage, toFreeTimeResponse} from './response';
 import {searchTurfs} from './search';
 
 type SearchRoutes = typeof searchRoutes &
@@ -25,9 +26,9 @@ export const searchHandlers: Handlers<SearchRoutes> = {
     );
   },
 
-  async listTurfPins(context, {caller, query}) {
+  listTurfPins(context, {caller, query}) {
     const filter = parseFilters(context, caller.id, query);
-    return serialisePins(await listPins(filter, query));
+    return Readable.from(iteratePinPageJson(filter, query));
   },
 
   async listAlternativeTimes(context, {caller, query}) {

@@ -8,18 +8,14 @@ import {
 } from '../../domain/rules/geo';
 import type {RowSet} from '../turfIndex/bitmapIndex';
 import type {IndexedTurf} from '../turfIndex/indexedTurf';
-import type {
-  Point,
-  ScanFilter,
-  SortedPointList,
-} from '../turfIndex/sortedPointList';
+import type {Point, SortedPointList} from '../turfIndex/sortedPointList';
 import type {TurfIndex} from '../turfIndex/turfIndex';
 
 const FIRST_RING_WIDTH_KM = 0.6;
 const TARGET_RING_SIZE = 10;
 const MAX_RING_GROWTH = 4;
 const KEY_BATCH_SIZE = 32;
-const VISITS_PER_BATCH = 250;
+export const VISITS_PER_BATCH = 250;
 
 export type Circle = Pick<AreaFilters, 'lat' | 'lng' | 'radiusKm'>;
 
@@ -29,14 +25,6 @@ export interface Candidate {
   distanceKm: number;
   /** The turf's key in the list that was scanned. */
   key: number;
-}
-
-export function listPointsInBounds(
-  index: TurfIndex,
-  filter: ScanFilter,
-): Point<IndexedTurf>[] {
-  const {south, north} = filter.bounds;
-  return index.byLatitude.listKeyRange(filter, south, north);
 }
 
 function toCandidates(
@@ -66,11 +54,11 @@ export function* iterateCandidatesByDistance(
   while (innerKm < circle.radiusKm) {
     const outerKm = Math.min(innerKm + widthKm, circle.radiusKm);
     const bounds = getCircleBounds(circle, outerKm);
-    const newPoints = listPointsInBounds(index, {
-      rows,
-      bounds,
-      excludedBounds: scannedBounds,
-    });
+    const newPoints = index.byLatitude.listPointsInKeyRange(
+      {rows, bounds, excludedBounds: scannedBounds},
+      bounds.south,
+      bounds.north,
+    );
     candidates = candidates.concat(
       toCandidates(newPoints, circle).filter(
         ({distanceKm}) => distanceKm >= fromKm,

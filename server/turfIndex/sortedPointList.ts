@@ -62,7 +62,7 @@ export class SortedPointList<Item extends Coordinates & {rowNumber: number}> {
   }
 
   /** The items with a key from `minKey` to `maxKey`. */
-  listKeyRange(
+  listPointsInKeyRange(
     filter: ScanFilter,
     minKey: number,
     maxKey: number,
@@ -70,8 +70,23 @@ export class SortedPointList<Item extends Coordinates & {rowNumber: number}> {
     return this.toPoints(this.scanKeyRange(filter, minKey, maxKey));
   }
 
-  /** The same items as `listKeyRange`, as a set. */
-  selectKeyRange(filter: ScanFilter, minKey: number, maxKey: number): RowSet {
+  /** The same items as `listPointsInKeyRange`, without an object for each. */
+  listItemsInKeyRange(
+    filter: ScanFilter,
+    minKey: number,
+    maxKey: number,
+  ): Item[] {
+    return this.scanKeyRange(filter, minKey, maxKey).map(
+      index => this.items[index]!,
+    );
+  }
+
+  /** The same items as `listPointsInKeyRange`, as a set. */
+  selectRowsInKeyRange(
+    filter: ScanFilter,
+    minKey: number,
+    maxKey: number,
+  ): RowSet {
     const rows = new TypedFastBitSet();
     for (const index of this.scanKeyRange(filter, minKey, maxKey)) {
       rows.add(this.rowNumbers[index]!);

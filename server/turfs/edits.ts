@@ -14,7 +14,7 @@ import {
   assertNoFieldErrors,
   createFieldsError,
 } from '../http/apiError';
-import {getGazetteer} from '../places/gazetteer';
+import {findNearestPlace} from '../places/placeList';
 import {listAllSports} from '../sports/queries';
 import {assignPitchIds} from './pitches';
 import {listStoredPitches} from './pitchQueries';
@@ -57,7 +57,7 @@ function resolvePriceBands(
 
 function resolveCity({city, lat, lng}: TurfRecord): string {
   return city === '' && lat !== null && lng !== null
-    ? getGazetteer().findNearestPlace({lat, lng}).city
+    ? findNearestPlace({lat, lng}).city
     : city;
 }
 

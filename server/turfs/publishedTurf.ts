@@ -13,25 +13,37 @@ function isPublished(turf: TurfRecord): turf is PublishedTurf {
   return turf.status === 'published' && turf.lat !== null && turf.lng !== null;
 }
 
-export function findPublishedTurf(
-  db: Database,
-  turfId: string,
-): PublishedTurf | undefined {
-  const turf = findTurf(db, turfId);
-  if (!turf || !isPublished(turf)) {
-    return undefined;
-  }
-  const retiredSports = listRetiredSportCodes(db);
-  const sports = turf.sports.filter(sport => !retiredSports.includes(sport));
-  const {pitches, priceBands} = restrictToSports(turf, sports);
+function removeSports(
+  turf: PublishedTurf,
+  removedSports: string[],
+): PublishedTurf {
+  const sports = turf.sports.filter(sport => !removedSports.includes(sport));
   const prices = Object.entries(turf.pricePerHourBySport);
   return {
     ...turf,
+    ...restrictToSports(turf, sports),
     sports,
-    priceBands,
-    pitches: pitches.filter(pitch => (pitch.sports ?? sports).length > 0),
     pricePerHourBySport: Object.fromEntries(
       prices.filter(([sport]) => sports.includes(sport)),
     ),
   };
+}
+
+export function findPublishedTurf(
+  db: Database,
+  turfId: string,
+): PublishedTurf | undefined {
+  const storedTurf = findTurf(db, turfId);
+  if (!storedTurf || !isPublished(storedTurf)) {
+    return undefined;
+  }
+  const retiredSports = listRetiredSportCodes(db);
+  const turf =
+    retiredSports.length > 0
+      ? removeSports(storedTurf, retiredSports)
+      : storedTurf;
+  turf.pitches = turf.pitches.filter(
+    pitch => (pitch.sports ?? turf.sports).length > 0,
+  );
+  return turf;
 }

@@ -2,8 +2,9 @@ import {getDistanceKm} from '../../domain/rules/geo';
 import {getGazetteer} from '../../server/places/gazetteer';
 import {listNeighbourhoods} from '../../server/places/majorCities';
 import {listTowns} from '../../server/places/towns';
+import {findNearestPlace} from '../../server/places/placeList';
 
-const {searchPlaces, findNearestPlace} = getGazetteer();
+const {searchPlaces} = getGazetteer();
 
 function listTopNames(query: string, count: number) {
   return searchPlaces(query)

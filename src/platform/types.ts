@@ -115,7 +115,7 @@ export interface RemoteImageProps {
   uri: string;
   /** Omit it for an image that is decorative. */
   label?: string;
-  onError?(): void;
+  onError(): void;
 }
 
 export interface MapPin extends Coordinates {

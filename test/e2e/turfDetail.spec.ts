@@ -1,5 +1,6 @@
 import {getBody} from '../support/apiClient';
 import {SATURDAY, toIstInstant} from '../support/clock';
+import {uploadPhoto} from '../support/photoActions';
 import type {TestServer} from '../support/server';
 import {
   bookSlots,
@@ -55,6 +56,38 @@ test("a turf opens with its card's details before its own request is answered", 
   ).toBeVisible();
   await expect(page.getByText('Floodlights')).toBeVisible();
   await expect(getButton(page, 'Directions')).toBeVisible();
+});
+
+test("a turf's slots are requested before its own request is answered", async ({
+  server,
+  openApp,
+  player,
+  turf,
+}) => {
+  server.frontRouter.get(`/turfs/${turf.id}`, () => {});
+  const page = await openApp({user: player});
+  const slotsResponse = page.waitForResponse(`**/turfs/${turf.id}/slots?*`);
+
+  await getNearbyCards(page).first().getByText(turf.name).click();
+
+  expect((await slotsResponse).status()).toBe(200);
+});
+
+test('a photo that fails to load leaves no broken image', async ({
+  openApp,
+  owner,
+  player,
+  turf,
+}) => {
+  await getBody(uploadPhoto(owner, turf));
+  const page = await openApp({user: player, path: `turfs/${turf.id}`});
+  await expect(page.getByRole('img', {name: /photo 1 of 1/})).toBeVisible();
+  await page.route('**/photos/*', route => route.abort());
+
+  await page.reload();
+
+  await expect(getButton(page, 'Directions')).toBeVisible();
+  await expect(page.locator('img[src*="/photos/"]')).toHaveCount(0);
 });
 
 test('a turf that was unpublished after its card loaded says that it is not listed', async ({

@@ -30,9 +30,15 @@ export function Photo({
   const {RemoteImage} = useAdapters();
   const {colors} = useTheme();
   const [failedUri, setFailedUri] = useState<string | null>(null);
+  const [hasPreviewFailed, setHasPreviewFailed] = useState(false);
   return (
     <View className={`overflow-hidden bg-muted ${className}`}>
-      {!!previewUri && <RemoteImage uri={previewUri} />}
+      {!!previewUri && !hasPreviewFailed && (
+        <RemoteImage
+          uri={previewUri}
+          onError={() => setHasPreviewFailed(true)}
+        />
+      )}
       {uri && uri !== failedUri ? (
         <RemoteImage
           // A recycled row would otherwise show its previous photo until this one loads.

@@ -6,6 +6,8 @@ const COVER_STYLE: CSSProperties = {
   width: '100%',
   height: '100%',
   objectFit: 'cover',
+  // Firefox draws the `alt` text while the image loads.
+  color: 'transparent',
 };
 
 /** react-native-web's `Image` loads each URI into three elements and renders three times. */

@@ -2,7 +2,7 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
-import type {ReactElement} from 'react';
+import {useEffect, type ReactElement} from 'react';
 import {FloatingTabBar} from '../components/TabBar/FloatingTabBar';
 import type {TabParams} from '../models/navigation';
 import {ProfileScreen} from '../screens/profile/ProfileScreen';
@@ -44,6 +44,12 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 
 export function RoleTabs(): ReactElement {
   const role = useSessionStore(state => state.role);
+  useEffect(() => {
+    if (role === 'owner') {
+      OwnerDashboardScreen.preloadCode();
+      OwnerCalendarScreen.preloadCode();
+    }
+  }, [role]);
   return (
     <Tab.Navigator
       tabBar={renderTabBar}

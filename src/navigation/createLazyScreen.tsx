@@ -1,13 +1,16 @@
 import type {ComponentType, ReactElement} from 'react';
 import {PendingScreen} from '../components/Screen/PendingScreen';
-import {useLazyComponent} from '../utils/hooks/useLazyComponent';
+import {
+  preloadComponent,
+  useLazyComponent,
+} from '../utils/hooks/useLazyComponent';
 
 /** A screen that loads its code on demand, with a loading state and an error state. */
 export function createLazyScreen<Props extends object>(
   name: string,
   importScreen: () => Promise<ComponentType<Props>>,
-): ComponentType<Props> {
-  return function LazyScreen(props: Props): ReactElement {
+): ComponentType<Props> & {preloadCode(): void} {
+  function LazyScreen(props: Props): ReactElement {
     const {
       data: LoadedScreen,
       error,
@@ -17,5 +20,7 @@ export function createLazyScreen<Props extends object>(
       return <LoadedScreen {...props} />;
     }
     return <PendingScreen title="" query={{error, refetch}} />;
-  };
+  }
+  LazyScreen.preloadCode = (): void => preloadComponent(name, importScreen);
+  return LazyScreen;
 }

@@ -1,3 +1,4 @@
+import {getBody} from '../support/apiClient';
 import {FRIDAY, SATURDAY, toIstInstant} from '../support/clock';
 import {bookAtCounter} from '../support/ownerActions';
 import {
@@ -95,6 +96,49 @@ test('a change of date keeps the time of day in view', async ({
 
   await expect(nowMarker).toBeHidden();
   await expect(getCalendarSlot(page, '7:00 – 7:30 pm')).toBeInViewport();
+});
+
+test('a day that opens later keeps the time of day in view', async ({
+  openCalendar,
+  server,
+  owner,
+  turf,
+}) => {
+  await getBody(
+    owner.patch(`/owner/turfs/${turf.id}`, {
+      openingHours: {
+        ...buildDailyHours('05:00', '17:00'),
+        6: {open: '11:00', close: '23:00'},
+      },
+    }),
+  );
+  server.clock.set(toIstInstant(FRIDAY, '12:10'));
+  const page = await openCalendar();
+  await expect(page.getByRole('img', {name: /^Now/})).toBeInViewport();
+  await page.getByRole('radio', {name: 'Sat 16 Jan'}).click();
+
+  await expect(page.getByRole('group', {name: 'Sat 16 Jan'})).toBeVisible();
+  await expect(getCalendarSlot(page, '12:00 – 12:30 pm')).toBeInViewport();
+});
+
+test("the previous day's slots cannot be selected while another day loads", async ({
+  openCalendar,
+  server,
+  turf,
+}) => {
+  const page = await openCalendar();
+  const slot = getCalendarSlot(page, '7:00 – 7:30 pm');
+  await slot.waitFor();
+  server.frontRouter.get(`/owner/turfs/${turf.id}/calendar`, () => {});
+  await page.getByRole('radio', {name: 'Sat 16 Jan'}).click();
+  await expect(page.getByRole('group', {name: 'Fri 15 Jan'})).toHaveAttribute(
+    'aria-busy',
+    'true',
+  );
+
+  await slot.press('Space');
+
+  await expect(slot).not.toBeChecked();
 });
 
 test('a booking outside shortened opening hours still opens from the calendar', async ({

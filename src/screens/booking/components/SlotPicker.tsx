@@ -10,6 +10,7 @@ import {parseDayStart} from '../../../../domain/rules/time';
 import {ErrorNotice} from '../../../components/Notice/ErrorNotice';
 import {DateStrip} from '../../../components/Picker/DateStrip';
 import {SlotGrid} from '../../../components/Slot/SlotGrid';
+import {BusyOverlay} from '../../../components/State/BusyOverlay';
 import {EmptyState} from '../../../components/State/EmptyState';
 import {QueryView} from '../../../components/State/QueryView';
 import {SkeletonList} from '../../../components/State/Skeleton';
@@ -75,9 +76,7 @@ export function SlotPicker({
           <SkeletonList count={5} itemClassName="h-[52px] rounded-2xl" />
         }>
         {slots => (
-          <View
-            aria-busy={picker.isSwitching}
-            className={`gap-4 ${picker.isSwitching ? 'pointer-events-none opacity-40' : ''}`}>
+          <View aria-busy={picker.isSwitching} className="gap-4">
             {isOnline && <ErrorNotice error={error} onRetry={refetch} />}
             {slots.length === 0 ? (
               <NoSlots picker={picker} />
@@ -91,6 +90,7 @@ export function SlotPicker({
                 selectionRef={selectionRef}
               />
             )}
+            {picker.isSwitching && <BusyOverlay />}
           </View>
         )}
       </QueryView>

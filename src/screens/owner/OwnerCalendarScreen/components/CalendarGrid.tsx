@@ -11,6 +11,7 @@ import {parseDayStart} from '../../../../../domain/rules/time';
 import {useBottomPadding} from '../../../../components/Screen/useBottomPadding';
 import {useRefreshControl} from '../../../../components/Screen/useRefreshControl';
 import {useScreenWidth} from '../../../../components/Screen/useScreenWidth';
+import {BusyOverlay} from '../../../../components/State/BusyOverlay';
 import {LAYOUT} from '../../../../constants/theme';
 import {useGridScroll} from '../hooks/useGridScroll';
 import type {CalendarEntry} from '../utils/entries';
@@ -82,7 +83,7 @@ export function CalendarGrid({
           role="group"
           aria-label={formatDay(dayStart)}
           aria-busy={isSwitching}
-          className={`mt-3 flex-row ${isSwitching ? 'pointer-events-none opacity-40' : ''}`}>
+          className="mt-3 flex-row">
           <TimeAxis rows={rows} />
           <NowMarker rows={rows} now={now} />
           <Animated.FlatList
@@ -105,6 +106,7 @@ export function CalendarGrid({
               />
             )}
           />
+          {isSwitching && <BusyOverlay />}
         </View>
       </ScrollView>
     </>

@@ -9,7 +9,7 @@ import {DateStripDay} from './DateStripDay';
 
 /** A day's width plus the gap after it. */
 const DAY_STRIDE = 64;
-const VISIBLE_DAY_COUNT = 7;
+const VISIBLE_DAY_COUNT = 8;
 
 /** Dates are `YYYY-MM-DD`. */
 interface DateStripProps {

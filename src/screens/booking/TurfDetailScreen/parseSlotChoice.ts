@@ -9,7 +9,8 @@ export function parseSlotChoice(
 ): SlotChoice {
   return {
     sport: offeredSports.find(code => code === sport) ?? offeredSports[0] ?? '',
-    date: dateSchema.safeParse(date).data,
-    run: intervalSchema.safeParse({start, end}).data ?? null,
+    // Absent values skip the schemas, because a failed parse is slow.
+    date: date ? dateSchema.safeParse(date).data : undefined,
+    run: start ? (intervalSchema.safeParse({start, end}).data ?? null) : null,
   };
 }

@@ -2,11 +2,8 @@ import {memo, type ReactElement} from 'react';
 import {formatRupees} from '../../../../domain/rules/format';
 import {Chip} from '../../../components/Chip/Chip';
 import {ChipRow} from '../../../components/Chip/ChipRow';
-import {useDeferredItems} from '../../../components/State/useDeferredMount';
 import {joinDetails} from '../../../utils/helpers/joinText';
 import type {SlotPickerState} from '../hooks/useSlotPicker';
-
-const VISIBLE_CHIP_COUNT = 4;
 
 interface PitchChipProps {
   pitchId: string;
@@ -25,13 +22,12 @@ const PitchChip = memo(function PitchChipContent({
 
 export function PitchChips({picker}: {picker: SlotPickerState}): ReactElement {
   const {turf, pitchQuotes, quotedRun} = picker;
-  const mountedQuotes = useDeferredItems(pitchQuotes, VISIBLE_CHIP_COUNT);
   const hasOnePrice = pitchQuotes.every(
     ({amount}) => amount === quotedRun?.amount,
   );
   return (
     <ChipRow>
-      {mountedQuotes.map(({pitchId, amount}) => {
+      {pitchQuotes.map(({pitchId, amount}) => {
         const pitch = turf?.pitches.find(({id}) => id === pitchId);
         const labelParts = [
           pitch?.name,

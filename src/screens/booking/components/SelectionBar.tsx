@@ -7,6 +7,7 @@ import {
 } from '../../../../domain/rules/format';
 import {getDurationMinutes} from '../../../../domain/rules/time';
 import {Button, type ButtonProps} from '../../../components/Button/Button';
+import {Deferred} from '../../../components/State/Deferred';
 import {AppText, COMPACT_FONT_SCALE} from '../../../components/Text/AppText';
 import {formatDuration} from '../../../utils/helpers/formatDuration';
 import type {QuotedRun, SlotPickerState} from '../hooks/useSlotPicker';
@@ -82,7 +83,11 @@ export function SelectionBar({
   const {quotedRun} = picker;
   return (
     <>
-      {picker.pitchQuotes.length > 1 && <PitchChips picker={picker} />}
+      {picker.pitchQuotes.length > 1 && (
+        <Deferred>
+          <PitchChips picker={picker} />
+        </Deferred>
+      )}
       <View className="flex-row items-center gap-2">
         <View aria-live="polite" className="flex-1">
           {quotedRun ? (

@@ -19,6 +19,34 @@ import {AppText} from '../../../../components/Text/AppText';
 import {formatDayTotals} from '../../../../utils/helpers/ownerLabels';
 import {BookingCodeSearch} from '../../components/BookingCodeSearch';
 
+interface TurfOptionsProps {
+  turfs: OwnerTurf[];
+  selectedId: string;
+  onSelect(turfId: string): void;
+}
+
+function TurfOptions({
+  turfs,
+  selectedId,
+  onSelect,
+}: TurfOptionsProps): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <View>
+      {turfs.map(({id, name, status}) => (
+        <ListRow
+          key={id}
+          icon={Flag}
+          title={name}
+          description={t(`calendar.turfStatus.${status}`)}
+          trailing={id === selectedId && <Icon glyph={CheckGlyph} size={20} />}
+          onPress={() => onSelect(id)}
+        />
+      ))}
+    </View>
+  );
+}
+
 interface CalendarHeaderProps {
   turf: OwnerTurf;
   turfs: OwnerTurf[];
@@ -85,21 +113,14 @@ export const CalendarHeader = memo(function CalendarHeaderContent({
         isOpen={isPickerOpen}
         title={t('calendar.header.turfs')}
         onClose={() => setIsPickerOpen(false)}>
-        <View>
-          {turfs.map(({id, name, status}) => (
-            <ListRow
-              key={id}
-              icon={Flag}
-              title={name}
-              description={t(`calendar.turfStatus.${status}`)}
-              trailing={id === turf.id && <Icon glyph={CheckGlyph} size={20} />}
-              onPress={() => {
-                setIsPickerOpen(false);
-                onTurfChange(id);
-              }}
-            />
-          ))}
-        </View>
+        <TurfOptions
+          turfs={turfs}
+          selectedId={turf.id}
+          onSelect={turfId => {
+            setIsPickerOpen(false);
+            onTurfChange(turfId);
+          }}
+        />
       </Sheet>
     </View>
   );

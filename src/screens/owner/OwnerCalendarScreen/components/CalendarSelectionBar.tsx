@@ -10,6 +10,7 @@ import type {PitchRun} from '../../../../../domain/rules/selection';
 import {Button} from '../../../../components/Button/Button';
 import {IconButton} from '../../../../components/Button/IconButton';
 import {CloseGlyph} from '../../../../components/Icon/glyphs';
+import {Deferred} from '../../../../components/State/Deferred';
 import {AppText} from '../../../../components/Text/AppText';
 import {useIsOnline} from '../../../../utils/hooks/useIsOnline';
 import {useCounterDraft} from '../hooks/useCounterDraft';
@@ -82,16 +83,18 @@ export function CalendarSelectionBar({
           onPress={() => setOpenSheet('booking')}
         />
       </View>
-      <NewCounterBookingSheet
-        {...sheetProps}
-        isOpen={openSheet === 'booking'}
-        draft={draft}
-      />
-      <NewBlockSheet
-        {...sheetProps}
-        isOpen={openSheet === 'block'}
-        entries={entries}
-      />
+      <Deferred>
+        <NewCounterBookingSheet
+          {...sheetProps}
+          isOpen={openSheet === 'booking'}
+          draft={draft}
+        />
+        <NewBlockSheet
+          {...sheetProps}
+          isOpen={openSheet === 'block'}
+          entries={entries}
+        />
+      </Deferred>
     </>
   );
 }

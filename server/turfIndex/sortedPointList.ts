@@ -127,11 +127,13 @@ export class SortedPointList<Item extends Coordinates & {rowNumber: number}> {
       if (indexes.length >= itemCount && keys[index] !== keys[index - 1]) {
         break;
       }
+      if (!rows.has(rowNumbers[index]!)) {
+        continue;
+      }
       const lat = lats[index]!;
       const lng = lngs[index]!;
       if (
         isInBounds(lat, lng, bounds) &&
-        rows.has(rowNumbers[index]!) &&
         !(excludedBounds && isInBounds(lat, lng, excludedBounds))
       ) {
         indexes.push(index);

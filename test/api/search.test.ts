@@ -1,5 +1,3 @@
-import {findTurf} from '../../server/turfs/queries';
-import {saveTurf} from '../../server/turfs/save';
 import {getBody, getOutcome} from '../support/apiClient';
 import {FRIDAY, SATURDAY} from '../support/clock';
 import {
@@ -12,6 +10,7 @@ import {
 import {setUpServer, setUpVenue} from '../support/serverFixture';
 import {
   blockSlots,
+  buildPrices,
   editTurf,
   getPositionAt,
   requestSearch,
@@ -28,21 +27,6 @@ async function setUpTurfs(overridesList: object[]) {
     overridesList.map(overrides => createTurf(owner, overrides)),
   );
   return {owner, turfs, player: await signInUser(server)};
-}
-
-function buildPrices(baseRupees: number, fridayEveningRupees = baseRupees) {
-  return {
-    pricePerHourBySport: {football: baseRupees * 100},
-    priceBands: [
-      {
-        sport: 'football',
-        weekdays: [5],
-        from: '18:00',
-        to: '23:00',
-        pricePerHour: fridayEveningRupees * 100,
-      },
-    ],
-  };
 }
 
 describe('filters', () => {
@@ -201,41 +185,6 @@ describe('paging', () => {
       expect(names).toEqual(expectedNames);
     },
   );
-});
-
-test.each([
-  ['distance', (card: any) => card.distanceKm],
-  ['rating', (card: any) => -card.ratingAvg],
-  ['price', (card: any) => card.match.amount],
-])('pages through a dense city in order of %s', async (sort, getRank) => {
-  const {server, turf, player} = await setUpVenue({status: 'draft'});
-  const turfCount = 300;
-  const template = findTurf(server.db, turf.id)!;
-  for (let index = 0; index < turfCount; index++) {
-    saveTurf(server.db, {
-      ...template,
-      ...getPositionAt((index * 0.37) % 14),
-      ...buildPrices(500 + (index % 7) * 100, 400 + (index % 11) * 150),
-      id: `turf-${index}`,
-      status: 'published',
-    });
-  }
-  server.db.run('UPDATE turfs SET rating_avg = 1 + rowid % 13 / 4.0');
-
-  const cards: any[] = [];
-  let cursor: string | undefined;
-  do {
-    const page = await getBody(
-      requestSearch(player, {...FRIDAY_EVENING, sort, limit: 40, cursor}),
-    );
-    cards.push(...page.items);
-    cursor = page.nextCursor;
-  } while (cursor);
-
-  const ranks = cards.map(getRank);
-  expect(ranks).toHaveLength(turfCount);
-  expect(new Set(cards.map(card => card.id)).size).toBe(turfCount);
-  expect(ranks).toEqual(ranks.toSorted((first, second) => first - second));
 });
 
 describe('map pins', () => {

@@ -61,3 +61,21 @@ export function blockSlots(
 export function retireSport({db}: TestServer, code: string) {
   db.run('UPDATE sports SET active = 0 WHERE code = ?', code);
 }
+
+export function buildPrices(
+  baseRupees: number,
+  fridayEveningRupees = baseRupees,
+) {
+  return {
+    pricePerHourBySport: {football: baseRupees * 100},
+    priceBands: [
+      {
+        sport: 'football',
+        weekdays: [5],
+        from: '18:00',
+        to: '23:00',
+        pricePerHour: fridayEveningRupees * 100,
+      },
+    ],
+  };
+}

@@ -10,6 +10,8 @@ import {FROM_LIVE_RESERVATIONS} from '../reservations/queries';
 /** A booking ends less than this long after the midnight of its grid day. */
 export const MAX_GRID_DAY_SPAN_MS = 3 * DAY_MS;
 
+const RESERVES_TIME = `(b.status IN ('confirmed', 'completed') OR b.status = 'held' AND b.hold_expires_at > :now)`;
+
 /** Live holds and confirmed or completed bookings that overlap the interval, in start order. */
 export function listOverlappingBookings(
   db: Database,
@@ -17,10 +19,12 @@ export function listOverlappingBookings(
   {start, end}: Interval,
   now: number,
 ): BookingRecord[] {
+  // The subquery only narrows the scan, because a block can have the same id as an unrelated booking.
   return selectBookings(
     db,
     `${SELECT_BOOKINGS}
      WHERE b.id IN (SELECT source_id ${FROM_LIVE_RESERVATIONS})
+       AND +b.turf_id = :turfId AND b.start_at < :end AND b.end_at > :start AND ${RESERVES_TIME}
      ORDER BY b.start_at, pitches.sort_index`,
     {turfId, start, end, now},
   );

@@ -34,6 +34,7 @@ CREATE TABLE bookings (
   CHECK (payout_id IS NULL OR status = 'completed')
 ) STRICT;
 -- A hold rewrites one random page of each of these two indexes, so every other index is partial.
+-- confirmed_at lets the limit on unpaid holds skip a player's paid bookings without reading them.
 CREATE INDEX bookings_by_player ON bookings (player_id, start_at, confirmed_at);
 CREATE UNIQUE INDEX bookings_by_turf ON bookings (turf_id, code);
 CREATE INDEX bookings_to_expire ON bookings (hold_expires_at) WHERE status = 'held';

@@ -6,7 +6,7 @@ CREATE TABLE reservations (
   start_at INTEGER NOT NULL,
   pitch_id TEXT NOT NULL,
   end_at INTEGER NOT NULL,
-  -- The id of the booking, move or block.
+  -- The id of the booking, move or block. A client chooses a booking's id, so it can equal a block's.
   source_id TEXT NOT NULL,
   -- Set for holds only.
   expires_at INTEGER,
@@ -48,8 +48,10 @@ END;
 
 CREATE TRIGGER bookings_release_on_update
 BEFORE UPDATE OF id, turf_id, pitch_id, start_at, end_at, status, hold_expires_at ON bookings
+WHEN OLD.status IN ('held', 'confirmed', 'completed')
 BEGIN
-  DELETE FROM reservations WHERE turf_id = OLD.turf_id AND start_at = OLD.start_at AND source_id = OLD.id;
+  DELETE FROM reservations
+  WHERE turf_id = OLD.turf_id AND start_at = OLD.start_at AND pitch_id = OLD.pitch_id AND source_id = OLD.id;
   -- A pending move reserves only the time that the booking does not, so it cannot outlive a change.
   UPDATE booking_moves SET status = 'void' WHERE booking_id = OLD.id AND status = 'pending';
 END;
@@ -115,12 +117,16 @@ END;
 CREATE TRIGGER blocks_reserve_on_update
 AFTER UPDATE OF id, turf_id, pitch_id, start_at, end_at, cancelled_at ON blocks
 BEGIN
-  DELETE FROM reservations WHERE turf_id = OLD.turf_id AND start_at = OLD.start_at AND source_id = OLD.id;
+  DELETE FROM reservations
+  WHERE turf_id = OLD.turf_id AND start_at = OLD.start_at AND pitch_id = coalesce(OLD.pitch_id, pitch_id)
+    AND source_id = OLD.id AND OLD.cancelled_at IS NULL;
   INSERT INTO reservations SELECT * FROM block_reservations WHERE source_id = NEW.id AND start_at = NEW.start_at;
 END;
 
 CREATE TRIGGER blocks_release_on_delete AFTER DELETE ON blocks BEGIN
-  DELETE FROM reservations WHERE turf_id = OLD.turf_id AND start_at = OLD.start_at AND source_id = OLD.id;
+  DELETE FROM reservations
+  WHERE turf_id = OLD.turf_id AND start_at = OLD.start_at AND pitch_id = coalesce(OLD.pitch_id, pitch_id)
+    AND source_id = OLD.id AND OLD.cancelled_at IS NULL;
 END;
 
 -- A block of every pitch also covers a pitch that is added later.

@@ -5,11 +5,11 @@ import type {IndexedTurf} from './indexedTurf';
 
 const SAMPLE_PERIOD_MS = 30 * MINUTE_MS;
 
-/** Sample `n` is the instant `n * SAMPLE_PERIOD_MS`. */
+/** The samples that overlap the interval. Sample `n` is the minute that starts at `n * SAMPLE_PERIOD_MS`. */
 function listSamples({start, end}: Interval): number[] {
   const samples: number[] = [];
   for (
-    let sample = Math.ceil(start / SAMPLE_PERIOD_MS);
+    let sample = Math.floor((start - MINUTE_MS) / SAMPLE_PERIOD_MS) + 1;
     sample * SAMPLE_PERIOD_MS < end;
     sample++
   ) {
@@ -29,17 +29,16 @@ export class FullyBookedIndex {
   /** Ignores holds, because they expire without a write. */
   addTurf(entry: IndexedTurf, reservations: Reservation[], now: number): void {
     this.deletePastSamples(now);
-    const {pitches} = entry.turf;
-    const bookedPitchCounts = new Map<number, number>();
+    const pitchIdsBySample = new Map<number, Set<string>>();
     const fullSamples: number[] = [];
-    for (const reservation of reservations) {
-      if (reservation.status === 'booked') {
-        for (const sample of listSamples(reservation)) {
-          const pitchCount = (bookedPitchCounts.get(sample) ?? 0) + 1;
-          bookedPitchCounts.set(sample, pitchCount);
-          if (pitchCount === pitches.length) {
-            fullSamples.push(sample);
-          }
+    for (const reservation of reservations.filter(
+      ({status}) => status === 'booked',
+    )) {
+      for (const sample of listSamples(reservation)) {
+        const pitchIds = pitchIdsBySample.get(sample) ?? new Set();
+        pitchIdsBySample.set(sample, pitchIds.add(reservation.pitchId));
+        if (pitchIds.size === entry.turf.pitches.length) {
+          fullSamples.push(sample);
         }
       }
     }

@@ -1,4 +1,4 @@
-import {parseInterval} from '../../domain/rules/time';
+import {SECOND_MS, parseInterval, toIso} from '../../domain/rules/time';
 import {createHold} from '../../server/bookings/hold';
 import {getDataPaths} from '../../server/dataDirectory';
 import {openDatabase} from '../../server/db/database';
@@ -118,3 +118,37 @@ test.each(['18:00', '20:00'])(
     expect(await searchTurfs(player, {date: FRIDAY, start})).toHaveLength(1);
   },
 );
+
+describe('a block that starts within a minute', () => {
+  const blockStart = toIso(Date.parse(EVENING.start) + 30 * SECOND_MS);
+
+  test('stops hiding the turf when it is deleted', async () => {
+    const {owner, turf, player} = await setUpVenue();
+    const block = await blockSlots(owner, turf, {
+      ...EVENING,
+      start: blockStart,
+    });
+    expect(await searchTurfs(player, EVENING_SEARCH)).toEqual([]);
+
+    await owner.delete(`/owner/blocks/${block.id}`);
+
+    expect(await searchTurfs(player, EVENING_SEARCH)).toHaveLength(1);
+  });
+
+  test('does not count as a second pitch beside the block before it', async () => {
+    const {owner, turf, player} = await setUpVenue(TWO_PITCHES);
+    await blockSlots(owner, turf, {
+      ...EVENING,
+      end: blockStart,
+      pitchId: 'north',
+    });
+    await blockSlots(owner, turf, {
+      ...EVENING,
+      start: blockStart,
+      pitchId: 'north',
+    });
+    await searchTurfs(player, EVENING_SEARCH);
+
+    expect(await searchTurfs(player, EVENING_SEARCH)).toHaveLength(1);
+  });
+});

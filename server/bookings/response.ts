@@ -71,7 +71,7 @@ function getReview({db}: ServerContext, bookingId: string): Booking['review'] {
 }
 
 /** The fields that both the player and the turf's owner see. */
-export function toGameFields(booking: NewHold): GameFields {
+export function toGameFields(booking: NewHold | BookingRecord): GameFields {
   return {
     id: booking.id,
     code: booking.code,
@@ -86,7 +86,7 @@ export function toGameFields(booking: NewHold): GameFields {
 }
 
 /** The fields that a booking has from the moment that it is held. */
-function toHeldFields(hold: NewHold): HeldFields {
+function toHeldFields(hold: NewHold | BookingRecord): HeldFields {
   return {
     playerId: hold.playerId,
     holdExpiresAt: toIso(hold.holdExpiresAt),

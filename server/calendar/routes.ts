@@ -17,11 +17,10 @@ import {getOwnedTurf} from '../turfs/access';
 import {buildCalendar} from './calendar';
 
 export const ownerCalendarHandlers: Handlers<typeof ownerCalendarRoutes> = {
-  getCalendar: (context, {caller, params, query}) =>
-    context.db.read(() => {
-      const turf = getOwnedTurf(context.db, caller.id, params.id);
-      return buildCalendar(context, turf, query.date);
-    }),
+  getCalendar(context, {caller, params, query}) {
+    const turf = getOwnedTurf(context.db, caller.id, params.id);
+    return buildCalendar(context, turf, query.date);
+  },
 
   findOwnerBookings({db, clock}, {caller, query}) {
     const bookings = listOwnerBookingsByCode(db, {

@@ -48,12 +48,14 @@ export function createApiRouter(
   );
 
   for (const [name, route] of Object.entries(routes) as [RouteName, Route][]) {
+    // The health check goes through the writer, so that it answers only while both threads do.
+    const isRead = route.method === 'get' && name !== 'getHealth';
     router[route.method](
       route.path,
       guardsByAccess[route.access],
       listBodyParsers(context, route),
       createResponder(route, request =>
-        route.method === 'get'
+        isRead
           ? context.db.read(() => runHandler(context, name, request))
           : writer.runHandler(name, request),
       ),

@@ -12,7 +12,10 @@ function getJsonBody(request: Request): unknown {
   if (request.body !== undefined) {
     return request.body;
   }
-  if (getDeclaredBodyBytes(request) > 0 || request.is('json')) {
+  if (
+    getDeclaredBodyBytes(request) > 0 ||
+    request.headers['transfer-encoding']
+  ) {
     throw new ApiError(
       'invalid_request',
       'The body was not read; its Content-Type must be application/json',

@@ -32,5 +32,7 @@ export const ownerReportHandlers: Handlers<typeof ownerReportRoutes> = {
   },
 
   exportPayouts: ({db, clock}, {caller, query}) =>
-    Readable.from(iteratePayoutsCsv(db, buildPayoutFilter(caller.id, query, clock.now()))),
+    Readable.from(
+      iteratePayoutsCsv(db, buildPayoutFilter(caller.id, query, clock.now())),
+    ),
 };

@@ -1,3 +1,4 @@
+import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
 import {getCircleBounds} from '../../domain/rules/geo';
 import {DAY_MS, MINUTE_MS} from '../../domain/rules/time';
 import type {RowSet} from '../turfIndex/bitmapIndex';
@@ -32,15 +33,20 @@ async function hasMatch(
   areaRows: RowSet,
 ): Promise<boolean> {
   const rows = selectCandidateRows(filter).intersection(areaRows);
+  if (rows.isEmpty()) {
+    return false;
+  }
   let isMatchFound = false;
-  if (!rows.isEmpty()) {
-    await visitItemsInBatches(
-      iterateCandidatesByDistance(filter.index, rows, circle),
-      ({entry}) => {
-        isMatchFound = findOffer(filter, entry) !== undefined;
-        return !isMatchFound;
-      },
-    );
+  await visitItemsInBatches(
+    iterateCandidatesByDistance(filter.index, rows, circle),
+    ({entry}) => {
+      isMatchFound = findOffer(filter, entry) !== undefined;
+      return !isMatchFound;
+    },
+  );
+  if (!isMatchFound) {
+    // Hundreds of such scans can follow each other, each too short to pause by itself.
+    await yieldToEventLoop();
   }
   return isMatchFound;
 }

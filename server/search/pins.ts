@@ -29,7 +29,10 @@ function serialisePins(filter: TurfFilter, entries: IndexedTurf[]): string[] {
   return pins;
 }
 
-/** One page of every pin in `bounds`, in chunks, because a city has thousands. */
+/**
+ * One page of every pin in `bounds`, in chunks, because a city has thousands. It runs after the handler has
+ * returned, so it sees the index as of the request or later.
+ */
 export async function* iteratePinPageJson(
   filter: TurfFilter,
   bounds: Bounds,

@@ -3,7 +3,6 @@ import type {MessagePort, Worker} from 'node:worker_threads';
 import {createBirpc, type BirpcReturn} from 'birpc';
 import type {RouteName} from '../../domain/api/routes';
 import type {ApiError} from '../http/apiError';
-import type {ResponseBody} from '../http/handler';
 import type {JobRunner} from '../jobs/runner';
 
 /** Small, so that the other thread can start while this one is still in its turn. */
@@ -13,7 +12,7 @@ type Port = MessagePort | Worker;
 
 /** An error travels as plain data, because cloning an `Error` drops its own fields. */
 export type HandlerOutcome =
-  | {body: ResponseBody}
+  | {body: string}
   | {error: Pick<ApiError, 'code' | 'message' | 'details' | 'stack'>};
 
 export interface WriterThreadFunctions extends JobRunner {

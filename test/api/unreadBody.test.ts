@@ -1,12 +1,15 @@
 import {setUpBooking} from '../support/bookingFixture';
 import {reloadBooking} from '../support/serverActions';
 
+const RELEASE_BODY = '{"onlyIfHeld":true}';
+
 type BookingFixture = Awaited<ReturnType<typeof setUpBooking>>;
 
 /** Without its body, this request would cancel the confirmed booking. */
 async function releaseIfHeld(
   {server, player, booking}: BookingFixture,
   contentType: string,
+  body: RequestInit['body'] = RELEASE_BODY,
 ) {
   return fetch(`${server.url}/bookings/${booking.id}/cancel`, {
     method: 'POST',
@@ -14,12 +17,25 @@ async function releaseIfHeld(
       Authorization: `Bearer ${await player.getAccessToken()}`,
       'Content-Type': contentType,
     },
-    body: '{"onlyIfHeld":true}',
+    body,
+    duplex: 'half',
   });
 }
 
 test('a body of another content type is rejected instead of ignored', async () => {
   const response = await releaseIfHeld(await setUpBooking(), 'text/plain');
+
+  expect(response.status).toBe(400);
+});
+
+test('a chunked body of another content type is rejected too', async () => {
+  const chunks = new Blob([RELEASE_BODY]).stream();
+
+  const response = await releaseIfHeld(
+    await setUpBooking(),
+    'text/plain',
+    chunks,
+  );
 
   expect(response.status).toBe(400);
 });

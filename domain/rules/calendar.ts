@@ -55,7 +55,7 @@ export function buildCalendarRows(
   const rows: CalendarRow[] = [];
   for (let start = firstStart; start < span.end; start += slotMs) {
     const row = {start, end: start + slotMs};
-    rows.push({...row, isOpen: grid !== null && isOverlapping(row, grid)});
+    rows.push({isOpen: grid !== null && isOverlapping(row, grid), ...row});
   }
   return rows;
 }

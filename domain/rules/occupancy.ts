@@ -44,7 +44,7 @@ export function calculateOccupancy(
       turfs.flatMap(({openingHours, pitches}) => {
         const open = getOpenMinutes(openingHours, weekday);
         return open
-          ? [{...open, occurrenceCount: pitches.length * weekCount}]
+          ? [{occurrenceCount: pitches.length * weekCount, ...open}]
           : [];
       }),
     );

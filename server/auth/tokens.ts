@@ -1,5 +1,5 @@
 import {createSigner, createVerifier} from 'fast-jwt';
-import {LRUMap} from 'mnemonist';
+import LRUMap from 'mnemonist/lru-map';
 import type {Tokens} from '../../domain/api/auth';
 import {MINUTE_MS, SECOND_MS} from '../../domain/rules/time';
 import {calculateHmac, isEqualInConstantTime} from './hmac';

@@ -93,9 +93,9 @@ export function buildCalendar(
       ...holds,
       ...blocks,
     ]),
-    rows: rows.map(row => ({...toIsoRange(row), isOpen: row.isOpen})),
+    rows: rows.map(row => ({isOpen: row.isOpen, ...toIsoRange(row)})),
     bookings: bookings.map(booking => toOwnerBookingResponse(db, booking)),
-    holds: holds.map(hold => ({...toIsoRange(hold), pitchId: hold.pitchId})),
+    holds: holds.map(hold => ({pitchId: hold.pitchId, ...toIsoRange(hold)})),
     blocks: blocks.map(toBlockResponse),
     closedCounterBookings: dayBlocks
       .filter(block => block.cancelledAt !== null)

@@ -35,6 +35,8 @@ export function openDatabase(filename: string): Database {
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
+  // 8 MB, half the default. A commit by another connection empties it, and one that splits a page can scan it.
+  connection.pragma('cache_size = -8000');
   // Each write's savepoint journal would otherwise spill to a temporary file.
   connection.pragma('temp_store = MEMORY');
   // Erased personal data must not remain in free pages.

@@ -26,6 +26,11 @@ export function createSocketServer(
     maxHttpBufferSize: MAX_MESSAGE_BYTES,
   });
 
+  // Socket.IO otherwise keeps each connection's handshake request in memory.
+  socketServer.engine.on('connection', connection => {
+    connection.request = null;
+  });
+
   socketServer.use((socket, next) => {
     try {
       socket.data = authenticateCaller(context, socket.handshake.auth.token);

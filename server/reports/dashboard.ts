@@ -2,7 +2,7 @@ import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
 import type {Dashboard} from '../../domain/api/ownerReports';
 import {calculateOccupancy} from '../../domain/rules/occupancy';
 import {getGridDayStart} from '../../domain/rules/slots';
-import {DAY_MS, getDayStart, toIstDate} from '../../domain/rules/time';
+import {DAY_MS, WEEK_MS, getDayStart, toIstDate} from '../../domain/rules/time';
 import {isActiveCounterBooking, listDayBlocks} from '../blocks/queries';
 import {toBlockResponse} from '../blocks/response';
 import type {ServerContext} from '../context';
@@ -95,26 +95,44 @@ function listTakings(
   });
 }
 
+/** Yields after each item, so that an owner with many turfs does not delay other requests. */
+async function mapWithYields<Item, Result>(
+  items: Item[],
+  mapItem: (item: Item) => Result,
+): Promise<Result[]> {
+  const results: Result[] = [];
+  for (const item of items) {
+    results.push(mapItem(item));
+    await yieldToEventLoop();
+  }
+  return results;
+}
+
 /** An unpublished turf counts only if it had sales, so that an unused draft does not lower the ratios. */
-function listOccupancy(
+async function listOccupancy(
   db: Database,
-  scope: DashboardScope,
+  {ownerId, now}: DashboardScope,
   turfs: TurfRecord[],
-): Dashboard['occupancy'] {
-  const filter = buildRecentFilter(scope, OCCUPANCY_WEEK_COUNT * 7);
+): Promise<Dashboard['occupancy']> {
+  const weekFilters = Array.from(
+    {length: OCCUPANCY_WEEK_COUNT},
+    (_, weekIndex) =>
+      buildRecentFilter({ownerId, now: now - weekIndex * WEEK_MS}, 7),
+  );
+  const bookedTimesByWeek = await mapWithYields(weekFilters, weekFilter => [
+    ...listBookedTimes(db, 'online', weekFilter),
+    ...listBookedTimes(db, 'counter', weekFilter),
+  ]);
+  const filter = buildRecentFilter({ownerId, now}, OCCUPANCY_WEEK_COUNT * 7);
   return calculateOccupancy(
     turfs.filter(
       turf => turf.status === 'published' || hasSales(db, turf.id, filter),
     ),
-    [
-      ...listBookedTimes(db, 'online', filter),
-      ...listBookedTimes(db, 'counter', filter),
-    ],
+    bookedTimesByWeek.flat(),
     OCCUPANCY_WEEK_COUNT,
   );
 }
 
-/** Yields between the costly sections, so that an owner with many turfs does not delay other requests. */
 export async function buildDashboard(
   context: ServerContext,
   ownerId: string,
@@ -122,18 +140,18 @@ export async function buildDashboard(
   const {db, clock} = context;
   const scope = {ownerId, now: clock.now()};
   const turfs = listOwnedTurfs(db, ownerId);
-  const takings = listTakings(db, scope);
-  await yieldToEventLoop();
-  const occupancy = listOccupancy(db, scope, turfs);
-  await yieldToEventLoop();
+  const occupancy = await listOccupancy(db, scope, turfs);
+  const turfSummaries = await mapWithYields(turfs, turf =>
+    db.read(() => summariseTurf(context, turf, scope.now)),
+  );
   return db.read(() => ({
-    turfs: turfs.map(turf => summariseTurf(context, turf, scope.now)),
+    turfs: turfSummaries,
     upcoming: {
       online: sumUpcomingSales(db, 'online', scope),
       counter: sumUpcomingSales(db, 'counter', scope),
     },
     toCollect: summariseUnpaidBalances(db, turfs, scope.now),
-    takings,
+    takings: listTakings(db, scope),
     occupancy,
   }));
 }

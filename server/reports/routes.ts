@@ -1,4 +1,5 @@
 import {Readable} from 'node:stream';
+import {Mutex} from 'async-mutex';
 import type {ownerReportRoutes} from '../../domain/api/ownerReports';
 import {parseDayStart} from '../../domain/rules/time';
 import {createFieldsError} from '../http/apiError';
@@ -8,6 +9,9 @@ import {getPayoutPage} from '../payouts/lines';
 import type {PayoutFilter} from '../payouts/queries';
 import {calculatePayoutTotals} from '../payouts/totals';
 import {buildDashboard} from './dashboard';
+
+/** One dashboard is built at a time, so that a burst of them neither lengthens an event-loop turn nor fills the heap. */
+const dashboardMutex = new Mutex();
 
 function buildPayoutFilter(
   ownerId: string,
@@ -23,7 +27,8 @@ function buildPayoutFilter(
 }
 
 export const ownerReportHandlers: Handlers<typeof ownerReportRoutes> = {
-  getDashboard: (context, {caller}) => buildDashboard(context, caller.id),
+  getDashboard: (context, {caller}) =>
+    dashboardMutex.runExclusive(() => buildDashboard(context, caller.id)),
 
   listPayouts({db, clock}, {caller, query}) {
     const filter = buildPayoutFilter(caller.id, query, clock.now());

@@ -1,8 +1,7 @@
 import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
 import type {TurfPin} from '../../domain/api/search';
 import type {Bounds} from '../../domain/rules/geo';
-import type {IndexedTurf} from '../turfIndex/indexedTurf';
-import type {PublishedTurf} from '../turfs/publishedTurf';
+import type {IndexedTurf, ListedTurf} from '../turfIndex/indexedTurf';
 import {findOffer, selectCandidateRows, type TurfFilter} from './filters';
 import {serialiseOpenObject} from './response';
 import {VISITS_PER_BATCH} from './scans';
@@ -12,7 +11,7 @@ function toPinFields({
   name,
   lat,
   lng,
-}: PublishedTurf): Omit<TurfPin, 'amount'> {
+}: ListedTurf): Omit<TurfPin, 'amount'> {
   return {id, name, lat, lng};
 }
 

@@ -1,15 +1,24 @@
+import type {TurfSchedule} from '../../domain/rules/schedule';
 import type {Database} from '../db/database';
 import {findPublishedTurf, type PublishedTurf} from '../turfs/publishedTurf';
+import type {CardFields} from '../turfs/response';
 import type {TurfChange} from './revisionQueries';
 import {buildSearchText} from './searchText';
 import type {ReservationSnapshot} from './snapshot';
+
+/** The fields of a published turf that search and the slot grid read. */
+export type ListedTurf = CardFields &
+  TurfSchedule &
+  Pick<PublishedTurf, 'ownerId'>;
+
+type Interner = <Value>(value: Value) => Value;
 
 export interface IndexedTurf {
   lat: number;
   lng: number;
   /** Unique, so it breaks every tie in a sort order. */
   rowNumber: number;
-  turf: PublishedTurf;
+  turf: ListedTurf;
   searchText: string;
   /** Maintained by `getAvailabilityIndex`. */
   reservations: ReservationSnapshot | undefined;
@@ -20,7 +29,7 @@ export interface IndexedTurf {
 }
 
 /** Returns a function that maps equal JSON values to one object. Many turfs share hours and bands. */
-function createInterner(): <Value>(value: Value) => Value {
+function createInterner(): Interner {
   const valueByJson = new Map();
   return value => {
     const json = JSON.stringify(value);
@@ -28,6 +37,29 @@ function createInterner(): <Value>(value: Value) => Value {
       valueByJson.set(json, value);
     }
     return valueByJson.get(json);
+  };
+}
+
+function toListedTurf(turf: PublishedTurf, internValue: Interner): ListedTurf {
+  return {
+    id: turf.id,
+    ownerId: turf.ownerId,
+    sports: internValue(turf.sports),
+    // A copy has no spare capacity.
+    pitches: [...turf.pitches],
+    openingHours: internValue(turf.openingHours),
+    slotMinutes: turf.slotMinutes,
+    pricePerHourBySport: turf.pricePerHourBySport,
+    priceBands: turf.priceBands.map(internValue),
+    facilities: internValue(turf.facilities),
+    name: turf.name,
+    address: turf.address,
+    city: turf.city,
+    lat: turf.lat,
+    lng: turf.lng,
+    coverPhotoId: turf.photoIds[0],
+    ratingAvg: turf.ratingAvg,
+    ratingCount: turf.ratingCount,
   };
 }
 
@@ -46,13 +78,7 @@ export function loadEntries(
       lat: turf.lat,
       lng: turf.lng,
       rowNumber,
-      turf: {
-        ...turf,
-        sports: internValue(turf.sports),
-        facilities: internValue(turf.facilities),
-        openingHours: internValue(turf.openingHours),
-        priceBands: turf.priceBands.map(internValue),
-      },
+      turf: toListedTurf(turf, internValue),
       searchText: buildSearchText(`${turf.name} ${turf.address} ${turf.city}`),
       reservations: undefined,
       cardJson: undefined,

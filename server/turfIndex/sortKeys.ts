@@ -1,11 +1,11 @@
 import {getBasePrice} from '../../domain/rules/price';
-import type {PublishedTurf} from '../turfs/publishedTurf';
+import type {ListedTurf} from './indexedTurf';
 
 const MAX_RATING_HUNDREDTHS = 500;
 const MAX_RATING_COUNT = 1e9;
 
 /** A non-negative integer that is lower for a higher average, and then for more ratings. */
-export function getRatingRank({ratingAvg, ratingCount}: PublishedTurf): number {
+export function getRatingRank({ratingAvg, ratingCount}: ListedTurf): number {
   return (
     (MAX_RATING_HUNDREDTHS + 1 - Math.round(ratingAvg * 100)) *
       MAX_RATING_COUNT -
@@ -14,10 +14,7 @@ export function getRatingRank({ratingAvg, ratingCount}: PublishedTurf): number {
 }
 
 /** The lowest price of `sport` at any time. Without `sport`, the lowest among the turf's sports. */
-export function getLowestHourlyPrice(
-  turf: PublishedTurf,
-  sport?: string,
-): number {
+export function getLowestHourlyPrice(turf: ListedTurf, sport?: string): number {
   let lowestPrice = getBasePrice(turf, sport);
   for (const band of turf.priceBands) {
     if (!sport || band.sport === sport) {

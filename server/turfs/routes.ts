@@ -10,7 +10,8 @@ import {
   listEntryReservations,
 } from '../turfIndex/availabilityIndex';
 import {listActiveSports} from '../sports/queries';
-import {getIndexedTurf, getTurfIndex} from '../turfIndex/turfIndex';
+import {getIndexedTurf} from '../turfIndex/turfIndex';
+import {getPublishedTurf} from './access';
 import {toTurfResponse} from './response';
 
 type TurfRoutes = Omit<typeof turfRoutes, 'listFreeTimes'> &
@@ -20,7 +21,7 @@ export const turfHandlers: Handlers<TurfRoutes> = {
   listSports: ({db}, {query}) => slicePage(listActiveSports(db), query),
 
   getTurf({db, publicUrl}, {params}) {
-    const {turf} = getIndexedTurf(getTurfIndex(db), params.id);
+    const turf = getPublishedTurf(db, params.id);
     return {...toTurfResponse(publicUrl, turf), lat: turf.lat, lng: turf.lng};
   },
 

@@ -10,6 +10,9 @@ import {
 } from './rpc';
 import type {Writer} from './writer';
 
+/** A quarter of the default, because the thread holds only the writes in progress. */
+const YOUNG_GENERATION_MB = 12;
+
 interface WriterThread extends Writer {
   /** Call it after the last request and job step have finished. */
   close(): Promise<void>;
@@ -25,6 +28,7 @@ export function startWriterThread(
 ): WriterThread {
   const worker = new Worker(path.join(__dirname, 'writerWorker.js'), {
     workerData: settings,
+    resourceLimits: {maxYoungGenerationSizeMb: YOUNG_GENERATION_MB},
   });
   const commitListeners: (() => void)[] = [];
   const thread = connectRpc<WriterThreadFunctions, MainThreadFunctions>(

@@ -16,8 +16,6 @@ import {createWriter} from './writer';
 const context = createContext(workerData, {
   write: line => mainThread.writeLogLine.asEvent(line),
 });
-// 8 MB, half the default: a commit that splits a page can scan the whole page cache.
-context.db.connection.pragma('cache_size = -8000');
 const writer = createWriter(context);
 const stopCheckpointer = startCheckpointer(context);
 

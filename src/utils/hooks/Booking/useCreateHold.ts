@@ -4,7 +4,7 @@ import {
   type UseMutationResult,
 } from '@tanstack/react-query';
 import {useRef} from 'react';
-import {v4 as createUuid} from 'uuid';
+import {v7 as createTimeOrderedUuid} from 'uuid';
 import type {Booking} from '../../../../domain/api/bookings';
 import type {RunRequest} from '../../../../domain/rules/availability';
 import {toIsoRange} from '../../../../domain/rules/time';
@@ -24,7 +24,7 @@ export function useCreateHold(
     // The key omits `pitchId`: a lost hold takes its pitch, and the grid then offers another.
     const key = hashKey([sport, start, end]);
     if (pendingRequestRef.current?.key !== key) {
-      pendingRequestRef.current = {key, id: createUuid()};
+      pendingRequestRef.current = {key, id: createTimeOrderedUuid()};
     }
     const {id} = pendingRequestRef.current;
     const booking = await bookingService.createHold({

@@ -40,7 +40,7 @@ export interface GridSlot extends Interval {
   price?: number;
 }
 
-export function getLastBookableDayStart(now: number): number {
+function getLastBookableDayStart(now: number): number {
   return getDayStart(now) + LIMITS.maxDaysAhead * DAY_MS;
 }
 

@@ -14,7 +14,7 @@ export interface Caller {
 }
 
 /** The body of a route with a `bodyFormat`. For `multipart`, `bytes` is the uploaded file. */
-export interface RawBody {
+interface RawBody {
   bytes: Uint8Array;
   headers: IncomingHttpHeaders;
 }

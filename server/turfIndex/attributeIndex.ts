@@ -16,7 +16,7 @@ const MAX_PREFIX_LENGTH = 4;
 const PREFIX_BUCKET_COUNT = 2048;
 
 /** What a turf must have in order to match a search. */
-export interface RequiredAttributes {
+interface RequiredAttributes {
   sports: string[];
   facilities: string[];
   wordPrefixes: string[];

@@ -13,7 +13,7 @@ export interface Point<Item> extends Coordinates {
 }
 
 /** The items that a scan returns. */
-export interface ScanFilter {
+interface ScanFilter {
   rows: RowSet;
   bounds: Bounds;
   excludedBounds?: Bounds;

@@ -1,4 +1,5 @@
 import type Sqlite from 'better-sqlite3';
+import {createBatchQueue} from '../batchQueue';
 
 export interface WriteQueue {
   /** Runs the synchronous `operation` atomically, and settles once its changes are durable. */
@@ -14,7 +15,6 @@ interface PendingWrite {
 
 /** Group commit: the writes of one event-loop turn share a transaction, each in its own savepoint. */
 export function createWriteQueue(connection: Sqlite.Database): WriteQueue {
-  const pendingWrites: PendingWrite[] = [];
   const commitListeners: (() => void)[] = [];
   const runAtomically = connection.transaction((operation: () => unknown) =>
     operation(),
@@ -42,8 +42,7 @@ export function createWriteQueue(connection: Sqlite.Database): WriteQueue {
     batch.map(runInSavepoint),
   );
 
-  function commitPendingWrites(): void {
-    const batch = pendingWrites.splice(0);
+  function commitBatch(batch: PendingWrite[]): void {
     try {
       runBatch.immediate(batch).forEach(settleWrite => settleWrite());
     } catch (error) {
@@ -53,13 +52,12 @@ export function createWriteQueue(connection: Sqlite.Database): WriteQueue {
     commitListeners.forEach(listener => listener());
   }
 
+  const enqueueWrite = createBatchQueue(commitBatch);
+
   return {
     write: <Result>(operation: () => Result) =>
       new Promise<Result>((resolve, reject) => {
-        if (pendingWrites.length === 0) {
-          setImmediate(commitPendingWrites);
-        }
-        pendingWrites.push({operation, resolve, reject});
+        enqueueWrite({operation, resolve, reject});
       }),
     onCommit: listener => {
       commitListeners.push(listener);

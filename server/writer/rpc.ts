@@ -2,13 +2,12 @@
 import type {MessagePort, Worker} from 'node:worker_threads';
 import {createBirpc, type BirpcReturn} from 'birpc';
 import type {RouteName} from '../../domain/api/routes';
+import {createBatchQueue} from '../batchQueue';
 import type {ApiError} from '../http/apiError';
 import type {JobRunner} from '../jobs/runner';
 
 /** Small, so that the other thread can start while this one is still in its turn. */
 const MAX_BATCH_SIZE = 8;
-
-type Port = MessagePort | Worker;
 
 /** An error travels as plain data, because cloning an `Error` drops its own fields. */
 export type HandlerOutcome =
@@ -25,30 +24,15 @@ export interface MainThreadFunctions {
   writeLogLine(line: string): void;
 }
 
-/** Returns a function that queues a message, and posts the queue as one array when it is full or the event-loop turn ends. */
-function createBatchPoster(port: Port): (message: unknown) => void {
-  const messages: unknown[] = [];
-  function postMessages(): void {
-    if (messages.length > 0) {
-      port.postMessage(messages.splice(0));
-    }
-  }
-  return message => {
-    messages.push(message);
-    if (messages.length === 1) {
-      setImmediate(postMessages);
-    } else if (messages.length === MAX_BATCH_SIZE) {
-      postMessages();
-    }
-  };
-}
-
 export function connectRpc<Remote extends object, Local extends object>(
-  port: Port,
+  port: MessagePort | Worker,
   localFunctions: Local,
 ): BirpcReturn<Remote, Local> {
   return createBirpc<Remote, Local>(localFunctions, {
-    post: createBatchPoster(port),
+    post: createBatchQueue(
+      messages => port.postMessage(messages),
+      MAX_BATCH_SIZE,
+    ),
     on(handleMessage) {
       port.on('message', (messages: unknown[]) =>
         messages.forEach(message => handleMessage(message)),

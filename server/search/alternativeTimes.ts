@@ -20,11 +20,7 @@ function selectAreaRows(filter: TurfFilter, circle: Circle): RowSet {
     start: undefined,
   });
   const bounds = getCircleBounds(circle, circle.radiusKm);
-  return filter.index.byLatitude.selectRowsInKeyRange(
-    {rows, bounds},
-    bounds.south,
-    bounds.north,
-  );
+  return filter.index.byLatitude.selectRows({rows, bounds});
 }
 
 async function hasMatch(

@@ -36,11 +36,10 @@ export async function* iteratePinPageJson(
   filter: TurfFilter,
   bounds: Bounds,
 ): AsyncGenerator<string> {
-  const entries = filter.index.byLatitude.listItemsInKeyRange(
-    {rows: selectCandidateRows(filter), bounds},
-    bounds.south,
-    bounds.north,
-  );
+  const entries = filter.index.byLatitude.listEntries({
+    rows: selectCandidateRows(filter),
+    bounds,
+  });
   let separator = '';
   yield '{"items":[';
   for (let index = 0; index < entries.length; index += VISITS_PER_BATCH) {

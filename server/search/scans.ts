@@ -54,11 +54,11 @@ export function* iterateCandidatesByDistance(
   while (innerKm < circle.radiusKm) {
     const outerKm = Math.min(innerKm + widthKm, circle.radiusKm);
     const bounds = getCircleBounds(circle, outerKm);
-    const newPoints = index.byLatitude.listPointsInKeyRange(
-      {rows, bounds, excludedBounds: scannedBounds},
-      bounds.south,
-      bounds.north,
-    );
+    const newPoints = index.byLatitude.listPoints({
+      rows,
+      bounds,
+      excludedBounds: scannedBounds,
+    });
     candidates = candidates.concat(
       toCandidates(newPoints, circle).filter(
         ({distanceKm}) => distanceKm >= fromKm,

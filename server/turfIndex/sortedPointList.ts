@@ -1,4 +1,3 @@
-import {TypedFastBitSet} from 'typedfastbitset';
 import {
   isInBounds,
   type Bounds,
@@ -13,7 +12,7 @@ export interface Point<Item> extends Coordinates {
 }
 
 /** The items that a scan returns. */
-interface ScanFilter {
+export interface ScanFilter {
   rows: RowSet;
   bounds: Bounds;
   excludedBounds?: Bounds;
@@ -24,11 +23,11 @@ interface ScanFilter {
  * number arrays, so that it skips an item without loading it from memory.
  */
 export class SortedPointList<Item extends Coordinates & {rowNumber: number}> {
-  private readonly items: Item[] = [];
+  protected readonly items: Item[] = [];
   private readonly keys: number[] = [];
   private readonly lats: number[] = [];
   private readonly lngs: number[] = [];
-  private readonly rowNumbers: number[] = [];
+  protected readonly rowNumbers: number[] = [];
 
   constructor(private readonly getKey: (item: Item) => number) {}
 
@@ -61,39 +60,6 @@ export class SortedPointList<Item extends Coordinates & {rowNumber: number}> {
     }
   }
 
-  /** The items with a key from `minKey` to `maxKey`. */
-  listPointsInKeyRange(
-    filter: ScanFilter,
-    minKey: number,
-    maxKey: number,
-  ): Point<Item>[] {
-    return this.toPoints(this.scanKeyRange(filter, minKey, maxKey));
-  }
-
-  /** The same items as `listPointsInKeyRange`, without an object for each. */
-  listItemsInKeyRange(
-    filter: ScanFilter,
-    minKey: number,
-    maxKey: number,
-  ): Item[] {
-    return this.scanKeyRange(filter, minKey, maxKey).map(
-      index => this.items[index]!,
-    );
-  }
-
-  /** The same items as `listPointsInKeyRange`, as a set. */
-  selectRowsInKeyRange(
-    filter: ScanFilter,
-    minKey: number,
-    maxKey: number,
-  ): RowSet {
-    const rows = new TypedFastBitSet();
-    for (const index of this.scanKeyRange(filter, minKey, maxKey)) {
-      rows.add(this.rowNumbers[index]!);
-    }
-    return rows;
-  }
-
   /** The next `itemCount` items with a key above `key`, and any that tie with the last. */
   listBatchAfter(
     filter: ScanFilter,
@@ -106,7 +72,8 @@ export class SortedPointList<Item extends Coordinates & {rowNumber: number}> {
     );
   }
 
-  private scanKeyRange(
+  /** The indexes of the items with a key from `minKey` to `maxKey`. */
+  protected scanKeyRange(
     filter: ScanFilter,
     minKey: number,
     maxKey: number,
@@ -142,7 +109,7 @@ export class SortedPointList<Item extends Coordinates & {rowNumber: number}> {
     return indexes;
   }
 
-  private toPoints(indexes: number[]): Point<Item>[] {
+  protected toPoints(indexes: number[]): Point<Item>[] {
     return indexes.map(index => ({
       item: this.items[index]!,
       key: this.keys[index]!,

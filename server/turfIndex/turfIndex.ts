@@ -4,6 +4,7 @@ import {createNotFoundError} from '../http/apiError';
 import {AttributeIndex} from './attributeIndex';
 import {FullyBookedIndex} from './fullyBookedIndex';
 import {loadEntries, type IndexedTurf} from './indexedTurf';
+import {LatitudeList} from './latitudeList';
 import {PriceIndex} from './priceIndex';
 import {getLastRevision, listTurfChanges} from './revisionQueries';
 import {SortedPointList} from './sortedPointList';
@@ -13,7 +14,7 @@ export interface TurfIndex {
   db: Database;
   revision: number;
   byId: Map<string, IndexedTurf>;
-  byLatitude: SortedPointList<IndexedTurf>;
+  byLatitude: LatitudeList;
   byRatingRank: SortedPointList<IndexedTurf>;
   byLowestHourlyPrice: PriceIndex;
   attributes: AttributeIndex;
@@ -29,7 +30,7 @@ function createEmptyIndex(db: Database): TurfIndex {
     db,
     revision: 0,
     byId: new Map(),
-    byLatitude: new SortedPointList(entry => entry.lat),
+    byLatitude: new LatitudeList(),
     byRatingRank: new SortedPointList(({turf}) => getRatingRank(turf)),
     byLowestHourlyPrice: new PriceIndex(),
     attributes: new AttributeIndex(),

@@ -42,12 +42,13 @@ export function findNearestPoint<Point extends Coordinates>(
     // A lower bound of the distance that needs no trigonometry.
     const latDistanceKm =
       Math.abs(point.lat - origin.lat) * RADIANS_PER_DEGREE * EARTH_RADIUS_KM;
-    if (
-      latDistanceKm < minDistanceKm &&
-      getDistanceKm(origin, point) < minDistanceKm
-    ) {
+    if (latDistanceKm >= minDistanceKm) {
+      continue;
+    }
+    const distanceKm = getDistanceKm(origin, point);
+    if (distanceKm < minDistanceKm) {
       nearest = point;
-      minDistanceKm = getDistanceKm(origin, point);
+      minDistanceKm = distanceKm;
     }
   }
   return nearest;

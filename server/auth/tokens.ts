@@ -36,7 +36,7 @@ export function createTokenCodec(secret: string): TokenCodec {
     algorithms: ['HS256'],
     ignoreExpiration: true,
   });
-  // The verifier's own cache hashes each token, which takes half as long as verifying it.
+  // The verifier's own cache hashes each token, which takes nearly as long as verifying it.
   const claimsByToken = new LRUMap<string, AccessClaims>(
     VERIFIED_TOKEN_CACHE_SIZE,
   );

@@ -1,6 +1,6 @@
 // Changes of a turf's status that the operator or a deletion request makes, and their reversal.
 import {findTurfErrors} from '../../domain/rules/publishing';
-import {findUser} from '../account/queries';
+import {isActiveUser} from '../account/queries';
 import {cancelBooking} from '../bookings/cancel';
 import type {BookingRecord} from '../bookings/queries';
 import type {DataContext} from '../context';
@@ -49,8 +49,7 @@ export function reinstateTurf(
     {...turf, status: 'published'},
     listAllSports(db),
   );
-  const isOwnerActive =
-    findUser(db, turf.ownerId)?.deletionRequestedAt === null;
+  const isOwnerActive = isActiveUser(db, turf.ownerId);
   const wasPublished = isOwnerActive && deleteRepublishMark(db, turf.id);
   const status =
     wasPublished && Object.keys(errors).length === 0 ? 'published' : 'draft';
